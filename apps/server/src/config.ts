@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
+  SERVER_SECRET: z.string().min(32, 'must have at least 32 characters'),
+  EMAIL_FROM: z.email().optional(),
+  SMS_GATEWAY_DOMAIN: z.hostname().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  FILE_STORAGE_DIRECTORY: z.string().default('.data/files'),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+export interface Config {
+  databaseUrl: string;
+  smtpUrl: string;
+  publicUrl: string;
+  serverSecret: string;
+  emailFrom: string;
+  smsGatewayDomain: string | undefined;
+  host: string;
+  port: number;
+  trustedProxies: string;
+  fileStorageDirectory: string;
+  requestsPerMinute: number;
+  logLevel: string;
+}
+
+/** Throws an error that names each missing or invalid variable, but never its value. */
+export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config {
+  const { data: variables, error } = environmentSchema.safeParse(environment);
+  if (error) {
+    const problems = error.issues.map((issue) => {
+      const variableName = issue.path.join('.');
+      return `${variableName}: ${environment[variableName] ? issue.message : 'is required'}`;
+    });
+    throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+  }
+
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    smtpUrl: variables.SMTP_URL,
+    publicUrl: new URL(variables.PUBLIC_URL).origin,
+    serverSecret: variables.SERVER_SECRET,
+    emailFrom: variables.EMAIL_FROM ?? `no-reply@${new URL(variables.PUBLIC_URL).hostname}`,
+    smsGatewayDomain: variables.SMS_GATEWAY_DOMAIN,
+    host: variables.HOST,
+    port: variables.PORT,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    fileStorageDirectory: variables.FILE_STORAGE_DIRECTORY,
+    requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+    logLevel: variables.LOG_LEVEL,
+  };
+}

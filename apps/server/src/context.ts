@@ -1,0 +1,28 @@
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { Keyring } from './crypto/keyring';
+import type { Database } from './database/database';
+import type { Clock } from './ports/clock';
+import type { DoorController } from './ports/door-controller';
+import type { EmailSender } from './ports/email-sender';
+import type { FileStorage } from './ports/file-storage';
+import type { RealtimeBus } from './realtime/realtime-bus';
+
+/** What an entry point hands to `createServer`. */
+export interface ServerDependencies {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  doorController: DoorController;
+  emailSender: EmailSender;
+  fileStorage: FileStorage;
+}
+
+export interface ServerContext extends ServerDependencies {
+  database: Database;
+  keyring: Keyring;
+  realtimeBus: RealtimeBus;
+}
+
+/** The part of the context that a function uses, such as `Context<'database' | 'clock'>`. */
+export type Context<Key extends keyof ServerContext> = Pick<ServerContext, Key>;

@@ -1,0 +1,57 @@
+create table compounds (
+  id uuid primary key default generate_id(),
+  name text not null,
+  street_address text not null,
+  time_zone text not null default 'Asia/Shanghai',
+  property_phone_number text not null,
+  requires_face boolean not null default false,
+  device_subnets cidr[] not null
+);
+
+create table buildings (
+  id uuid primary key default generate_id(),
+  compound_id uuid not null references compounds,
+  name text collate natural_order not null,
+  unique (compound_id, name),
+  unique (compound_id, id)
+);
+
+-- Foreign keys that include compound_id prevent a reference to another compound's row.
+create table units (
+  id uuid primary key default generate_id(),
+  compound_id uuid not null,
+  building_id uuid not null,
+  name text collate natural_order not null,
+  foreign key (compound_id, building_id) references buildings (compound_id, id),
+  unique (building_id, name),
+  unique (compound_id, id)
+);
+
+create table residences (
+  id uuid primary key default generate_id(),
+  compound_id uuid not null,
+  unit_id uuid not null,
+  room_number text not null,
+  foreign key (compound_id, unit_id) references units (compound_id, id),
+  unique (unit_id, room_number),
+  unique (compound_id, id)
+);
+
+-- The property's own record of ownership. It exists whether or not the owner uses the app.
+create table roster_owners (
+  residence_id uuid not null references residences on delete cascade,
+  phone_number text not null,
+  name text not null,
+  primary key (residence_id, phone_number)
+);
+
+create table audit_entries (
+  id uuid primary key default generate_id(),
+  compound_id uuid not null references compounds,
+  actor_user_id uuid references users on delete set null,
+  action text not null,
+  subject_id uuid not null,
+  details jsonb not null,
+  occurred_at timestamptz not null
+);
+create index on audit_entries (compound_id, id);

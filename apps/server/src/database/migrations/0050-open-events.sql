@@ -1,0 +1,23 @@
+create type open_method as enum ('tap', 'password', 'qr', 'healthCode', 'idCard', 'video', 'face');
+create type open_result as enum ('pending', 'ok', 'denied', 'failed', 'timeout');
+
+create table open_events (
+  id uuid primary key default generate_id(),
+  compound_id uuid not null,
+  door_id uuid not null,
+  -- Null when the credential belongs to no binding of this compound.
+  binding_id uuid references bindings on delete set null,
+  -- The user or device that sent the request. It is the scope of request_id.
+  requester_id uuid not null,
+  request_id text not null,
+  method open_method not null,
+  result open_result not null,
+  denial_reason text,
+  occurred_at timestamptz not null,
+  foreign key (compound_id, door_id) references doors (compound_id, id),
+  unique (requester_id, request_id),
+  check ((result = 'denied') = (denial_reason is not null))
+);
+create index on open_events (binding_id, id);
+create index on open_events (binding_id, door_id, occurred_at) where result = 'ok';
+create index on open_events (occurred_at) where result = 'pending';

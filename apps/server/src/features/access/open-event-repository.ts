@@ -1,0 +1,77 @@
+import type { openEventSchema, OpenResult } from '@homeward/contracts/access';
+import type { Page, PageQuery } from '@homeward/contracts/common';
+import { type Insertable, type Selectable, sql } from 'kysely';
+import type { z } from 'zod';
+import type { Database } from '../../database/database';
+import { fetchPage } from '../../database/pagination';
+import type { OpenEvents } from '../../database/schema.generated';
+
+export interface RequestKey {
+  requesterId: string;
+  requestId: string;
+}
+
+/** Returns undefined when the requester has already used `requestId`. */
+export function insertOpenEvent(
+  database: Database,
+  event: Insertable<OpenEvents>,
+): Promise<{ id: string } | undefined> {
+  return database
+    .insertInto('openEvents')
+    .values(event)
+    .onConflict((conflict) => conflict.columns(['requesterId', 'requestId']).doNothing())
+    .returning('id')
+    .executeTakeFirst();
+}
+
+export async function updateOpenResult(
+  database: Database,
+  eventId: string,
+  result: OpenResult,
+): Promise<void> {
+  await database.updateTable('openEvents').set({ result }).where('id', '=', eventId).execute();
+}
+
+export function getEventOfRequest(
+  database: Database,
+  { requesterId, requestId }: RequestKey,
+): Promise<Pick<Selectable<OpenEvents>, 'doorId' | 'result' | 'denialReason'>> {
+  return database
+    .selectFrom('openEvents')
+    .select(['doorId', 'result', 'denialReason'])
+    .where((eb) => eb.and({ requesterId, requestId }))
+    .executeTakeFirstOrThrow();
+}
+
+export async function timeOutPendingEvents(
+  database: Database,
+  occurredBefore: Date,
+): Promise<void> {
+  await database
+    .updateTable('openEvents')
+    .set({ result: 'timeout' })
+    .where('result', '=', sql.lit('pending'))
+    .where('occurredAt', '<', occurredBefore)
+    .execute();
+}
+
+export function listBindingOpenEvents(
+  database: Database,
+  bindingId: string,
+  pageQuery: PageQuery,
+): Promise<Page<z.output<typeof openEventSchema>>> {
+  const query = database
+    .selectFrom('openEvents')
+    .innerJoin('doors', 'doors.id', 'openEvents.doorId')
+    .select([
+      'openEvents.id',
+      'doors.name as doorName',
+      'doors.kind as doorKind',
+      'method',
+      'result',
+      'denialReason',
+      'occurredAt',
+    ])
+    .where('bindingId', '=', bindingId);
+  return fetchPage(query, 'openEvents.id', pageQuery);
+}

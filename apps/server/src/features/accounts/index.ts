@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerAccountRoutes } from './routes';
+
+export const accountsFeature: Feature = { registerRoutes: registerAccountRoutes };

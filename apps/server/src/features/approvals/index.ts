@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerApprovalRoutes } from './routes';
+
+export const approvalsFeature: Feature = { registerRoutes: registerApprovalRoutes };

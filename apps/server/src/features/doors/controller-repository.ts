@@ -1,0 +1,87 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+
+/** What the server needs to reach a door's controller. */
+export interface ControlledDoor {
+  id: string;
+  compoundId: string;
+  online: boolean;
+  encryptedConnection: Buffer;
+  authenticationFailureCount: number;
+}
+
+const CONTROLLED_DOOR_COLUMNS = [
+  'doors.id',
+  'doors.compoundId',
+  'doors.online',
+  'doors.encryptedConnection',
+  'doors.authenticationFailureCount',
+] as const;
+
+export function findControlledDoor(
+  database: Database,
+  doorId: string,
+): Promise<ControlledDoor | undefined> {
+  return database
+    .selectFrom('doors')
+    .select(CONTROLLED_DOOR_COLUMNS)
+    .where('id', '=', doorId)
+    .executeTakeFirst();
+}
+
+export function listControlledDoors(database: Database): Promise<ControlledDoor[]> {
+  return database.selectFrom('doors').select(CONTROLLED_DOOR_COLUMNS).execute();
+}
+
+export async function getDeviceSubnets(database: Database, compoundId: string): Promise<string[]> {
+  const { deviceSubnets } = await database
+    .selectFrom('compounds')
+    .select('deviceSubnets')
+    .where('id', '=', compoundId)
+    .executeTakeFirstOrThrow();
+  return deviceSubnets;
+}
+
+export async function setDoorOnline(
+  database: Database,
+  doorId: string,
+  { online, now }: { online: boolean; now: Date },
+): Promise<void> {
+  await database
+    .updateTable('doors')
+    .set({ online, onlineChangedAt: now, isOutageReported: false })
+    .where('id', '=', doorId)
+    .execute();
+}
+
+/** Returns each outage once, with the door names grouped by compound. */
+export function claimUnreportedOutages(
+  database: Database,
+  offlineSince: Date,
+): Promise<{ compoundId: string; doorNames: string[] }[]> {
+  return database
+    .with('outages', (query) =>
+      query
+        .updateTable('doors')
+        .set({ isOutageReported: true })
+        .where((eb) => eb.and({ online: false, isOutageReported: false }))
+        .where('onlineChangedAt', '<=', offlineSince)
+        .returning(['id', 'compoundId', 'name']),
+    )
+    .selectFrom('outages')
+    .select(['compoundId', sql<string[]>`array_agg(name order by id)`.as('doorNames')])
+    .groupBy('compoundId')
+    .execute();
+}
+
+export async function recordAuthenticationResult(
+  database: Database,
+  doorId: string,
+  { hasFailed }: { hasFailed: boolean },
+): Promise<void> {
+  await database
+    .updateTable('doors')
+    .set({ authenticationFailureCount: hasFailed ? sql`authentication_failure_count + 1` : 0 })
+    .where('id', '=', doorId)
+    .execute();
+}

@@ -1,0 +1,43 @@
+import type { Context } from '../../context';
+import {
+  type DoorCommandResult,
+  type DoorConnection,
+  doorConnectionSchema,
+} from '../../ports/door-controller';
+import { type ControlledDoor, recordAuthenticationResult } from './controller-repository';
+import { hasRejectedCredentials } from './rules';
+
+export function encryptConnection(
+  { keyring }: Context<'keyring'>,
+  connection: DoorConnection,
+): Buffer {
+  return keyring.encryptBytes(Buffer.from(JSON.stringify(connection)));
+}
+
+export function decryptConnection(
+  { keyring }: Context<'keyring'>,
+  door: ControlledDoor,
+): DoorConnection {
+  return doorConnectionSchema.parse(
+    JSON.parse(keyring.decryptBytes(door.encryptedConnection).toString()),
+  );
+}
+
+/** Sends one open command. The caller has already decided that the door may open. */
+export async function sendOpenCommand(
+  context: Context<'database' | 'keyring' | 'doorController' | 'logger'>,
+  door: ControlledDoor,
+  deadline: AbortSignal,
+): Promise<DoorCommandResult> {
+  if (hasRejectedCredentials(door.authenticationFailureCount)) return 'authenticationFailed';
+
+  const result = await context.doorController.openDoor(decryptConnection(context, door), deadline);
+  if (result !== 'accepted')
+    context.logger.warn({ doorId: door.id, result }, 'Open command failed');
+
+  const hasFailed = result === 'authenticationFailed';
+  const hasRecovered = result === 'accepted' && door.authenticationFailureCount > 0;
+  if (hasFailed || hasRecovered)
+    await recordAuthenticationResult(context.database, door.id, { hasFailed });
+  return result;
+}

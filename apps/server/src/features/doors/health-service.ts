@@ -1,0 +1,65 @@
+import { subSeconds } from 'date-fns';
+import pMap from 'p-map';
+import type { Context } from '../../context';
+import { runTransaction } from '../../database/transaction';
+import { publishDataChanged } from '../../realtime/realtime-bus';
+import { listStaffUserIds } from '../bindings/actor-repository';
+import { notifyUsers } from '../notifications/service';
+import {
+  claimUnreportedOutages,
+  type ControlledDoor,
+  listControlledDoors,
+  setDoorOnline,
+} from './controller-repository';
+import { decryptConnection } from './controller-service';
+import { buildDoorsOffline } from './messages';
+import { listDoorUserIds } from './repository';
+import { hasRejectedCredentials } from './rules';
+
+export const HEALTH_CHECK_INTERVAL_MS = 10_000;
+const PROBE_TIMEOUT_MS = 2_000;
+const MAX_CONCURRENT_PROBES = 200;
+const OUTAGE_REPORT_DELAY_SECONDS = 60;
+
+type HealthContext = Context<'database' | 'clock' | 'realtimeBus' | 'keyring' | 'doorController'>;
+
+/** Probes twice before giving up, because an offline door denies every open request. */
+async function probeDoor(context: HealthContext, door: ControlledDoor): Promise<boolean> {
+  if (hasRejectedCredentials(door.authenticationFailureCount)) return false;
+  const connection = decryptConnection(context, door);
+  const { checkHealth } = context.doorController;
+  return (
+    (await checkHealth(connection, AbortSignal.timeout(PROBE_TIMEOUT_MS))) ||
+    checkHealth(connection, AbortSignal.timeout(PROBE_TIMEOUT_MS))
+  );
+}
+
+function reportOutages(context: HealthContext): Promise<void> {
+  const offlineSince = subSeconds(context.clock.now(), OUTAGE_REPORT_DELAY_SECONDS);
+  return runTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    for (const { compoundId, doorNames } of await claimUnreportedOutages(database, offlineSince)) {
+      const userIds = await listStaffUserIds(database, compoundId, ['guard', 'customerService']);
+      await notifyUsers(transaction, userIds, buildDoorsOffline(compoundId, doorNames));
+    }
+  });
+}
+
+export async function checkDoorHealth(context: HealthContext): Promise<void> {
+  const { database, clock } = context;
+  const changedDoorIds: string[] = [];
+
+  async function updateDoorStatus(door: ControlledDoor): Promise<void> {
+    const online = await probeDoor(context, door);
+    if (online === door.online) return;
+    await setDoorOnline(database, door.id, { online, now: clock.now() });
+    changedDoorIds.push(door.id);
+  }
+
+  const doors = await listControlledDoors(database);
+  await pMap(doors, updateDoorStatus, { concurrency: MAX_CONCURRENT_PROBES, stopOnError: false });
+  if (changedDoorIds.length > 0) {
+    publishDataChanged(context, await listDoorUserIds(database, changedDoorIds), ['doors']);
+  }
+  await reportOutages(context);
+}

@@ -1,0 +1,16 @@
+import type { Feature } from '../../feature';
+import { dispatchFallbackEmailsJob, sendBulkEmailJob, sendUrgentEmailJob } from './email-jobs';
+import { markAcknowledged } from './repository';
+
+export const notificationsFeature: Feature = {
+  jobs: [dispatchFallbackEmailsJob, sendBulkEmailJob, sendUrgentEmailJob],
+
+  async handleClientMessage({ database, clock }, { userId }, message) {
+    if (message.type !== 'acknowledge') return;
+    await markAcknowledged(
+      database,
+      { notificationId: message.notificationId, userId },
+      clock.now(),
+    );
+  },
+};

@@ -1,0 +1,62 @@
+import type { Page, PageQuery } from '@homeward/contracts/common';
+import type { Insertable, Selectable } from 'kysely';
+import type { Database } from '../../database/database';
+import { fetchPage } from '../../database/pagination';
+import type { Sessions } from '../../database/schema.generated';
+
+type SessionRow = Selectable<Sessions>;
+
+export async function insertSession(
+  database: Database,
+  session: Insertable<Sessions>,
+): Promise<void> {
+  await database.insertInto('sessions').values(session).execute();
+}
+
+export function findSessionByTokenHash(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<Pick<SessionRow, 'id' | 'userId' | 'lastUsedAt'> | undefined> {
+  return database
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+}
+
+export function listUserSessions(
+  database: Database,
+  userId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Omit<SessionRow, 'userId' | 'tokenHash'>>> {
+  const query = database
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', userId);
+  return fetchPage(query, 'id', pageQuery);
+}
+
+export async function updateLastUsedAt(
+  database: Database,
+  sessionId: string,
+  lastUsedAt: Date,
+): Promise<void> {
+  await database.updateTable('sessions').set({ lastUsedAt }).where('id', '=', sessionId).execute();
+}
+
+export async function deleteUserSession(
+  database: Database,
+  userId: string,
+  sessionId: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await database
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
+export async function deleteSessionsUnusedSince(database: Database, cutoff: Date): Promise<void> {
+  await database.deleteFrom('sessions').where('lastUsedAt', '<=', cutoff).execute();
+}

@@ -1,0 +1,67 @@
+import { subDays, subHours } from 'date-fns';
+import type { Context } from '../../context';
+import { generateToken, hashToken } from '../../crypto/tokens';
+import { ApiError } from '../../http/api-error';
+import type { AuthenticatedSession } from '../../http/authorization';
+import { publishDataChanged } from '../../realtime/realtime-bus';
+import {
+  deleteSessionsUnusedSince,
+  deleteUserSession,
+  findSessionByTokenHash,
+  insertSession,
+  updateLastUsedAt,
+} from './repository';
+
+const MAX_IDLE_DAYS = 180;
+/** `lastUsedAt` is written at most this often, so that most requests write nothing. */
+const LAST_USED_RESOLUTION_HOURS = 1;
+
+export async function createSession(
+  context: Context<'database' | 'clock' | 'realtimeBus'>,
+  userId: string,
+  deviceName: string | null,
+): Promise<string> {
+  const sessionToken = generateToken();
+  const now = context.clock.now();
+  await insertSession(context.database, {
+    userId,
+    tokenHash: hashToken(sessionToken),
+    deviceName,
+    createdAt: now,
+    lastUsedAt: now,
+  });
+  publishDataChanged(context, [userId], ['sessions']);
+  return sessionToken;
+}
+
+export async function findSession(
+  { database, clock }: Context<'database' | 'clock'>,
+  sessionToken: string,
+): Promise<AuthenticatedSession | undefined> {
+  const now = clock.now();
+  const session = await findSessionByTokenHash(database, hashToken(sessionToken));
+  if (!session || session.lastUsedAt <= subDays(now, MAX_IDLE_DAYS)) return undefined;
+
+  if (session.lastUsedAt <= subHours(now, LAST_USED_RESOLUTION_HOURS)) {
+    await updateLastUsedAt(database, session.id, now);
+  }
+  return { sessionId: session.id, userId: session.userId };
+}
+
+export async function revokeSession(
+  context: Context<'database' | 'realtimeBus'>,
+  { userId, sessionId }: AuthenticatedSession,
+): Promise<void> {
+  if (!(await deleteUserSession(context.database, userId, sessionId))) {
+    throw new ApiError('notFound', `The caller has no session with sessionId ${sessionId}`);
+  }
+  context.realtimeBus.publishMessage({ kind: 'sessionRevoked', userId, sessionId });
+  publishDataChanged(context, [userId], ['sessions']);
+}
+
+export function deleteExpiredSessions({
+  database,
+  clock,
+}: Context<'database' | 'clock'>): Promise<void> {
+  return deleteSessionsUnusedSince(database, subDays(clock.now(), MAX_IDLE_DAYS));
+}

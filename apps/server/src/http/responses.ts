@@ -1,0 +1,8 @@
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
+export const NO_CONTENT_RESPONSE = { 204: z.undefined() };
+
+export function sendJpeg(reply: FastifyReply, jpeg: Buffer): FastifyReply {
+  return reply.type('image/jpeg').send(jpeg);
+}

@@ -1,0 +1,24 @@
+import type { ErrorCode } from '@homeward/contracts/common';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from './api-error';
+
+/** Returns the content of the one file in a multipart/form-data request. */
+export async function readUploadedFile(
+  request: FastifyRequest,
+  maxByteCount: number,
+  tooLargeErrorCode: ErrorCode,
+): Promise<Buffer> {
+  try {
+    const file = await request.file({ limits: { fileSize: maxByteCount, files: 1, fields: 0 } });
+    if (file) return await file.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new ApiError(tooLargeErrorCode, `The file must have at most ${maxByteCount} bytes`);
+    }
+    request.log.debug({ err: error }, 'Multipart body is malformed');
+  }
+  throw new ApiError(
+    'invalidRequest',
+    'The body must be multipart/form-data with exactly one file',
+  );
+}

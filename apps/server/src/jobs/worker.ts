@@ -1,0 +1,4 @@
+export interface Worker {
+  /** Resolves after the work in progress has finished. */
+  stop: () => Promise<void>;
+}

@@ -1,0 +1,18 @@
+import { createHttpRelayController } from './adapters/http-relay-controller';
+import { createLocalFileStorage } from './adapters/local-file-storage';
+import { createSmtpEmailSender } from './adapters/smtp-email-sender';
+import { systemClock } from './adapters/system-clock';
+import type { Config } from './config';
+import type { ServerDependencies } from './context';
+import { createLogger } from './logger';
+
+export function createProductionDependencies(config: Config): ServerDependencies {
+  return {
+    config,
+    logger: createLogger(config.logLevel),
+    clock: systemClock,
+    doorController: createHttpRelayController(),
+    emailSender: createSmtpEmailSender(config),
+    fileStorage: createLocalFileStorage(config.fileStorageDirectory),
+  };
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+/** Every error that the API returns, with its HTTP status. The app translates the code. */
+export const ERROR_STATUS_CODES = {
+  invalidRequest: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  notFound: 404,
+  payloadTooLarge: 413,
+  tooManyRequests: 429,
+  internalError: 500,
+
+  verificationCodeInvalid: 400,
+  resendTooSoon: 429,
+  dailyCodeLimitReached: 429,
+  emailUnavailable: 503,
+
+  photoInvalid: 400,
+  photoTooLarge: 413,
+
+  faceVerificationRequired: 400,
+  endDateRequired: 400,
+  bindingAlreadyExists: 409,
+  bindingStatusChanged: 409,
+  tooManyApplications: 409,
+  permissionsSetByOwner: 409,
+
+  addressOutsideDeviceSubnets: 400,
+
+  requestIdReused: 409,
+  unknownCredential: 403,
+  bindingNotApproved: 403,
+  bindingSuspended: 403,
+  bindingExpired: 403,
+  doorNotGranted: 403,
+  doorOffline: 403,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
+
+export function isErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(ERROR_STATUS_CODES, code);
+}
+
+/** `code` is a plain string, because an installed app can be older than the server. */
+export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+export const idSchema = z.uuid().toLowerCase();
+
+/** An ISO 8601 string in JSON, and a `Date` on the server. */
+export const timestampSchema = z.codec(z.iso.datetime(), z.date(), {
+  decode: (text) => new Date(text),
+  encode: (date) => date.toISOString(),
+});
+
+/** A client-generated nanoid that makes a repeated request idempotent. */
+export const requestIdSchema = z.string().regex(/^[\w-]{8,64}$/);
+
+export const countSchema = z.object({ count: z.int() });

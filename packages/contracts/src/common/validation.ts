@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+/** The message of a zod issue that a form shows. The app translates it. */
+export const validationCodeSchema = z.enum([
+  'required',
+  'selectionRequired',
+  'dateRequired',
+  'tooLong',
+  'invalidCharacters',
+  'invalidPhoneNumber',
+  'invalidEmail',
+  'invalidVerificationCode',
+  'invalidRoomNumber',
+  'privacyConsentRequired',
+  'faceConsentRequired',
+  'facePhotoRequired',
+]);
+export type ValidationCode = z.infer<typeof validationCodeSchema>;
+
+export function reportAs(code: ValidationCode): { error: ValidationCode } {
+  return { error: code };
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idSchema } from '../common';
+import { notificationSchema } from '../notifications';
+
+export const REALTIME_PATH = '/api/v1/realtime';
+
+/** The server closes the WebSocket with this code when the session is invalid or revoked. */
+export const UNAUTHENTICATED_CLOSE_CODE = 4401;
+
+/** A group of queries that a `dataChanged` event makes the app refetch. */
+export type Topic =
+  | 'account'
+  | 'sessions'
+  | 'bindings'
+  | 'household'
+  | 'applications'
+  | 'residents'
+  | 'doors'
+  | 'openEvents';
+
+export const clientMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('authenticate'), sessionToken: z.string() }),
+  z.object({ type: z.literal('ping') }),
+  z.object({ type: z.literal('acknowledge'), notificationId: idSchema }),
+]);
+export type ClientMessage = z.infer<typeof clientMessageSchema>;
+
+export const serverEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('pong') }),
+  z.object({ type: z.literal('dataChanged'), topics: z.array(z.string()) }),
+  z.object({ type: z.literal('notification'), notification: notificationSchema }),
+]);
+export type ServerEvent = z.infer<typeof serverEventSchema>;

@@ -8,6 +8,6 @@ export default {
   globalTeardown: '<rootDir>/test/server/global-teardown.js',
   testTimeout: 20_000,
   // Each worker can open about 25 connections, and PostgreSQL allows 100 by default.
-  maxWorkers: 2,
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1GB',
 };

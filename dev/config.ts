@@ -9,6 +9,8 @@ export function loadDevelopmentConfig(
     SMTP_URL: 'smtp://127.0.0.1:2525',
     PUBLIC_URL: 'http://localhost:3000',
     EMAIL_FROM: 'no-reply@homeward.example',
+    // Parallel tests run several servers, and PostgreSQL allows 100 connections by default.
+    DATABASE_POOL_SIZE: '8',
     PORT: '0',
     LOG_LEVEL: 'warn',
     // Every request comes from this computer, often from a script.

@@ -42,8 +42,19 @@ async function runMaintenanceQuery(text: string, values?: string[]): Promise<pg.
 }
 
 /** Uses the database that DATABASE_URL names, or `homeward_dev` if it names none. */
-export async function ensureDevelopmentDatabase(): Promise<string> {
+export async function ensureDevelopmentDatabase({
+  shouldReset,
+}: {
+  shouldReset: boolean;
+}): Promise<string> {
   const name = getConfiguredUrl().pathname.slice(1) || DEVELOPMENT_DATABASE_NAME;
+  if (shouldReset && name !== DEVELOPMENT_DATABASE_NAME) {
+    throw new Error(
+      `--reset drops only ${DEVELOPMENT_DATABASE_NAME}, but DATABASE_URL names ${name}`,
+    );
+  }
+  if (shouldReset) await dropDatabase(name);
+
   const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
     name,
   ]);
@@ -55,7 +66,7 @@ function getCreateStatement(name: string, templateName: string): string {
   return `create database ${pg.escapeIdentifier(name)} template ${templateName} encoding 'UTF8'`;
 }
 
-export async function dropDatabase(name: string): Promise<void> {
+async function dropDatabase(name: string): Promise<void> {
   await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
 }
 

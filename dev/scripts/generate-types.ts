@@ -1,5 +1,6 @@
 // Generates the database types from the migrations, and the app's API types from the routes.
 // With --check, fails instead if a generated file is out of date.
+import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { createProductionDependencies } from '@homeward/server/production-dependencies';
@@ -32,7 +33,11 @@ function generateDatabaseTypes(server: Server): Promise<string> {
 
 async function generateApiTypes(server: Server): Promise<string> {
   const response = await server.http.inject('/api/v1/openapi.json');
-  return astToString(await generateOpenApiTypes(response.body, { defaultNonNullable: false }));
+  const types = astToString(
+    await generateOpenApiTypes(response.body, { defaultNonNullable: false }),
+  );
+  const schemaHash = createHash('sha256').update(types).digest('base64url');
+  return `${types}export const API_SCHEMA_HASH = "${schemaHash}";\n`;
 }
 
 const GENERATORS = {

@@ -9,7 +9,7 @@ import {
 import { getEndsAt } from '@homeward/server/features/bindings/rules';
 import { upsertResidence } from '@homeward/server/features/compounds/repository';
 import { listCompoundDoors } from '@homeward/server/features/doors/repository';
-import { type Insertable, type RawBuilder, sql } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import { LOOPBACK_HOST } from '../simulators/listen';
 
 type RecordContext = Context<'database' | 'clock'>;
@@ -24,8 +24,11 @@ export type ResidentOptions = Partial<Omit<Insertable<Bindings>, 'unitId' | 'roo
 };
 
 /** Lists sort by ID, so a backdated record needs a backdated ID. */
-export function generateIdAt(createdAt: Date): RawBuilder<string> {
-  return sql`generate_id(${createdAt})`;
+export async function generateIdAt({ database }: RecordContext, createdAt: Date): Promise<string> {
+  const { id } = await database
+    .selectNoFrom(sql<string>`generate_id(${createdAt})`.as('id'))
+    .executeTakeFirstOrThrow();
+  return id;
 }
 
 export async function insertUser(

@@ -18,6 +18,10 @@ export const doorBehaviorSchema = z.enum([
 ]);
 export type DoorBehavior = z.infer<typeof doorBehaviorSchema>;
 
+export function getRelayConnection(port: number): DoorConnection {
+  return { driver: 'httpRelay', host: LOOPBACK_HOST, port, pathTemplate: OPEN_PATH };
+}
+
 /** An HTTP relay on its own loopback port. */
 export class RelaySimulator {
   behavior: DoorBehavior = 'normal';
@@ -36,7 +40,7 @@ export class RelaySimulator {
   }
 
   get connection(): DoorConnection {
-    return { driver: 'httpRelay', host: LOOPBACK_HOST, port: this.port, pathTemplate: OPEN_PATH };
+    return getRelayConnection(this.port);
   }
 
   async setBehavior(behavior: DoorBehavior): Promise<void> {

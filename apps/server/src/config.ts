@@ -7,6 +7,7 @@ const environmentSchema = z.object({
   SERVER_SECRET: z.string().min(32, 'must have at least 32 characters'),
   EMAIL_FROM: z.email().optional(),
   SMS_GATEWAY_DOMAIN: z.hostname().optional(),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(20),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: z.string().default('loopback'),
@@ -17,6 +18,7 @@ const environmentSchema = z.object({
 
 export interface Config {
   databaseUrl: string;
+  databasePoolSize: number;
   smtpUrl: string;
   publicUrl: string;
   serverSecret: string;
@@ -43,6 +45,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
 
   return {
     databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
     smtpUrl: variables.SMTP_URL,
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     serverSecret: variables.SERVER_SECRET,

@@ -26,7 +26,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const { config, logger } = dependencies;
   await migrateDatabase(config.databaseUrl, logger);
 
-  const database = createDatabase(config.databaseUrl, logger);
+  const database = createDatabase(config, logger);
   const connections = new ConnectionRegistry();
   const realtimeBus = await startRealtimeBus({ config, logger, database }, connections);
   const keyring = createKeyring(config.serverSecret);

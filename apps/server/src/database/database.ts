@@ -1,10 +1,10 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { Config } from '../config';
 import { prepareStatements } from './prepared-statements';
 import type { DB } from './schema.generated';
 
-const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 3_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
 
@@ -23,7 +23,10 @@ export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+export function createDatabase(
+  { databaseUrl, databasePoolSize }: Config,
+  logger: Logger,
+): Database {
   const types = new pg.TypeOverrides();
   // By default pg turns a `date` into midnight in the process's time zone.
   types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -31,7 +34,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = createPool(
     {
       connectionString: databaseUrl,
-      max: POOL_SIZE,
+      max: databasePoolSize,
       // Idle connections stay open, because each one holds its prepared statements.
       idleTimeoutMillis: 0,
       keepAlive: true,

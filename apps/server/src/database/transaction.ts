@@ -3,7 +3,7 @@ import type { BusMessage } from '../realtime/realtime-bus';
 
 /**
  * Calls `operation` with a context whose `database` is a transaction, and whose `realtimeBus` holds
- * messages back until the commit. A rollback discards them. Transactions do not nest.
+ * messages back until the commit. A rollback discards them. Inside a transaction, it joins that one.
  */
 export async function runTransaction<
   OperationContext extends Context<'database' | 'realtimeBus'>,
@@ -12,6 +12,8 @@ export async function runTransaction<
   context: OperationContext,
   operation: (transaction: OperationContext) => Promise<Result>,
 ): Promise<Result> {
+  if (context.database.isTransaction) return operation(context);
+
   const messages: BusMessage[] = [];
   const realtimeBus = { publishMessage: (message: BusMessage) => void messages.push(message) };
 

@@ -1,6 +1,10 @@
 import type { ErrorCode } from '@homeward/contracts/common';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { ApiError } from './api-error';
+
+/** Describes the body for OpenAPI. `readUploadedFile` validates it. */
+export const FILE_UPLOAD_SCHEMA = { consumes: ['multipart/form-data'], body: z.unknown() };
 
 /** Returns the content of the one file in a multipart/form-data request. */
 export async function readUploadedFile(

@@ -7,6 +7,8 @@ import type { Worker } from './worker';
 
 const LANES: JobLane[] = ['urgent', 'bulk'];
 const CONCURRENT_JOBS_PER_LANE = 5;
+/** For the queue's own queries, and one LISTEN per lane. Jobs use the server's pool. */
+const QUEUE_POOL_SIZE = 5;
 const POLL_INTERVAL_MS = 1_000;
 
 export function createTaskList(context: ServerContext, jobs: RunnableJob[]): TaskList {
@@ -19,7 +21,10 @@ export async function startJobRunners(
   context: ServerContext,
   jobs: RunnableJob[],
 ): Promise<Worker> {
-  const pgPool = createPool({ connectionString: context.config.databaseUrl }, context.logger);
+  const pgPool = createPool(
+    { connectionString: context.config.databaseUrl, max: QUEUE_POOL_SIZE },
+    context.logger,
+  );
   const runners = await Promise.all(
     LANES.map((lane) => {
       const laneJobs = jobs.filter((job) => job.lane === lane);

@@ -1,6 +1,10 @@
 import { z } from 'zod';
+import { reportAs } from './validation';
 
 export const idSchema = z.uuid().toLowerCase();
+
+/** An ID that the user picks in a form. */
+export const selectedIdSchema = z.uuid(reportAs('selectionRequired'));
 
 /** An ISO 8601 string in JSON, and a `Date` on the server. */
 export const timestampSchema = z.codec(z.iso.datetime(), z.date(), {

@@ -10,8 +10,10 @@ const notificationTextSchema = z.object({ title: z.string(), body: z.string() })
 const notificationContentSchema = z.object({
   type: z.string(),
   text: z.object({ zh: notificationTextSchema, en: notificationTextSchema }),
-  /** The compound and the app route that show the notification's subject. */
+  /** With `compoundId`, it identifies the binding through which the app shows the subject. */
+  audience: z.enum(['resident', 'staff']),
   compoundId: idSchema,
+  /** The app route of the notification's subject. */
   path: z.string(),
 });
 export type NotificationContent = z.infer<typeof notificationContentSchema>;

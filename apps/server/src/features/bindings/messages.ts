@@ -14,10 +14,10 @@ function buildNotification(
   type: string,
   binding: ResidentBinding,
   buildText: (home: Record<Language, string>) => NotificationText,
-  path = `/bindings/${binding.id}`,
+  target: Pick<NotificationContent, 'audience' | 'path'> = { audience: 'resident', path: '/' },
 ): NotificationContent {
   const text = buildText({ zh: formatHome(binding, 'zh'), en: formatHome(binding, 'en') });
-  return { type, compoundId: binding.compoundId, path, text };
+  return { type, compoundId: binding.compoundId, ...target, text };
 }
 
 export function buildApplicationSubmitted(binding: ResidentBinding): NotificationContent {
@@ -31,7 +31,7 @@ export function buildApplicationSubmitted(binding: ResidentBinding): Notificatio
         body: `An application for ${home.en} is waiting for review.`,
       },
     }),
-    `/applications/${binding.id}`,
+    { audience: 'staff', path: `/applications/${binding.id}` },
   );
 }
 
@@ -53,18 +53,13 @@ export function buildBindingRejected(
 }
 
 export function buildTenantLinked(binding: ResidentBinding): NotificationContent {
-  return buildNotification(
-    'tenantLinked',
-    binding,
-    (home) => ({
-      zh: { title: '您的房屋新增了租客', body: `物业已通过 ${home.zh} 的租客申请。` },
-      en: {
-        title: 'A tenant joined your home',
-        body: `The property office approved a tenant for ${home.en}.`,
-      },
-    }),
-    '/household',
-  );
+  return buildNotification('tenantLinked', binding, (home) => ({
+    zh: { title: '您的房屋新增了租客', body: `物业已通过 ${home.zh} 的租客申请。` },
+    en: {
+      title: 'A tenant joined your home',
+      body: `The property office approved a tenant for ${home.en}.`,
+    },
+  }));
 }
 
 export function buildBindingSuspended(binding: ResidentBinding): NotificationContent {
@@ -85,34 +80,24 @@ export function buildBindingResumed(binding: ResidentBinding): NotificationConte
 }
 
 export function buildBindingRemoved(binding: ResidentBinding): NotificationContent {
-  return buildNotification(
-    'bindingRemoved',
-    binding,
-    (home) => ({
-      zh: { title: '房屋绑定已解除', body: `您与 ${home.zh} 的绑定已解除，如有疑问请联系物业。` },
-      en: {
-        title: 'A home was removed',
-        body: `${home.en} is no longer linked to your account. The property office can tell you more.`,
-      },
-    }),
-    '/',
-  );
+  return buildNotification('bindingRemoved', binding, (home) => ({
+    zh: { title: '房屋绑定已解除', body: `您与 ${home.zh} 的绑定已解除，如有疑问请联系物业。` },
+    en: {
+      title: 'A home was removed',
+      body: `${home.en} is no longer linked to your account. The property office can tell you more.`,
+    },
+  }));
 }
 
 export function buildTenancyEnding(binding: ResidentBinding, endDate: string): NotificationContent {
-  return buildNotification(
-    'tenancyEnding',
-    binding,
-    (home) => ({
-      zh: {
-        title: '租期即将结束',
-        body: `${home.zh} 的租客门禁将于 ${formatCalendarDate(endDate, 'zh')} 到期，续租请及时延长。`,
-      },
-      en: {
-        title: 'A tenancy ends soon',
-        body: `Tenant access to ${home.en} ends on ${formatCalendarDate(endDate, 'en')}. Renew it if the lease continues.`,
-      },
-    }),
-    '/',
-  );
+  return buildNotification('tenancyEnding', binding, (home) => ({
+    zh: {
+      title: '租期即将结束',
+      body: `${home.zh} 的租客门禁将于 ${formatCalendarDate(endDate, 'zh')} 到期，续租请及时延长。`,
+    },
+    en: {
+      title: 'A tenancy ends soon',
+      body: `Tenant access to ${home.en} ends on ${formatCalendarDate(endDate, 'en')}. Renew it if the lease continues.`,
+    },
+  }));
 }

@@ -16,7 +16,7 @@ export function encryptConnection(
 
 export function decryptConnection(
   { keyring }: Context<'keyring'>,
-  door: ControlledDoor,
+  door: { encryptedConnection: Buffer },
 ): DoorConnection {
   return doorConnectionSchema.parse(
     JSON.parse(keyring.decryptBytes(door.encryptedConnection).toString()),

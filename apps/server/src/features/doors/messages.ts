@@ -3,6 +3,7 @@ import type { NotificationContent } from '@homeward/contracts/notifications';
 export function buildDoorsOffline(compoundId: string, doorNames: string[]): NotificationContent {
   return {
     type: 'doorsOffline',
+    audience: 'staff',
     compoundId,
     path: '/console?section=doors',
     text: {

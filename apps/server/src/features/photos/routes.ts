@@ -3,7 +3,7 @@ import { hoursToMilliseconds } from 'date-fns';
 import type { ServerContext } from '../../context';
 import { getSession } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { readUploadedFile } from '../../http/uploads';
+import { FILE_UPLOAD_SCHEMA, readUploadedFile } from '../../http/uploads';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service';
 import { storePhoto } from './service';
 
@@ -20,7 +20,8 @@ export function registerPhotoRoutes(api: Api, context: ServerContext): void {
     {
       config: { access: 'signedIn' },
       schema: {
-        description: 'The body is multipart/form-data with one JPEG, PNG or WebP file.',
+        ...FILE_UPLOAD_SCHEMA,
+        description: 'Uploads one JPEG, PNG or WebP file.',
         response: { 200: uploadedPhotoSchema },
       },
     },

@@ -1,0 +1,5 @@
+// Hermes has neither `Intl.PluralRules`, which i18next needs, nor `crypto`, which nanoid needs.
+import 'intl-pluralrules';
+import { getRandomValues } from 'expo-crypto';
+
+Object.assign(globalThis, { crypto: { getRandomValues } });

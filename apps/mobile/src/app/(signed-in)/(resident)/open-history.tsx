@@ -1,0 +1,1 @@
+export { OpenHistoryScreen as default } from '../../../features/access/open-history-screen';

@@ -1,0 +1,1 @@
+export { ApplicationReviewScreen as default } from '../../../../../features/approvals/application-review-screen';

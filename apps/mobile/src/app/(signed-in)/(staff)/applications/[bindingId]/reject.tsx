@@ -1,0 +1,1 @@
+export { RejectionScreen as default } from '../../../../../features/approvals/rejection-screen';

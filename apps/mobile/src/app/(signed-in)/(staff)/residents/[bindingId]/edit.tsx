@@ -1,0 +1,1 @@
+export { ResidentEditScreen as default } from '../../../../../features/residents/resident-edit-screen';

@@ -1,0 +1,1 @@
+export { OpenDoorScreen as default } from '../../../features/access/open-door-screen';

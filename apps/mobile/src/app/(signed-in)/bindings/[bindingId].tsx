@@ -1,0 +1,1 @@
+export { BindingDetailScreen as default } from '../../../features/bindings/binding-status-screen';

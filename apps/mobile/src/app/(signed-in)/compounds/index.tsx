@@ -1,0 +1,1 @@
+export { CompoundSearchScreen as default } from '../../../features/compounds/compound-search-screen';

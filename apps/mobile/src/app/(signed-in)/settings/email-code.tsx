@@ -1,0 +1,1 @@
+export { EmailCodeScreen as default } from '../../../features/accounts/email-screens';

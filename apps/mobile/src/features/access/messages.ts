@@ -1,0 +1,64 @@
+import type { DenialReason } from '@homeward/contracts/access';
+import type { Localized } from '@homeward/contracts/common';
+import type { Messages } from '../../i18n/messages';
+
+const denialReasons: Record<DenialReason, Localized> = {
+  unknownCredential: { zh: '凭证无效', en: 'Not recognized' },
+  bindingNotApproved: { zh: '尚未通过审核', en: 'Not approved yet' },
+  bindingSuspended: { zh: '权限已暂停', en: 'Access paused' },
+  bindingExpired: { zh: '权限已到期', en: 'Access ended' },
+  doorNotGranted: { zh: '没有这扇门的权限', en: 'No access to this door' },
+  doorOffline: { zh: '设备离线', en: 'Door offline' },
+};
+
+export const accessMessages = {
+  title: { zh: '开门', en: 'Open Door' },
+  actions: {
+    idle: { zh: '开门', en: 'Open' },
+    opening: { zh: '开门中', en: 'Opening' },
+    opened: { zh: '已开门', en: 'Opened' },
+    failed: { zh: '重试', en: 'Retry' },
+  },
+  actionLabels: {
+    idle: { zh: '打开{{doorName}}', en: 'Open {{doorName}}' },
+    opening: { zh: '正在打开{{doorName}}', en: 'Opening {{doorName}}' },
+    opened: { zh: '{{doorName}}已打开', en: '{{doorName}} opened' },
+    failed: { zh: '重试打开{{doorName}}', en: 'Retry {{doorName}}' },
+  },
+  failure: {
+    title: { zh: '{{doorName}}没有打开', en: '{{doorName}} didn’t open' },
+    unconfirmedTitle: { zh: '未能确认{{doorName}}是否打开', en: '{{doorName}}: not confirmed' },
+    unconfirmed: {
+      zh: '门可能已经开了，请先推门试试。',
+      en: 'It may have opened. Try the door before you tap again.',
+    },
+    noConnection: { zh: '手机没有联网，开门指令未发送。', en: 'No connection. Nothing was sent.' },
+    deviceFailure: { zh: '门禁设备出现故障。', en: 'The door’s lock isn’t responding.' },
+  },
+  history: {
+    title: { zh: '开门记录', en: 'History' },
+    recent: { zh: '最近开门', en: 'Recent' },
+    emptyTitle: { zh: '还没有开门记录', en: 'No doors opened yet' },
+    emptyMessage: {
+      zh: '每次开门都会记在这里，家人和业主都看不到。',
+      en: 'Each door that you open is listed here. Your household can’t see it.',
+    },
+  },
+  methods: {
+    tap: { zh: '一键开门', en: 'One tap' },
+    password: { zh: '密码', en: 'Password' },
+    qr: { zh: '二维码', en: 'QR code' },
+    healthCode: { zh: '健康码', en: 'Health code' },
+    idCard: { zh: '刷卡', en: 'Card' },
+    video: { zh: '视频通话', en: 'Video call' },
+    face: { zh: '刷脸', en: 'Face' },
+  },
+  results: {
+    pending: { zh: '开门中', en: 'Opening' },
+    ok: { zh: '已开门', en: 'Opened' },
+    denied: { zh: '未放行', en: 'Denied' },
+    failed: { zh: '未打开', en: 'Failed' },
+    timeout: { zh: '未确认', en: 'Not confirmed' },
+  },
+  denialReasons,
+} satisfies Messages;

@@ -1,0 +1,63 @@
+import { useFocusEffect } from 'expo-router';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useCallback,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/banner';
+import { FixedContent } from '../../ui/screen';
+import { useCallProperty } from '../bindings/binding-selection';
+import type { OpenFailure } from './queries';
+
+type DoorFailure = OpenFailure & { doorName: string };
+type ReportFailure = (failure: DoorFailure | null) => void;
+
+const ReportFailureContext = createContext<ReportFailure | null>(null);
+
+export function useReportOpenFailure(): ReportFailure {
+  const reportFailure = use(ReportFailureContext);
+  if (!reportFailure) throw new Error('useReportOpenFailure must be called inside OpenFailureArea');
+  return reportFailure;
+}
+
+function OpenFailureBanner({ failure }: { failure: DoorFailure }): ReactElement {
+  const { t } = useTranslation();
+  const { doorName } = failure;
+  const titleKey = failure.kind === 'unconfirmed' ? 'unconfirmedTitle' : 'title';
+
+  return (
+    <Banner
+      isAlert
+      tone="warning"
+      icon={failure.kind === 'noConnection' ? 'wifi-off' : 'alert-circle-outline'}
+      title={t(`access.failure.${titleKey}`, { doorName })}
+      message={
+        failure.kind === 'refused'
+          ? t(`errors.${failure.code}`)
+          : t(`access.failure.${failure.kind}`)
+      }
+      action={{ label: t('common.callProperty'), onPress: useCallProperty() }}
+    />
+  );
+}
+
+/** Shows the latest failure of the Open buttons in `children` below them, where it cannot scroll away. */
+export function OpenFailureArea({ children }: PropsWithChildren): ReactElement {
+  const [failure, setFailure] = useState<DoorFailure | null>(null);
+  useFocusEffect(useCallback(() => () => setFailure(null), []));
+
+  return (
+    <ReportFailureContext value={setFailure}>
+      {children}
+      {failure && (
+        <FixedContent>
+          <OpenFailureBanner failure={failure} />
+        </FixedContent>
+      )}
+    </ReportFailureContext>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Application } from '@homeward/contracts/approvals';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/button';
+import { Card, Section } from '../../ui/card';
+import { FormScreen } from '../../ui/form/form-screen';
+import { useForm } from '../../ui/form/use-form';
+import { QueryGate } from '../../ui/query-content';
+import { navigateBack } from '../../ui/screen-header';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { useCompoundPath } from '../bindings/binding-selection';
+import { MemberCard } from '../bindings/member-card';
+import {
+  createTermsSchema,
+  getEditableTerms,
+  TermsFields,
+  toRequestedTerms,
+} from '../bindings/terms-fields';
+import { ServerPhoto } from '../photos/server-photo';
+import { ApplicationChecks } from './application-checks';
+import { useApplication, useApproveApplication } from './queries';
+
+function ApplicantPhoto({ bindingId }: { bindingId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { compoundId } = useCompoundPath();
+  return (
+    <Section title={t('faces.photo')}>
+      <Card>
+        <ServerPhoto
+          path={`/compounds/${compoundId}/applications/${bindingId}/face-photo`}
+          label={t('faces.photo')}
+          style={styles.photo}
+        />
+        <Text variant="caption" align="center">
+          {t('approvals.photoViewNotice')}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+function ApprovalForm({ application }: { application: Application }): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortTime } = useFormat();
+  const showToast = useToast();
+  const approveApplication = useApproveApplication(application.id);
+  const editableTerms = getEditableTerms(application.role, {
+    hasOwner: application.residenceHasOwner,
+  });
+
+  const form = useForm({
+    schema: createTermsSchema(editableTerms),
+    initialValues: { endDate: '', canPay: false, canInviteVisitors: true },
+    async onSubmit(values) {
+      await approveApplication.mutateAsync(toRequestedTerms(editableTerms, values));
+      showToast({ title: t('approvals.approved') });
+      navigateBack();
+    },
+  });
+
+  const rejectButton = (
+    <Button
+      tone="error"
+      label={t('approvals.reject')}
+      onPress={() => router.replace(`/applications/${application.id}/reject`)}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t('approvals.title')}
+      form={form}
+      submitLabel={t('approvals.approve')}
+      secondaryAction={rejectButton}
+    >
+      <MemberCard member={application} />
+      <ApplicationChecks application={application} />
+      <TermsFields form={form} editableTerms={editableTerms} />
+      {application.hasFacePhoto && <ApplicantPhoto bindingId={application.id} />}
+      <Text variant="caption" align="center">
+        {t('approvals.submittedAt', { time: formatShortTime(application.createdAt) })}
+      </Text>
+    </FormScreen>
+  );
+}
+
+export function ApplicationReviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { bindingId } = useLocalSearchParams<{ bindingId: string }>();
+  return (
+    <QueryGate title={t('approvals.title')} query={useApplication(bindingId)}>
+      {(application) => <ApprovalForm application={application} />}
+    </QueryGate>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 180, height: 240, alignSelf: 'center' } });

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Section } from '../../ui/card';
+import { ConfirmedButton } from '../../ui/confirmation';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { ServerPhoto } from '../photos/server-photo';
+import { useDeleteFacePhoto } from './queries';
+
+export function OwnFacePhotoCard({ bindingId }: { bindingId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('faces.photo')}>
+      <Card>
+        <Row gap={16}>
+          <ServerPhoto
+            path={`/bindings/${bindingId}/face-photo`}
+            label={t('faces.photo')}
+            style={styles.photo}
+          />
+          <Column fill gap={8} align="flex-start">
+            <Text variant="caption">{t('faces.withdrawal.status')}</Text>
+            <ConfirmedButton
+              isCompact
+              label={t('faces.withdrawal.action')}
+              onConfirm={useDeleteFacePhoto(bindingId).mutateAsync}
+              successMessage={t('faces.withdrawal.done')}
+              confirmation={{
+                icon: 'face-recognition',
+                title: t('faces.withdrawal.title'),
+                message: t('faces.withdrawal.message'),
+                confirmLabel: t('faces.withdrawal.action'),
+              }}
+            />
+          </Column>
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 78, height: 104 } });

@@ -1,0 +1,89 @@
+import type { GrantedDoor } from '@homeward/contracts/doors';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../../ui/icon';
+import { Spinner } from '../../ui/spinner';
+import { Text } from '../../ui/text';
+import { createStyles, RADII } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { type OpenState, useDoorOpener } from '../access/use-door-opener';
+
+const STATE_ICONS: Record<Exclude<OpenState, 'opening'>, IconName> = {
+  idle: 'lock-open-variant',
+  opened: 'check-bold',
+  failed: 'refresh',
+};
+
+export function RoundOpenButton({ door }: { door: GrantedDoor }): ReactElement {
+  const styles = useStyles();
+  const { state, label, accessibilityLabel, openDoor } = useDoorOpener(door);
+
+  return (
+    <View style={styles.halo}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        aria-busy={state === 'opening'}
+        onPress={openDoor}
+        style={styles.roundButton}
+      >
+        {state === 'opening' ? (
+          <Spinner size="large" color="onAccent" />
+        ) : (
+          <Icon name={STATE_ICONS[state]} color="onAccent" size={36} />
+        )}
+        <Text variant="bodyStrong" color="onAccent" maxFontSizeMultiplier={1.1}>
+          {label}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+export function QuickOpenButton({ door }: { door: GrantedDoor }): ReactElement {
+  const styles = useStyles();
+  const { state, accessibilityLabel, openDoor } = useDoorOpener(door);
+  const color = state === 'opened' ? 'onAccent' : 'onHero';
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={state === 'opening'}
+      onPress={openDoor}
+      style={[styles.quickButton, state === 'opened' && styles.opened]}
+    >
+      {state === 'opening' && <Spinner color={color} />}
+      {(state === 'opened' || state === 'failed') && (
+        <Icon name={STATE_ICONS[state]} color={color} size={16} />
+      )}
+      <Text variant="label" color={color} align="center" numberOfLines={2}>
+        {door.name}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, isLargeText }) => ({
+  halo: { padding: 7, borderRadius: RADII.pill, backgroundColor: colors.heroContainer },
+  roundButton: {
+    width: isLargeText ? 112 : 92,
+    aspectRatio: 1,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  quickButton: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 8,
+    borderRadius: RADII.field,
+    backgroundColor: colors.heroContainer,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+  },
+  opened: { backgroundColor: colors.accent },
+}));

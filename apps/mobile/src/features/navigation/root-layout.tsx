@@ -1,0 +1,33 @@
+import { Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { Portal } from 'react-native-paper';
+import { useServices, useSessionToken } from '../../services/services';
+import { ThemeProvider } from '../../ui/theme-provider';
+import { ToastProvider } from '../../ui/toast';
+import { SCREEN_OPTIONS } from './screen-options';
+
+export function RootLayout(): ReactElement {
+  const { device, RootView } = useServices();
+  const isSignedIn = useSessionToken() !== null;
+  useEffect(() => device.hideSplashScreen(), [device]);
+
+  return (
+    <RootView>
+      <ThemeProvider>
+        <ToastProvider>
+          <Portal.Host>
+            <Stack screenOptions={SCREEN_OPTIONS}>
+              <Stack.Protected guard={isSignedIn} redirectTo="/sign-in">
+                <Stack.Screen name="(signed-in)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isSignedIn} redirectTo="/">
+                <Stack.Screen name="sign-in/index" />
+                <Stack.Screen name="sign-in/code" />
+              </Stack.Protected>
+            </Stack>
+          </Portal.Host>
+        </ToastProvider>
+      </ThemeProvider>
+    </RootView>
+  );
+}

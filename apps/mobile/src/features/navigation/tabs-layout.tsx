@@ -1,0 +1,38 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { BindingProvider, useBindingsByPreference } from '../bindings/binding-selection';
+import { BindingStatusScreen } from '../bindings/binding-status-screen';
+import { FirstCompoundSearchScreen } from '../compounds/compound-search-screen';
+import { LockedTiles } from '../home/tiles';
+import { SCREEN_OPTIONS } from './screen-options';
+import { TabBar } from './tab-bar';
+
+export function TabsLayout(): ReactElement {
+  const [binding] = useBindingsByPreference();
+  if (!binding) return <FirstCompoundSearchScreen />;
+  if (binding.status !== 'active')
+    return (
+      <BindingStatusScreen binding={binding}>
+        <LockedTiles binding={binding} />
+      </BindingStatusScreen>
+    );
+
+  const isStaff = binding.role === 'staff';
+  return (
+    <BindingProvider binding={binding}>
+      <Tabs
+        screenOptions={SCREEN_OPTIONS}
+        tabBar={(props) => <TabBar {...props} isStaff={isStaff} />}
+      >
+        <Tabs.Protected guard={!isStaff} redirectTo="console">
+          <Tabs.Screen name="index" />
+          <Tabs.Screen name="doors" />
+        </Tabs.Protected>
+        <Tabs.Protected guard={isStaff} redirectTo="index">
+          <Tabs.Screen name="console" />
+        </Tabs.Protected>
+        <Tabs.Screen name="me" />
+      </Tabs>
+    </BindingProvider>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Messages } from '../../i18n/messages';
+
+export const privacyMessages = {
+  title: { zh: '隐私政策', en: 'Privacy Policy' },
+  summaryTitle: { zh: '只用于小区服务', en: 'Only for running your compound' },
+  summary: {
+    zh: '您的信息由所在小区的物业处理，保存在物业使用的服务器上。归家没有广告，不出售信息，也不接入第三方统计。',
+    en: 'Your property office handles your information, on the server that it uses. Homeward has no ads, sells nothing and includes no third-party analytics.',
+  },
+  sections: {
+    account: {
+      title: { zh: '账号信息', en: 'Your account' },
+      body: {
+        zh: '手机号用于登录；姓名和房号用于物业核对身份；邮箱可以不填，填写后用于接收验证码和提醒。我们还会记录登录设备的型号，方便您发现陌生设备。',
+        en: 'Your phone number signs you in. Your name and address let the property office confirm who you are. An email address is optional, and receives codes and alerts. We also record the model of each signed-in device, so that you can spot one that isn’t yours.',
+      },
+    },
+    access: {
+      title: { zh: '开门记录', en: 'Door records' },
+      body: {
+        zh: '每次开门都会记录时间、地点、方式和结果，用于小区安全。只有您本人和有权限的物业人员能查看，业主看不到家人或租客的记录。',
+        en: 'For the compound’s safety, each attempt to open a door is recorded with its time, door, method and result. Only you and authorized staff see it. An owner can’t see a family member’s or a tenant’s records.',
+      },
+    },
+    face: {
+      title: { zh: '人脸信息', en: 'Your face' },
+      body: {
+        zh: '人脸照片只在您单独同意后收集（未满 14 周岁需监护人同意），加密保存，物业每次查看都会留下记录。您可以不提供，也可以随时撤回，撤回后照片即被删除。',
+        en: 'We take a face photo only with your separate consent, or a guardian’s for a child under 14. It is stored encrypted, and each time staff view it is logged. You can decline, or withdraw at any time, and the photo is then deleted.',
+      },
+    },
+    device: {
+      title: { zh: '手机权限', en: 'Phone permissions' },
+      body: {
+        zh: '只在您用到相关功能时才申请权限，并会先说明用途。拒绝任何权限都不影响一键开门。',
+        en: 'We ask for a permission only when you use the feature that needs it, and tell you why first. Opening a door with one tap needs none.',
+      },
+    },
+    rights: {
+      title: { zh: '您的权利', en: 'Your rights' },
+      body: {
+        zh: '您可以在“我的”中查看和修改资料、解除房屋绑定、退出其他设备。如需复制信息，或对本政策有疑问，请联系物业。',
+        en: 'Under Me, you can see and correct your details, unlink a home and sign out other devices. For a copy of your information, or with any question, contact your property office.',
+      },
+    },
+  },
+} satisfies Messages;

@@ -1,0 +1,45 @@
+import type { Messages } from './messages';
+
+export const commonMessages = {
+  back: { zh: '返回', en: 'Back' },
+  cancel: { zh: '取消', en: 'Cancel' },
+  close: { zh: '关闭', en: 'Close' },
+  clearSearch: { zh: '清空搜索', en: 'Clear search' },
+  save: { zh: '保存', en: 'Save' },
+  saved: { zh: '已保存', en: 'Saved' },
+  edit: { zh: '编辑', en: 'Edit' },
+  retry: { zh: '重试', en: 'Retry' },
+  loading: { zh: '正在加载', en: 'Loading' },
+  chooseDate: { zh: '请选择日期', en: 'Choose a date' },
+  phoneNumber: { zh: '手机号', en: 'Phone number' },
+  callPerson: { zh: '给{{name}}打电话', en: 'Call {{name}}' },
+  callProperty: { zh: '联系物业', en: 'Call property' },
+  dialerUnavailable: {
+    zh: '这台设备无法拨号，请用电话拨打。',
+    en: 'This device can’t make calls. Dial the number on a phone.',
+  },
+  goBack: { zh: '返回上一页', en: 'Go back' },
+  loadMore: { zh: '加载更多', en: 'Load more' },
+  checkFields: { zh: '请先完善上面标红的内容', en: 'Check the fields marked above' },
+  offline: { zh: '网络未连接', en: 'No connection' },
+  refreshFailed: { zh: '刷新失败', en: 'Couldn’t refresh' },
+  lastUpdated: { zh: '内容更新于 {{time}}', en: 'Last updated {{time}}' },
+  loadFailed: { zh: '加载失败', en: 'Couldn’t load this' },
+  notFound: { zh: '内容不存在', en: 'Nothing here' },
+  notAllowed: { zh: '暂无权限', en: 'Not allowed' },
+  photoFailed: { zh: '照片加载失败，点按重试', en: 'Photo didn’t load. Tap to retry.' },
+  discard: {
+    title: { zh: '放弃已填写的内容？', en: 'Discard your changes?' },
+    message: { zh: '离开后，刚才填写的内容不会保留。', en: 'What you entered won’t be kept.' },
+    confirm: { zh: '放弃', en: 'Discard' },
+    cancel: { zh: '继续填写', en: 'Keep editing' },
+  },
+  permissions: {
+    continue: { zh: '继续', en: 'Continue' },
+    openSettings: { zh: '去系统设置开启', en: 'Open Settings' },
+    camera: {
+      undetermined: { zh: '需要使用相机', en: 'Allow the camera' },
+      denied: { zh: '相机权限未开启', en: 'The camera is turned off' },
+    },
+  },
+} satisfies Messages;

@@ -1,0 +1,122 @@
+import type { Localized, ValidationCode } from '@homeward/contracts/common';
+import type { ClientErrorCode } from '../api/api-error';
+
+export const errorMessages: Record<ClientErrorCode, Localized> = {
+  noResponse: {
+    zh: '连不上服务器，请检查网络后重试。',
+    en: 'No connection. Check your network and try again.',
+  },
+  invalidRequest: {
+    zh: '填写的内容有误，请检查后重试。',
+    en: 'Something in the form isn’t right. Check it and try again.',
+  },
+  unauthenticated: {
+    zh: '登录已失效，请重新登录。',
+    en: 'You’ve been signed out. Please sign in again.',
+  },
+  forbidden: {
+    zh: '您没有这项权限，如有需要请联系物业。',
+    en: 'You don’t have access to this. Ask the property office if you need it.',
+  },
+  notFound: { zh: '内容可能已被处理或删除。', en: 'It may have been handled or removed.' },
+  payloadTooLarge: {
+    zh: '内容太大，请精简后重试。',
+    en: 'That’s too large to send. Try something smaller.',
+  },
+  tooManyRequests: {
+    zh: '操作太频繁，请稍后再试。',
+    en: 'Too many tries. Wait a moment and try again.',
+  },
+  internalError: {
+    zh: '服务暂时不可用，请稍后重试。',
+    en: 'Something went wrong on our side. Try again in a moment.',
+  },
+
+  verificationCodeInvalid: {
+    zh: '验证码不正确或已失效，请核对或重新获取。',
+    en: 'That code is wrong or has expired. Check it, or get a new one.',
+  },
+  resendTooSoon: {
+    zh: '验证码刚刚已发送，请 1 分钟后再试。',
+    en: 'We just sent a code. You can ask for another in a minute.',
+  },
+  dailyCodeLimitReached: {
+    zh: '今天获取验证码的次数已用完，请明天再试。',
+    en: 'You’ve asked for too many codes today. Try again tomorrow.',
+  },
+  emailUnavailable: {
+    zh: '验证码发送失败，请稍后重试。',
+    en: 'We couldn’t send the code. Try again in a moment.',
+  },
+
+  photoInvalid: {
+    zh: '这张照片无法使用，请换一张。',
+    en: 'We can’t use that photo. Try another one.',
+  },
+  photoTooLarge: { zh: '照片太大，请换一张。', en: 'That photo is too large. Try another one.' },
+
+  faceVerificationRequired: {
+    zh: '请拍摄人脸照片，或选择到物业现场核验。',
+    en: 'Take a face photo, or choose to be verified in person.',
+  },
+  endDateRequired: { zh: '请为租客设置到期日。', en: 'Set an end date for the tenant.' },
+  bindingAlreadyExists: {
+    zh: '这套房屋已经绑定或正在审核，无需重复添加。',
+    en: 'This home is already linked, or waiting for approval.',
+  },
+  bindingStatusChanged: {
+    zh: '这条记录刚被其他人处理过，请返回查看最新状态。',
+    en: 'Someone else just changed this. Go back to see the latest.',
+  },
+  tooManyApplications: {
+    zh: '今天提交的申请太多了，请明天再试。',
+    en: 'You’ve sent too many applications today. Try again tomorrow.',
+  },
+  permissionsSetByOwner: {
+    zh: '这套房屋已有业主，权限由业主设置。',
+    en: 'This home has an owner, who sets these permissions.',
+  },
+
+  addressOutsideDeviceSubnets: {
+    zh: '设备地址不在本小区的设备网段内。',
+    en: 'That address is outside this compound’s device network.',
+  },
+
+  requestIdReused: { zh: '请再试一次。', en: 'Please try again.' },
+  unknownCredential: {
+    zh: '没有这个小区的通行权限。',
+    en: 'You’re not allowed to open doors in this compound.',
+  },
+  bindingNotApproved: {
+    zh: '物业审核通过后才能开门。',
+    en: 'You can open doors once the property office approves you.',
+  },
+  bindingSuspended: { zh: '您的门禁权限已暂停。', en: 'Your access is paused.' },
+  bindingExpired: { zh: '您的门禁权限已到期。', en: 'Your access has ended.' },
+  doorNotGranted: { zh: '您没有这扇门的权限。', en: 'You’re not allowed to open this door.' },
+  doorOffline: { zh: '门禁设备已离线。', en: 'The door is offline.' },
+};
+
+export const validationMessages: Record<ValidationCode, Localized> = {
+  required: { zh: '请填写此项', en: 'Please fill this in' },
+  selectionRequired: { zh: '请选择一项', en: 'Please choose one' },
+  dateRequired: { zh: '请选择日期', en: 'Please choose a date' },
+  tooLong: { zh: '内容太长了，请精简一些', en: 'That’s too long. Please shorten it.' },
+  invalidCharacters: {
+    zh: '含有无法使用的字符，请重新输入',
+    en: 'Some characters can’t be used. Please retype it.',
+  },
+  invalidPhoneNumber: { zh: '请输入正确的 11 位手机号', en: 'Enter an 11-digit mobile number' },
+  invalidEmail: { zh: '请输入正确的邮箱地址', en: 'Enter an address like name@example.com' },
+  invalidVerificationCode: { zh: '请输入 6 位数字', en: 'Enter all 6 digits' },
+  invalidRoomNumber: { zh: '请输入房号，如 1203', en: 'Enter a room number, such as 1203' },
+  privacyConsentRequired: {
+    zh: '请先阅读并同意隐私政策',
+    en: 'Please read and accept the privacy policy first',
+  },
+  faceConsentRequired: {
+    zh: '请勾选同意，或改为现场核验',
+    en: 'Give your consent, or choose to be verified in person',
+  },
+  facePhotoRequired: { zh: '请拍摄一张人脸照片', en: 'Please take a face photo' },
+};

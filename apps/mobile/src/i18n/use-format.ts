@@ -1,0 +1,77 @@
+import { formatCalendarDate, type Language, type Localized } from '@homeward/contracts/common';
+import { type Address, formatAddress } from '@homeward/contracts/compounds';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { useTranslation } from 'react-i18next';
+
+/** An ISO 8601 timestamp, epoch milliseconds or a `Date`. It is shown in the phone's time zone. */
+type Time = string | number | Date;
+
+const RELATIVE_DAY_NAMES: Partial<Record<number, Localized>> = {
+  [-1]: { zh: '昨天', en: 'Yesterday' },
+  0: { zh: '今天', en: 'Today' },
+  1: { zh: '明天', en: 'Tomorrow' },
+};
+const MONTH_AND_DAY_PATTERNS: Localized = { zh: 'M月d日', en: 'MMM d' };
+
+export interface Formatters {
+  language: Language;
+  formatAddress: (address: Address) => string;
+  /** Formats a `YYYY-MM-DD` day, with its year. */
+  formatCalendarDate: (calendarDate: string) => string;
+  /** `Today`, `Jan 6` or `Dec 30, 2026`. */
+  formatDay: (time: Time) => string;
+  formatList: (names: string[]) => string;
+  /** `Today 08:12`. */
+  formatDateTime: (time: Time) => string;
+  /** `08:12` today, and the day and time otherwise. It fits inside a sentence. */
+  formatShortTime: (time: Time) => string;
+}
+
+export function toCalendarDate(time: Time): string {
+  return format(time, 'yyyy-MM-dd');
+}
+
+export function formatClockTime(time: Time): string {
+  return format(time, 'HH:mm');
+}
+
+function getDayOffset(time: Time): number {
+  return differenceInCalendarDays(time, Date.now());
+}
+
+function createFormatters(language: Language): Formatters {
+  function formatAbsoluteDay(time: Time): string {
+    return isThisYear(time)
+      ? format(time, MONTH_AND_DAY_PATTERNS[language])
+      : formatCalendarDate(toCalendarDate(time), language);
+  }
+
+  function formatDay(time: Time): string {
+    return RELATIVE_DAY_NAMES[getDayOffset(time)]?.[language] ?? formatAbsoluteDay(time);
+  }
+
+  return {
+    language,
+    formatAddress: (address) => formatAddress(address, language),
+    formatCalendarDate: (calendarDate) => formatCalendarDate(calendarDate, language),
+    formatDay,
+    formatList: (names) => names.join(language === 'zh' ? '、' : ', '),
+    formatDateTime: (time) => `${formatDay(time)} ${formatClockTime(time)}`,
+    formatShortTime: (time) =>
+      getDayOffset(time) === 0
+        ? formatClockTime(time)
+        : `${formatAbsoluteDay(time)} ${formatClockTime(time)}`,
+  };
+}
+
+const FORMATTERS: Localized<Formatters> = {
+  zh: createFormatters('zh'),
+  en: createFormatters('en'),
+};
+
+export function useFormat(): Formatters {
+  const { i18n } = useTranslation();
+  return i18n.language === 'zh' ? FORMATTERS.zh : FORMATTERS.en;
+}

@@ -1,0 +1,56 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../icon';
+import { Column, Row } from '../layout';
+import { Text } from '../text';
+import { useAppTheme } from '../theme';
+import { useAnnouncement } from '../use-announcement';
+
+export function FieldError({ error }: { error: string | undefined }): ReactElement | null {
+  const { sizes } = useAppTheme();
+  useAnnouncement(error);
+  if (!error) return null;
+
+  return (
+    <Row accessible role="alert" gap={6} align="flex-start" style={styles.inset}>
+      <Icon name="alert-circle" color="error" size={sizes.icon - 4} />
+      <Text variant="caption" color="error">
+        {error}
+      </Text>
+    </Row>
+  );
+}
+
+export function Hint({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" style={styles.inset}>
+      {text}
+    </Text>
+  );
+}
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+}
+
+/** A label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldFrameProps & { error?: string }>): ReactElement {
+  return (
+    <Column gap={8}>
+      <Text variant="captionStrong" color="onSurfaceVariant" style={[styles.inset, styles.label]}>
+        {label}
+      </Text>
+      {children}
+      <FieldError error={error} />
+      {hint !== undefined && !error && <Hint text={hint} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: 4 }, label: { paddingTop: 4 } });

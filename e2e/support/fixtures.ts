@@ -1,0 +1,66 @@
+import { type BrowserContext, expect, test as baseTest } from '@playwright/test';
+import type { DemoAccountName } from '../../dev/seed/demo-accounts';
+import { type Backend, startBackend } from './backend';
+import { createPhone } from './phone';
+
+interface PhoneOptions {
+  path?: string;
+  /** See dev/preview/settings.ts. */
+  previewSettings?: object;
+}
+
+interface Fixtures {
+  isLargeText: boolean;
+  backend: Backend;
+  /** Opens the preview in its own browser context, signed in unless `accountName` is null. */
+  openPhone: (
+    accountName: DemoAccountName | null,
+    options?: PhoneOptions,
+  ) => ReturnType<typeof createPhone>;
+}
+
+export const EMPTY_PAGE = { items: [], nextCursor: null };
+
+export const test = baseTest.extend<Fixtures>({
+  isLargeText: [false, { option: true }],
+
+  // Playwright reads a fixture's dependencies from its destructuring pattern.
+  // eslint-disable-next-line no-empty-pattern
+  async backend({}, runTest) {
+    const backend = await startBackend();
+    await runTest(backend);
+    await backend.stop();
+  },
+
+  async openPhone({ browser, backend, locale, isLargeText }, runTest) {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: Error[] = [];
+
+    await runTest(async (accountName, { path = '/', previewSettings } = {}) => {
+      const storedValues = {
+        previewSettings: { apiUrl: backend.apiUrl, ...previewSettings },
+        ':plain:preferences': { isLargeText },
+        ':secure:credentials': {
+          sessionToken: accountName && (await backend.createSessionToken(accountName)),
+        },
+      };
+      const localStorage = Object.entries(storedValues).map(([name, value]) => ({
+        name,
+        value: JSON.stringify(value),
+      }));
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: process.env.PREVIEW_URL, localStorage }] },
+      });
+      contexts.push(context);
+
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error));
+      const phone = await createPhone(page, locale.startsWith('zh') ? 'zh' : 'en');
+      await phone.openPath(path);
+      return phone;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});

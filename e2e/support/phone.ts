@@ -1,0 +1,70 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import type { Language } from '@homeward/contracts/common';
+import { expect, type Page, test } from '@playwright/test';
+import { createInstance } from 'i18next';
+import { SCREENSHOT_DIRECTORY } from './screenshot-index';
+
+// Playwright compiles the app's workspace as CommonJS.
+const require = createRequire(import.meta.url);
+const { CATALOG } = require('../../apps/mobile/src/i18n/catalog');
+const { selectLanguage } = require('../../apps/mobile/src/i18n/messages');
+
+const ANIMATION_DURATION_MS = 350;
+
+/** Writes `artifacts/screenshots/<name>.<variant>.png`. */
+export async function saveScreenshot(page: Page, name: string) {
+  const variant = test.info().project.name.replace('screenshots-', '');
+  await page.mouse.move(0, 0);
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.${variant}.png`) });
+}
+
+/** Drives the app by role and label. A `text` is a message key, or literal text that is no key. */
+export async function createPhone(page: Page, language: Language) {
+  const t = await createInstance().init({
+    lng: language,
+    resources: { [language]: { translation: selectLanguage(CATALOG, language) } },
+    interpolation: { escapeValue: false },
+    nsSeparator: false,
+  });
+
+  /** Matches a control's whole name, or the title with which a row's name starts. */
+  function getControl(role, text: string, values?: object) {
+    const escapedText = t(text, values).replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+    return page.getByRole(role, { name: new RegExp(`^${escapedText}($|[ ,])`) });
+  }
+
+  function getText(text: string, values?: object) {
+    return page.getByText(t(text, values)).filter({ visible: true }).first();
+  }
+
+  return {
+    page,
+    t,
+    getControl,
+    getText,
+    /** Taps the last match, which is the one in an open sheet. */
+    tapButton: (text: string, values?: object) => getControl('button', text, values).last().click(),
+    fillField: (label: string, value: string) =>
+      page.getByLabel(t(label), { exact: true }).filter({ visible: true }).fill(value),
+    waitForText: (text: string, values?: object) => expect(getText(text, values)).toBeVisible(),
+    openPath: (appPath: string) => page.goto(`${process.env.PREVIEW_URL}${appPath}`),
+    setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
+
+    /** Makes matching API requests hang, fail or return `json`, for states that need it. */
+    async overrideApi(pathPattern: string, response: 'pending' | 'failing' | object) {
+      await page.route(new RegExp(`/api/v1/.*${pathPattern}(\\?|$)`), async (route) => {
+        if (response === 'failing') await route.abort();
+        else if (response !== 'pending') await route.fulfill({ json: response });
+      });
+    },
+
+    /** Waits for `text`, then saves a screenshot. */
+    async captureScreen(name: string, text?: string, values?: object) {
+      if (text) await expect(getText(text, values)).toBeVisible();
+      await saveScreenshot(page, name);
+    },
+  };
+}

@@ -39,6 +39,8 @@ test('residents', async ({ openPhone }) => {
   await phone.overrideApi('residents', EMPTY_PAGE);
   await phone.openPath('/console?section=residents');
   await phone.captureScreen('console-residents-empty', 'residents.empty.title');
-  await phone.getControl('tab', 'console.sections.doors').click();
+  await phone.getControl('tab', 'console.sections.tools').click();
+  await phone.captureScreen('console-tools', 'console.toolGroups.security');
+  await phone.tapButton('access.title');
   await phone.captureScreen('console-doors', '南门');
 });

@@ -51,7 +51,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     async startWorkers() {
       const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
       const periodicTasks = FEATURES.flatMap((feature) => feature.periodicTasks ?? []);
-      workers.push(await startJobRunners(context, jobs), startScheduler(context, periodicTasks));
+      workers.push(startJobRunners(context, jobs), startScheduler(context, periodicTasks));
     },
     async close() {
       await http.close();

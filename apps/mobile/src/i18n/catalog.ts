@@ -14,8 +14,9 @@ import { sessionMessages } from '../features/sessions/messages';
 import { settingsMessages } from '../features/settings/messages';
 import { verificationCodeMessages } from '../features/verification-codes/messages';
 import { commonMessages } from './common-messages';
-import { errorMessages, validationMessages } from './error-messages';
+import { errorMessages } from './error-messages';
 import type { Translations } from './messages';
+import { validationMessages } from './validation-messages';
 
 export const CATALOG = {
   access: accessMessages,

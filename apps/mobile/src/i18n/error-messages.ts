@@ -1,4 +1,4 @@
-import type { Localized, ValidationCode } from '@homeward/contracts/common';
+import type { Localized } from '@homeward/contracts/common';
 import type { ClientErrorCode } from '../api/api-error';
 
 export const errorMessages: Record<ClientErrorCode, Localized> = {
@@ -95,28 +95,4 @@ export const errorMessages: Record<ClientErrorCode, Localized> = {
   bindingExpired: { zh: '您的门禁权限已到期。', en: 'Your access has ended.' },
   doorNotGranted: { zh: '您没有这扇门的权限。', en: 'You’re not allowed to open this door.' },
   doorOffline: { zh: '门禁设备已离线。', en: 'The door is offline.' },
-};
-
-export const validationMessages: Record<ValidationCode, Localized> = {
-  required: { zh: '请填写此项', en: 'Please fill this in' },
-  selectionRequired: { zh: '请选择一项', en: 'Please choose one' },
-  dateRequired: { zh: '请选择日期', en: 'Please choose a date' },
-  tooLong: { zh: '内容太长了，请精简一些', en: 'That’s too long. Please shorten it.' },
-  invalidCharacters: {
-    zh: '含有无法使用的字符，请重新输入',
-    en: 'Some characters can’t be used. Please retype it.',
-  },
-  invalidPhoneNumber: { zh: '请输入正确的 11 位手机号', en: 'Enter an 11-digit mobile number' },
-  invalidEmail: { zh: '请输入正确的邮箱地址', en: 'Enter an address like name@example.com' },
-  invalidVerificationCode: { zh: '请输入 6 位数字', en: 'Enter all 6 digits' },
-  invalidRoomNumber: { zh: '请输入房号，如 1203', en: 'Enter a room number, such as 1203' },
-  privacyConsentRequired: {
-    zh: '请先阅读并同意隐私政策',
-    en: 'Please read and accept the privacy policy first',
-  },
-  faceConsentRequired: {
-    zh: '请勾选同意，或改为现场核验',
-    en: 'Give your consent, or choose to be verified in person',
-  },
-  facePhotoRequired: { zh: '请拍摄一张人脸照片', en: 'Please take a face photo' },
 };

@@ -26,6 +26,7 @@ export function Chip({ label, role = 'button', isSelected, onPress }: ChipProps)
   return (
     <Touchable
       role={role}
+      aria-label={label}
       {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
       onPress={onPress}
       style={[styles.chip, { backgroundColor: colors[background] }]}

@@ -33,6 +33,7 @@ export function TileGrid({
       {tiles.map(({ label, icon, tone, badgeCount = 0, onPress }) => (
         <Touchable
           key={label}
+          aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
           disabled={isDisabled}
           onPress={onPress}
           style={[styles.tile, { width }]}

@@ -9,15 +9,13 @@ export function useDialer(): (phoneNumber: string) => void {
   const showToast = useToast();
 
   return (phoneNumber) => {
-    device
-      .openDialer(phoneNumber)
-      .catch(() =>
-        showToast({
-          icon: 'phone-off-outline',
-          tone: 'warning',
-          title: phoneNumber,
-          message: t('common.dialerUnavailable'),
-        }),
-      );
+    device.openDialer(phoneNumber).catch(() =>
+      showToast({
+        icon: 'phone-off-outline',
+        tone: 'warning',
+        title: phoneNumber,
+        message: t('common.dialerUnavailable'),
+      }),
+    );
   };
 }

@@ -6,6 +6,15 @@ import { Screen } from '../../ui/screen';
 import { LargeHeader } from '../../ui/screen-header';
 import { DoorList } from './door-list';
 
+export function StaffDoorsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('access.title')}>
+      <DoorList />
+    </Screen>
+  );
+}
+
 export function OpenDoorScreen(): ReactElement {
   const { t } = useTranslation();
   const historyButton = (

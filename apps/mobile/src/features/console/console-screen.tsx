@@ -28,15 +28,14 @@ function ConsoleHeader(): ReactElement {
 }
 
 export function ConsoleScreen(): ReactElement {
-  const { t } = useTranslation();
   const binding = useBinding();
   const params = useLocalSearchParams();
   const sections = useConsoleSections();
   const currentSection = sections.find(({ name }) => name === params.section) ?? sections[0];
 
-  const options = sections.map(({ name, pendingCount }) => ({
+  const options = sections.map(({ name, label, pendingCount }) => ({
     value: name,
-    label: [t(`console.sections.${name}`), pendingCount].filter(Boolean).join(' '),
+    label: [label, pendingCount].filter(Boolean).join(' '),
   }));
 
   return (

@@ -9,6 +9,12 @@ export const consoleMessages = {
   sections: {
     approvals: { zh: '审核', en: 'Approvals' },
     residents: { zh: '住户', en: 'Residents' },
-    doors: { zh: '门禁', en: 'Doors' },
+    tools: { zh: '更多', en: 'More' },
+  },
+  toolGroups: {
+    security: { zh: '门禁安防', en: 'Security' },
+    service: { zh: '住户服务', en: 'Resident services' },
+    finance: { zh: '财务', en: 'Finance' },
+    administration: { zh: '小区管理', en: 'Administration' },
   },
 } satisfies Messages;

@@ -1,35 +1,26 @@
-import { hasStaffRole, type StaffRole } from '@homeward/contracts/bindings';
-import type { ComponentType } from 'react';
-import { DoorList } from '../access/door-list';
+import { useTranslation } from 'react-i18next';
 import { ApplicationList } from '../approvals/application-list';
 import { useApplicationCount } from '../approvals/queries';
-import { useBinding } from '../bindings/binding-selection';
 import { ResidentList } from '../residents/resident-list';
-import type { consoleMessages } from './messages';
+import { type ConsoleSection, useAllowedEntries } from './entries';
+import { ToolGrid } from './tool-grid';
 
-interface ConsoleSection {
-  name: keyof typeof consoleMessages.sections;
-  /** Null shows the section to all staff. */
-  requiredRole: StaffRole | null;
-  Content: ComponentType;
-  /** The number of items that wait for staff. */
-  pendingCount?: number;
-}
-
-/** Returns the sections that the staff member's roles allow. */
 export function useConsoleSections(): ConsoleSection[] {
-  const { staffRoles } = useBinding();
-  const sections: ConsoleSection[] = [
+  const { t } = useTranslation();
+  return useAllowedEntries<ConsoleSection>([
     {
       name: 'approvals',
+      label: t('console.sections.approvals'),
       requiredRole: 'customerService',
       Content: ApplicationList,
       pendingCount: useApplicationCount(),
     },
-    { name: 'residents', requiredRole: 'customerService', Content: ResidentList },
-    { name: 'doors', requiredRole: null, Content: DoorList },
-  ];
-  return sections.filter(
-    ({ requiredRole }) => !requiredRole || hasStaffRole(staffRoles, requiredRole),
-  );
+    {
+      name: 'residents',
+      label: t('console.sections.residents'),
+      requiredRole: 'customerService',
+      Content: ResidentList,
+    },
+    { name: 'tools', label: t('console.sections.tools'), requiredRole: null, Content: ToolGrid },
+  ]);
 }

@@ -4,7 +4,10 @@ export const navigationMessages = {
   tabs: {
     index: { zh: '首页', en: 'Home' },
     doors: { zh: '开门', en: 'Doors' },
+    community: { zh: '社区', en: 'Community' },
     console: { zh: '工作台', en: 'Console' },
+    scan: { zh: '扫码', en: 'Scan' },
+    'staff-map': { zh: '地图', en: 'Map' },
     me: { zh: '我的', en: 'Me' },
   },
   crash: {

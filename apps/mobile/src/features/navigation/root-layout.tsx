@@ -17,10 +17,10 @@ export function RootLayout(): ReactElement {
         <ToastProvider>
           <Portal.Host>
             <Stack screenOptions={SCREEN_OPTIONS}>
-              <Stack.Protected guard={isSignedIn} redirectTo="/sign-in">
+              <Stack.Protected guard={isSignedIn} redirectTo="sign-in/index">
                 <Stack.Screen name="(signed-in)" />
               </Stack.Protected>
-              <Stack.Protected guard={!isSignedIn} redirectTo="/">
+              <Stack.Protected guard={!isSignedIn} redirectTo="(signed-in)">
                 <Stack.Screen name="sign-in/index" />
                 <Stack.Screen name="sign-in/code" />
               </Stack.Protected>

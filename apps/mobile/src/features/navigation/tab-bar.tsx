@@ -11,14 +11,17 @@ import { Touchable } from '../../ui/touchable';
 const TAB_ICONS = {
   index: 'home-variant',
   doors: 'key-variant',
+  community: 'storefront',
   console: 'view-dashboard',
+  scan: 'qrcode-scan',
+  'staff-map': 'map',
   me: 'account',
 } as const;
 
 type TabName = keyof typeof TAB_ICONS;
 
-const RESIDENT_TABS: TabName[] = ['index', 'doors', 'me'];
-const STAFF_TABS: TabName[] = ['console', 'me'];
+const RESIDENT_TABS: TabName[] = ['index', 'doors', 'community', 'me'];
+const STAFF_TABS: TabName[] = ['console', 'scan', 'staff-map', 'me'];
 
 function TabButton({
   name,
@@ -36,6 +39,7 @@ function TabButton({
   return (
     <Touchable
       role="tab"
+      aria-label={t(`navigation.tabs.${name}`)}
       aria-selected={isSelected}
       onPress={() => navigateToTab(route.key)}
       style={styles.tab}

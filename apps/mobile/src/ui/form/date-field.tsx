@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal } from 'react-native-paper-dates';
 import { toCalendarDate, useFormat } from '../../i18n/use-format';
+import { DayPicker } from './day-picker';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { PickerBox } from './picker-box';
 import type { Field } from './use-form';
@@ -19,13 +19,8 @@ export function DateField({
   ...frameProps
 }: PropsWithChildren<DateFieldProps>): ReactElement {
   const { t } = useTranslation();
-  const { language, formatCalendarDate } = useFormat();
+  const { formatCalendarDate } = useFormat();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  function handleConfirm({ date }: { date: Date | undefined }): void {
-    setIsPickerVisible(false);
-    if (date) field.onChange(toCalendarDate(date));
-  }
 
   return (
     <FieldFrame error={field.error} {...frameProps}>
@@ -39,17 +34,11 @@ export function DateField({
       />
       {children}
       {isPickerVisible && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={language}
+        <DayPicker
           label={frameProps.label}
-          date={field.value ? parseISO(field.value) : undefined}
-          startYear={2000}
-          endYear={2099}
-          startWeekOnMonday
-          onConfirm={handleConfirm}
-          onDismiss={() => setIsPickerVisible(false)}
+          day={field.value ? parseISO(field.value) : undefined}
+          onSelect={(day) => field.onChange(toCalendarDate(day))}
+          onClose={() => setIsPickerVisible(false)}
         />
       )}
     </FieldFrame>

@@ -69,7 +69,8 @@ export function useForm<Values extends object, Output>(
   });
 
   function createField(name: string): Field<unknown> {
-    const { value, error }: FieldMetaProps<unknown> = formik.getFieldMeta(name);
+    const fieldMeta: FieldMetaProps<unknown> = formik.getFieldMeta(name);
+    const { value, error } = fieldMeta;
     const isErrorVisible = error !== undefined && formik.submitCount > 0;
     return {
       value,

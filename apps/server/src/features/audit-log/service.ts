@@ -1,15 +1,7 @@
+import type { AuditAction } from '@homeward/contracts/audit-log';
 import type { Context } from '../../context';
 import type { Actor } from '../../http/authorization';
 import { insertAuditEntry } from './repository';
-
-export type AuditAction =
-  | 'applicationApproved'
-  | 'applicationRejected'
-  | 'facePhotoViewed'
-  | 'residentUpdated'
-  | 'residentSuspended'
-  | 'residentResumed'
-  | 'residentRemoved';
 
 interface AuditEntry {
   action: AuditAction;

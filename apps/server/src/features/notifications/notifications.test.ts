@@ -13,6 +13,7 @@ const server = await startTestServer();
 
 const content = {
   type: 'example',
+  audience: 'resident',
   compoundId: randomUUID(),
   path: '/notices',
   text: {
@@ -92,11 +93,13 @@ it('is emailed while every bulk worker is busy, if it is urgent', async () => {
   const recipients = [];
   let finishSends;
   const stalledSend = new Promise((resolve) => (finishSends = resolve));
-  const emailSender = { sendEmail: ({ to }) => recipients.push(to) && stalledSend };
-  const runners = await startJobRunners(
-    { ...server.context, emailSender },
-    notificationsFeature.jobs,
-  );
+  const emailSender = {
+    sendEmail({ to }) {
+      recipients.push(to);
+      return stalledSend;
+    },
+  };
+  const runners = startJobRunners({ ...server.context, emailSender }, notificationsFeature.jobs);
   server.addCleanup(runners.stop);
   server.addCleanup(() => finishSends('accepted'));
   await notifyUsers(

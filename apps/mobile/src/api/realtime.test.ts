@@ -1,0 +1,69 @@
+import { buildDoor, COMPOUND, generateId } from '@homeward/test/app/builders';
+import { advanceTime, createPhone } from '@homeward/test/app/phone';
+import { buildPage } from '@homeward/test/app/stub-api';
+import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { HEARTBEAT_INTERVAL_MS } from './realtime-client';
+
+const TEXT = { title: 'You’re approved', body: 'Welcome.' };
+const NOTIFICATION = {
+  id: generateId(),
+  type: 'bindingApproved',
+  text: { zh: TEXT, en: TEXT },
+  audience: 'resident',
+  compoundId: COMPOUND.id,
+  path: '/',
+};
+
+async function launchPhone() {
+  const phone = createPhone();
+  await phone.launchApp('/doors');
+  await advanceTime(5_000);
+  return phone;
+}
+
+it('refetches the missed updates after a connection went silent', async () => {
+  const phone = await launchPhone();
+  phone.realtime.silenceOpenSockets();
+  phone.api.stubRoute('GET /bindings/:id/doors', buildPage([buildDoor({ name: 'East gate' })]));
+
+  await advanceTime(3 * HEARTBEAT_INTERVAL_MS);
+
+  expect(screen.getByText('East gate')).toBeOnTheScreen();
+});
+
+it('keeps a connection that answers the heartbeat', async () => {
+  const phone = await launchPhone();
+
+  await advanceTime(3 * HEARTBEAT_INTERVAL_MS);
+
+  expect(phone.realtime.getMessages('authenticate')).toHaveLength(1);
+});
+
+it('refetches only the queries of the changed topic', async () => {
+  const phone = await launchPhone();
+  const earlierRequestCount = phone.api.getRequests().length;
+
+  await phone.receiveEvent({ type: 'dataChanged', topics: ['account'] });
+
+  const newRequests = phone.api.getRequests().slice(earlierRequestCount);
+  expect(newRequests.map((request) => request.route)).toEqual(['GET /account']);
+});
+
+it('shows and acknowledges a notification in the foreground', async () => {
+  const phone = await launchPhone();
+
+  await phone.receiveEvent({ type: 'notification', notification: NOTIFICATION });
+
+  expect(screen.getByText(TEXT.title)).toBeOnTheScreen();
+  expect(phone.realtime.getMessages('acknowledge')).toHaveLength(1);
+});
+
+it('does not acknowledge a notification in the background', async () => {
+  const phone = await launchPhone();
+  AppState.currentState = 'background';
+
+  await phone.receiveEvent({ type: 'notification', notification: NOTIFICATION });
+
+  expect(phone.realtime.getMessages('acknowledge')).toEqual([]);
+});

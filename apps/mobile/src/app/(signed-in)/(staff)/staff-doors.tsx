@@ -1,0 +1,1 @@
+export { StaffDoorsScreen as default } from '../../../features/access/open-door-screen';

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { type ConsoleTool, useAllowedEntries } from './entries';
+
+export function useConsoleTools(): ConsoleTool[] {
+  const { t } = useTranslation();
+  return useAllowedEntries<ConsoleTool>([
+    {
+      group: 'security',
+      label: t('access.title'),
+      icon: 'door-open',
+      path: '/staff-doors',
+      requiredRole: null,
+    },
+  ]);
+}

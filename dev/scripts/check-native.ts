@@ -1,0 +1,98 @@
+// Exports the Android and iOS bundles, and checks their contents, their size and the permissions.
+import { readdir, readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { z } from 'zod';
+import { MOBILE_DIRECTORY, runExpo } from '../expo-cli';
+
+const OUTPUT_DIRECTORY = path.resolve('artifacts/native');
+const MAX_BUNDLE_BYTES = 9_000_000;
+const DEVELOPMENT_SOURCE_PATTERN = /\/(dev|test|e2e)\/|\.test\.|fake|simulator/i;
+const BROWSER_PACKAGE_PATTERN = /\/node_modules\/(react-native-web|react-dom)\//;
+
+const EXPECTED_PERMISSIONS = {
+  android: ['CAMERA', 'INTERNET', 'VIBRATE'],
+  ios: ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription'],
+};
+
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const manifestPermissionSchema = z.object({
+  $: z.object({ 'android:name': z.string(), 'tools:node': z.string().optional() }),
+});
+const nativeConfigSchema = z.object({
+  ios: z.object({ infoPlist: z.record(z.string(), z.unknown()) }),
+  _internal: z.object({
+    modResults: z.object({
+      android: z.object({
+        manifest: z.object({
+          manifest: z.object({ 'uses-permission': z.array(manifestPermissionSchema) }),
+        }),
+      }),
+    }),
+  }),
+});
+
+function reportProblem(problem: string): void {
+  console.error(problem);
+  process.exitCode = 1;
+}
+
+function isDevelopmentSource(source: string): boolean {
+  const pattern = source.includes('/node_modules/')
+    ? BROWSER_PACKAGE_PATTERN
+    : DEVELOPMENT_SOURCE_PATTERN;
+  return pattern.test(source);
+}
+
+async function checkBundle(platform: string): Promise<void> {
+  const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+  const [bundleName = ''] = (await readdir(bundleDirectory)).sort();
+  const bundlePath = path.join(bundleDirectory, bundleName);
+  const { size } = await stat(bundlePath);
+  const { sources } = sourceMapSchema.parse(
+    JSON.parse(await readFile(`${bundlePath}.map`, 'utf8')),
+  );
+
+  console.log(
+    `${platform}: ${bundleName}, ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`,
+  );
+  if (size > MAX_BUNDLE_BYTES)
+    reportProblem(`The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
+  if (!sources.some((source) => source.endsWith('/adapters/native-dependencies.ts'))) {
+    reportProblem(`The ${platform} bundle lacks the native adapters`);
+  }
+  for (const source of sources.filter(isDevelopmentSource)) {
+    reportProblem(`The ${platform} bundle contains ${source}`);
+  }
+}
+
+async function readPermissions(): Promise<typeof EXPECTED_PERMISSIONS> {
+  const { stdout } = await runExpo(['config', '--type', 'introspect', '--json'], {
+    cwd: MOBILE_DIRECTORY,
+  });
+  const { ios, _internal: internal } = nativeConfigSchema.parse(JSON.parse(stdout));
+  return {
+    android: internal.modResults.android.manifest.manifest['uses-permission']
+      .filter((element) => element.$['tools:node'] !== 'remove')
+      .map((element) => element.$['android:name'].replace('android.permission.', '')),
+    ios: Object.keys(ios.infoPlist).filter((key) =>
+      /UsageDescription$|^UIBackgroundModes$/.test(key),
+    ),
+  };
+}
+
+// The Hermes compiler has no build for Linux on Arm.
+const bytecodeFlags =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+await runExpo(['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...bytecodeFlags], {
+  cwd: MOBILE_DIRECTORY,
+  env: { EXPO_PUBLIC_API_URL: 'https://homeward.example' },
+});
+
+const permissions = await readPermissions();
+for (const platform of ['android', 'ios'] as const) {
+  await checkBundle(platform);
+  const [actual, expected] = [permissions, EXPECTED_PERMISSIONS].map((names) =>
+    names[platform].toSorted().join(', '),
+  );
+  if (actual !== expected) reportProblem(`${platform} declares ${actual}; expected ${expected}`);
+}

@@ -1,0 +1,8 @@
+export type AuditAction =
+  | 'applicationApproved'
+  | 'applicationRejected'
+  | 'facePhotoViewed'
+  | 'residentUpdated'
+  | 'residentSuspended'
+  | 'residentResumed'
+  | 'residentRemoved';

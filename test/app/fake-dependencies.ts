@@ -1,0 +1,54 @@
+import { mock } from 'jest-mock-extended';
+import { Fragment, useImperativeHandle } from 'react';
+
+function createMemoryStorage() {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+/** A test sets `status`, and `promptAnswer` for the user's answer to the system prompt. */
+function createFakePermission() {
+  const permission = {
+    status: 'granted',
+    promptAnswer: 'granted',
+    getStatus: async () => permission.status,
+    requestAccess: jest.fn(async () => {
+      permission.status = permission.promptAnswer;
+    }),
+  };
+  return permission;
+}
+
+function FakeFaceCamera({ ref }) {
+  useImperativeHandle(ref, () => ({ takePhoto: async () => 'file:///cache/face.jpg' }));
+  return null;
+}
+
+/** Every dependency of the app except the network. */
+export function createFakeDependencies() {
+  return {
+    config: { apiUrl: 'https://homeward.example' },
+    device: {
+      modelName: 'Test phone',
+      getLanguage: () => 'en',
+      hideSplashScreen: jest.fn(),
+      openDialer: jest.fn(async () => undefined),
+    },
+    haptics: mock(),
+    localFiles: { openFile: async () => new Blob(['content']), deleteFile: jest.fn() },
+    permissions: {
+      camera: createFakePermission(),
+      location: createFakePermission(),
+      openSettings: jest.fn(),
+    },
+    secureStorage: createMemoryStorage(),
+    storage: createMemoryStorage(),
+    FaceCamera: FakeFaceCamera,
+    RootView: Fragment,
+  };
+}

@@ -7,6 +7,7 @@ import {
 } from './browser-adapters';
 import { FakeFaceCamera } from './fake-face-camera';
 import { fakePermissions } from './fake-permissions';
+import { FakeQrScanner } from './fake-qr-scanner';
 import { PhoneFrame } from './phone-frame';
 import { readSettings } from './settings';
 
@@ -14,13 +15,17 @@ export function createPreviewDependencies(): AppDependencies {
   return {
     config: { apiUrl: readSettings().apiUrl },
     device: browserDevice,
+    display: { raiseBrightness: () => () => undefined },
     haptics: { playFeedback: () => undefined },
     localFiles: browserLocalFiles,
     network: browserNetwork,
     permissions: fakePermissions,
+    quickActions: { setActions: () => undefined, subscribeToSelection: () => () => undefined },
     secureStorage: createBrowserStorage('secure'),
+    sharing: { shareText: (text) => Promise.resolve(void window.prompt('Share sheet', text)) },
     storage: createBrowserStorage('plain'),
     FaceCamera: FakeFaceCamera,
+    QrScanner: FakeQrScanner,
     RootView: PhoneFrame,
   };
 }

@@ -33,6 +33,7 @@ export const LAUREL_PLAN: CompoundPlan = {
     name: '桂语兰庭',
     streetAddress: '演示市西湖区桂花路 18 号',
     propertyPhoneNumber: '0571-0000 8800',
+    usesHealthCodes: true,
   },
   buildingNames: ['1', '2', '3', '5', '6', '7', '8'],
   gates: { 南门: 'gate', 东门: 'gate', 地库入口: 'vehicleGate' },

@@ -35,7 +35,7 @@ export type DemoPeople = Record<
   neighbors: Actor[];
 };
 
-function getDateInDays(dayCount: number): string {
+export function getDateInDays(dayCount: number): string {
   return format(addDays(new Date(), dayCount), 'yyyy-MM-dd');
 }
 

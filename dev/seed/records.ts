@@ -6,7 +6,7 @@ import {
   grantDefaultDoors,
   replaceGrantedDoors,
 } from '@homeward/server/features/bindings/door-grant-repository';
-import { getEndsAt } from '@homeward/server/features/bindings/rules';
+import { getEndsAt } from '@homeward/server/features/compounds/calendar';
 import { upsertResidence } from '@homeward/server/features/compounds/repository';
 import { listCompoundDoors } from '@homeward/server/features/doors/repository';
 import { type Insertable, sql } from 'kysely';

@@ -51,6 +51,7 @@ export async function startBackend() {
       return {
         ...client,
         bindingId: binding.id,
+        compoundId: binding.compound.id,
         path: `/bindings/${binding.id}`,
         compoundPath: `/compounds/${binding.compound.id}`,
       };

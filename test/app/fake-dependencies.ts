@@ -39,6 +39,7 @@ export function createFakeDependencies() {
       hideSplashScreen: jest.fn(),
       openDialer: jest.fn(async () => undefined),
     },
+    display: { raiseBrightness: jest.fn(() => jest.fn()) },
     haptics: mock(),
     localFiles: { openFile: async () => new Blob(['content']), deleteFile: jest.fn() },
     permissions: {
@@ -46,9 +47,12 @@ export function createFakeDependencies() {
       location: createFakePermission(),
       openSettings: jest.fn(),
     },
+    quickActions: mock(),
     secureStorage: createMemoryStorage(),
+    sharing: { shareText: jest.fn(async () => undefined) },
     storage: createMemoryStorage(),
     FaceCamera: FakeFaceCamera,
+    QrScanner: jest.fn(() => null),
     RootView: Fragment,
   };
 }

@@ -7,7 +7,10 @@ import type { PeriodicTask } from './jobs/scheduler';
 
 /** Everything that one feature adds to the server. */
 export interface Feature {
+  /** Routes below /api/v1. */
   registerRoutes?: (api: Api, context: ServerContext) => void;
+  /** Web pages, with absolute paths. */
+  registerPages?: (http: Api, context: ServerContext) => void;
   jobs?: RunnableJob[];
   periodicTasks?: PeriodicTask[];
   /** Receives every message of an authenticated WebSocket. */

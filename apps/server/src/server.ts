@@ -35,6 +35,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const authorizer = createAuthorizer(context);
   const http = await createHttpServer(context, authorizer);
   registerRealtimeRoute(http, context, { authorizer, connections, features: FEATURES });
+  for (const feature of FEATURES) feature.registerPages?.(http, context);
   await http.register(
     (api: Api, _options, done) => {
       for (const feature of FEATURES) feature.registerRoutes?.(api, context);

@@ -95,4 +95,34 @@ export const errorMessages: Record<ClientErrorCode, Localized> = {
   bindingExpired: { zh: '您的门禁权限已到期。', en: 'Your access has ended.' },
   doorNotGranted: { zh: '您没有这扇门的权限。', en: 'You’re not allowed to open this door.' },
   doorOffline: { zh: '门禁设备已离线。', en: 'The door is offline.' },
+  personBlocked: {
+    zh: '您的通行权限已被限制，请联系物业。',
+    en: 'Your access is restricted. Please contact the property office.',
+  },
+
+  passPeriodInvalid: {
+    zh: '结束时间不能早于现在，开始时间须在 30 天以内。',
+    en: 'A pass must end in the future, and start within 30 days.',
+  },
+  tooManyPasses: {
+    zh: '生效中的通行证已有 20 张，请先撤销一些。',
+    en: 'You have 20 active passes. Revoke one first.',
+  },
+  tooManyMembers: {
+    zh: '一套房屋最多 20 人，请先移除不再居住的成员。',
+    en: 'A home can have 20 people. Remove someone first.',
+  },
+  suspendedByStaff: {
+    zh: '这位成员是由物业暂停的，请联系物业处理。',
+    en: 'The property office paused this member. Please contact them.',
+  },
+  cardAlreadyEnrolled: {
+    zh: '这张卡已经登记过，请先在原持卡人名下移除。',
+    en: 'This card is already in use. Remove it from its holder first.',
+  },
+  cardBlocked: { zh: '这张卡在黑名单中，不能登记。', en: 'This card is on the block list.' },
+  pairingCodeInvalid: {
+    zh: '配对码不正确或已失效。',
+    en: 'That pairing code is wrong or has expired.',
+  },
 };

@@ -22,4 +22,19 @@ export const validationMessages: Record<ValidationCode, Localized> = {
     en: 'Give your consent, or choose to be verified in person',
   },
   facePhotoRequired: { zh: '请拍摄一张人脸照片', en: 'Please take a face photo' },
+  invalidIdCardNumber: {
+    zh: '身份证号不正确，请核对 18 位号码',
+    en: 'That isn’t a valid ID number. Check all 18 characters.',
+  },
+  invalidCardNumber: {
+    zh: '卡号应为 6 到 32 位数字或字母',
+    en: 'A card number has 6 to 32 digits or letters',
+  },
+  doorRequired: { zh: '请至少选择一扇门', en: 'Choose at least one door' },
+  endBeforeStart: { zh: '结束时间要晚于开始时间', en: 'The end must come after the start' },
+  passTooLong: { zh: '通行证最长 48 小时', en: 'A pass can last up to 48 hours' },
+  identifierRequired: {
+    zh: '请填写手机号或卡号，只有姓名无法识别',
+    en: 'Enter a phone number or a card. A name alone matches nobody.',
+  },
 };

@@ -7,6 +7,10 @@ import type { KeyValueStorage } from '../ports/key-value-storage';
 
 export const credentialsSchema = z.object({
   sessionToken: z.string().nullable().default(null),
+  /** The HMAC key of each binding's QR code, by binding ID. */
+  qrKeys: z.record(z.string(), z.string()).default({}),
+  /** The server's time minus the phone's. */
+  clockOffsetMs: z.number().default(0),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
@@ -15,6 +19,8 @@ export const preferencesSchema = z.object({
   language: languageSchema.nullable().default(null),
   isLargeText: z.boolean().default(false),
   selectedBindingId: z.string().nullable().default(null),
+  /** The door that a guard's scans open. */
+  scanDoorId: z.string().nullable().default(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -12,9 +12,19 @@ import { ApiError } from './api-error';
 /**
  * Who can call a route.
  * - `ownBinding`: `:bindingId` belongs to the caller. `activeBinding`: it is also active.
- * - `anyStaff` or a staff role: the caller is staff of `:compoundId`. An admin has every role.
+ *   `resident`: it also has a residence.
+ * - `anyStaff` or staff roles: the caller is staff of `:compoundId`. An admin has every role.
+ * - `gateUnit`: the bearer token is the key of a paired gate unit.
  */
-type AccessPolicy = 'public' | 'signedIn' | 'ownBinding' | 'activeBinding' | 'anyStaff' | StaffRole;
+type AccessPolicy = 'public' | 'gateUnit' | 'signedIn' | ActorPolicy;
+type ActorPolicy =
+  'ownBinding' | 'activeBinding' | 'resident' | 'anyStaff' | StaffRole | readonly StaffRole[];
+
+export interface AuthenticatedGateUnit {
+  id: string;
+  compoundId: string;
+  doorId: string;
+}
 
 export interface AuthenticatedSession {
   sessionId: string;
@@ -34,7 +44,10 @@ export interface Actor {
   canInviteVisitors: boolean;
 }
 
+export type Resident = Actor & { residenceId: string };
+
 export interface Authorizer {
+  findGateUnit: (gateUnitKey: string) => Promise<AuthenticatedGateUnit | undefined>;
   findSession: (sessionToken: string) => Promise<AuthenticatedSession | undefined>;
   findActorByBinding: (userId: string, bindingId: string) => Promise<Actor | undefined>;
   findStaffActor: (userId: string, compoundId: string) => Promise<Actor | undefined>;
@@ -47,6 +60,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     session: AuthenticatedSession | null;
     actor: Actor | null;
+    gateUnit: AuthenticatedGateUnit | null;
   }
 }
 
@@ -60,6 +74,22 @@ export function getActor(request: FastifyRequest): Actor {
   return request.actor;
 }
 
+export function getResident(request: FastifyRequest): Resident {
+  const { residenceId, ...actor } = getActor(request);
+  if (!residenceId) throw new Error(`Route ${request.routeOptions.url} has no resident`);
+  return { ...actor, residenceId };
+}
+
+export function getGateUnit(request: FastifyRequest): AuthenticatedGateUnit {
+  if (!request.gateUnit) throw new Error(`Route ${request.routeOptions.url} has no gate unit`);
+  return request.gateUnit;
+}
+
+/** Returns undefined for an anonymous request. */
+export function getCallerId({ session, gateUnit }: FastifyRequest): string | undefined {
+  return session?.userId ?? gateUnit?.id;
+}
+
 const scopeParamsSchema = z.object({ bindingId: idSchema, compoundId: idSchema }).partial();
 
 /** Authorization runs before schema validation, so it validates its own parameter. */
@@ -69,38 +99,47 @@ function getIdParam(request: FastifyRequest, name: 'bindingId' | 'compoundId'): 
   return id;
 }
 
-async function requireSession(
+async function authenticateCaller<Caller>(
   request: FastifyRequest,
-  authorizer: Authorizer,
-): Promise<AuthenticatedSession> {
-  const sessionToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const session = sessionToken && (await authorizer.findSession(sessionToken));
-  if (!session) throw new ApiError('unauthenticated', 'Authorization has no valid session token');
-  return session;
+  findCaller: (token: string) => Promise<Caller | undefined>,
+): Promise<Caller> {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const caller = token ? await findCaller(token) : undefined;
+  if (!caller) throw new ApiError('unauthenticated', 'Authorization has no valid bearer token');
+  return caller;
+}
+
+function satisfiesPolicy(actor: Actor, policy: ActorPolicy): boolean {
+  if (policy === 'ownBinding') return true;
+  if (actor.status !== 'active') return false;
+  if (policy === 'activeBinding' || policy === 'anyStaff') return true;
+  if (policy === 'resident') return actor.residenceId !== null;
+  return [policy].flat().some((role) => hasStaffRole(actor.staffRoles, role));
 }
 
 async function requireActor(
   request: FastifyRequest,
   authorizer: Authorizer,
-  policy: Exclude<AccessPolicy, 'public' | 'signedIn'>,
+  policy: ActorPolicy,
 ): Promise<Actor> {
   const { userId } = getSession(request);
-
-  if (policy === 'ownBinding' || policy === 'activeBinding') {
-    const actor = await authorizer.findActorByBinding(userId, getIdParam(request, 'bindingId'));
-    if (actor && (policy === 'ownBinding' || actor.status === 'active')) return actor;
-  } else {
-    const actor = await authorizer.findStaffActor(userId, getIdParam(request, 'compoundId'));
-    const isActive = actor?.status === 'active';
-    if (isActive && (policy === 'anyStaff' || hasStaffRole(actor.staffRoles, policy))) return actor;
-  }
-  throw new ApiError('forbidden', `The caller does not satisfy the access policy ${policy}`);
+  const isBindingPolicy =
+    policy === 'ownBinding' || policy === 'activeBinding' || policy === 'resident';
+  const actor = isBindingPolicy
+    ? await authorizer.findActorByBinding(userId, getIdParam(request, 'bindingId'))
+    : await authorizer.findStaffActor(userId, getIdParam(request, 'compoundId'));
+  if (actor && satisfiesPolicy(actor, policy)) return actor;
+  throw new ApiError(
+    'forbidden',
+    `The caller does not satisfy the access policy ${String(policy)}`,
+  );
 }
 
 /** Denies by default: registering a route without `config.access` stops startup. */
 export function registerAuthorization(http: FastifyInstance, authorizer: Authorizer): void {
   http.decorateRequest('session', null);
   http.decorateRequest('actor', null);
+  http.decorateRequest('gateUnit', null);
 
   http.addHook('onRoute', (route) => {
     if (!route.config?.access) throw new Error(`Route ${route.url} must declare config.access`);
@@ -110,7 +149,11 @@ export function registerAuthorization(http: FastifyInstance, authorizer: Authori
     const policy = request.routeOptions.config.access;
     if (!policy) throw new ApiError('notFound', `No route matches this ${request.method} request`);
     if (policy === 'public') return;
-    request.session = await requireSession(request, authorizer);
+    if (policy === 'gateUnit') {
+      request.gateUnit = await authenticateCaller(request, authorizer.findGateUnit);
+      return;
+    }
+    request.session = await authenticateCaller(request, authorizer.findSession);
     if (policy !== 'signedIn') request.actor = await requireActor(request, authorizer, policy);
   });
 }

@@ -14,7 +14,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { type Authorizer, registerAuthorization } from './authorization';
+import { type Authorizer, getCallerId, registerAuthorization } from './authorization';
 import { handleError } from './error-handler';
 
 const MAX_JSON_BODY_BYTES = 128 * 1024;
@@ -68,9 +68,9 @@ export async function createHttpServer(
   await http.register(rateLimit, {
     hook: 'preParsing',
     timeWindow: '1 minute',
-    keyGenerator: (request) => request.session?.userId ?? request.ip,
+    keyGenerator: (request) => getCallerId(request) ?? request.ip,
     max: (request) =>
-      config.requestsPerMinute * (request.session ? 1 : SHARED_ADDRESS_LIMIT_FACTOR),
+      config.requestsPerMinute * (getCallerId(request) ? 1 : SHARED_ADDRESS_LIMIT_FACTOR),
   });
   await http.register(multipart);
   await http.register(swagger, {

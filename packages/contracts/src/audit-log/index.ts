@@ -5,4 +5,15 @@ export type AuditAction =
   | 'residentUpdated'
   | 'residentSuspended'
   | 'residentResumed'
-  | 'residentRemoved';
+  | 'residentRemoved'
+  | 'cardApproved'
+  | 'cardRejected'
+  | 'cardEnrolled'
+  | 'cardRemoved'
+  | 'healthCodeUpdated'
+  | 'personBlocked'
+  | 'personAllowed'
+  | 'personEntryUpdated'
+  | 'personEntryRemoved'
+  | 'gateUnitAdded'
+  | 'gateUnitRevoked';

@@ -34,6 +34,15 @@ export const ERROR_STATUS_CODES = {
   bindingExpired: 403,
   doorNotGranted: 403,
   doorOffline: 403,
+  personBlocked: 403,
+
+  passPeriodInvalid: 400,
+  tooManyPasses: 409,
+  tooManyMembers: 409,
+  suspendedByStaff: 409,
+  cardAlreadyEnrolled: 409,
+  cardBlocked: 409,
+  pairingCodeInvalid: 400,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;

@@ -14,6 +14,12 @@ export const validationCodeSchema = z.enum([
   'privacyConsentRequired',
   'faceConsentRequired',
   'facePhotoRequired',
+  'invalidIdCardNumber',
+  'invalidCardNumber',
+  'doorRequired',
+  'endBeforeStart',
+  'passTooLong',
+  'identifierRequired',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../common';
+import { idSchema, reportAs, timestampSchema } from '../common';
 
 const MAX_DOOR_COUNT = 1000;
 
 export const doorReferenceSchema = z.object({ doorId: idSchema });
 
 export const doorIdsSchema = z.array(idSchema).max(MAX_DOOR_COUNT);
+export const requiredDoorIdsSchema = doorIdsSchema.min(1, reportAs('doorRequired'));
 
 /** `door` is a building's door, `gate` a pedestrian gate and `vehicleGate` a barrier. */
 export const doorKindSchema = z.enum(['door', 'gate', 'vehicleGate']);

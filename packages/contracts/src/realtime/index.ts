@@ -16,7 +16,11 @@ export type Topic =
   | 'applications'
   | 'residents'
   | 'doors'
-  | 'openEvents';
+  | 'openEvents'
+  | 'credentials'
+  | 'visitorPasses'
+  | 'personLists'
+  | 'gateUnits';
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticate'), sessionToken: z.string() }),

@@ -9,10 +9,43 @@ const denialReasons: Record<DenialReason, Localized> = {
   bindingExpired: { zh: '权限已到期', en: 'Access ended' },
   doorNotGranted: { zh: '没有这扇门的权限', en: 'No access to this door' },
   doorOffline: { zh: '设备离线', en: 'Door offline' },
+  personBlocked: { zh: '已被限制通行', en: 'Access restricted' },
+  passRevoked: { zh: '通行证已撤销', en: 'Pass revoked' },
+  passNotStarted: { zh: '通行证未到生效时间', en: 'Pass not started yet' },
+  passExpired: { zh: '通行证已过期', en: 'Pass expired' },
+  passLimitReached: { zh: '通行证次数已用完', en: 'Pass used up' },
+  passwordSuspended: { zh: '密码错误次数过多', en: 'Too many wrong passwords' },
+  healthCodeRed: { zh: '健康码为红码', en: 'Red health code' },
+  healthCodeUnconfirmed: {
+    zh: '健康码非绿码，请改用其他方式',
+    en: 'Health code not green. Use another way in.',
+  },
+  cardNotVerified: { zh: '身份证尚未核验', en: 'ID card not verified' },
+  methodDisabled: { zh: '这种开门方式已关闭', en: 'This way in is turned off' },
 };
 
 export const accessMessages = {
   title: { zh: '开门', en: 'Open Door' },
+  tabs: {
+    tap: { zh: '一键', en: 'One tap' },
+    qr: { zh: '二维码', en: 'QR code' },
+    password: { zh: '密码', en: 'Password' },
+    cards: { zh: '卡证', en: 'Cards' },
+  },
+  log: {
+    title: { zh: '通行记录', en: 'Entry log' },
+    door: { zh: '门', en: 'Door' },
+    method: { zh: '方式', en: 'Method' },
+    result: { zh: '结果', en: 'Result' },
+    date: { zh: '按日期查看', en: 'Go to a date' },
+    until: { zh: '{{date}}及之前', en: 'Up to {{date}}' },
+    emptyTitle: { zh: '没有通行记录', en: 'No entries' },
+    emptyMessage: {
+      zh: '每次开门和被拒绝的尝试都会记在这里。',
+      en: 'Each opened door and each refused try is listed here.',
+    },
+    clearFilters: { zh: '清除筛选', en: 'Clear filters' },
+  },
   actions: {
     idle: { zh: '开门', en: 'Open' },
     opening: { zh: '开门中', en: 'Opening' },
@@ -37,6 +70,7 @@ export const accessMessages = {
   },
   history: {
     title: { zh: '开门记录', en: 'History' },
+    visitor: { zh: '访客 {{name}}', en: 'Visitor: {{name}}' },
     recent: { zh: '最近开门', en: 'Recent' },
     emptyTitle: { zh: '还没有开门记录', en: 'No doors opened yet' },
     emptyMessage: {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/badge';
 import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { DOOR_ICONS } from '../doors/door-labels';
 
@@ -14,7 +15,14 @@ const RESULT_TONES: Record<OpenResult, Tone> = {
   timeout: 'warning',
 };
 
-export function OpenEventRow({ event, time }: { event: OpenEvent; time: string }): ReactElement {
+interface OpenEventRowProps {
+  event: OpenEvent;
+  time: string;
+  /** Whose credential it was, for staff. */
+  holder?: string;
+}
+
+export function OpenEventRow({ event, time, holder }: OpenEventRowProps): ReactElement {
   const { t } = useTranslation();
   const { result, denialReason } = event;
   const details = [
@@ -30,6 +38,17 @@ export function OpenEventRow({ event, time }: { event: OpenEvent; time: string }
       title={event.doorName}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={<Badge tone={RESULT_TONES[result]} label={t(`access.results.${result}`)} />}
-    />
+    >
+      {event.visitorName !== null && (
+        <Text variant="caption" color="info">
+          {t('access.history.visitor', { name: event.visitorName })}
+        </Text>
+      )}
+      {Boolean(holder) && (
+        <Text variant="caption" color="onSurface">
+          {holder}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import {
   createContext,
   type PropsWithChildren,
@@ -9,8 +9,9 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
-import { FixedContent } from '../../ui/screen';
-import { useCallProperty } from '../bindings/binding-selection';
+import { Button } from '../../ui/button';
+import { ButtonRow, FixedContent } from '../../ui/screen';
+import { useBinding, useCallProperty } from '../bindings/binding-selection';
 import type { OpenFailure } from './queries';
 
 type DoorFailure = OpenFailure & { doorName: string };
@@ -27,6 +28,9 @@ export function useReportOpenFailure(): ReportFailure {
 function OpenFailureBanner({ failure }: { failure: DoorFailure }): ReactElement {
   const { t } = useTranslation();
   const { doorName } = failure;
+  // A gate unit has its own connection. It cannot help with a refusal or a faulty door.
+  const hasAlternatives =
+    useBinding().role !== 'staff' && ['noConnection', 'unconfirmed'].includes(failure.kind);
   const titleKey = failure.kind === 'unconfirmed' ? 'unconfirmedTitle' : 'title';
 
   return (
@@ -41,7 +45,28 @@ function OpenFailureBanner({ failure }: { failure: DoorFailure }): ReactElement 
           : t(`access.failure.${failure.kind}`)
       }
       action={{ label: t('common.callProperty'), onPress: useCallProperty() }}
-    />
+    >
+      {hasAlternatives && (
+        <ButtonRow>
+          <Button
+            isCompact
+            fill
+            tone="surface"
+            icon="qrcode"
+            label={t('access.tabs.qr')}
+            onPress={() => router.navigate('/doors?tab=qr')}
+          />
+          <Button
+            isCompact
+            fill
+            tone="surface"
+            icon="dialpad"
+            label={t('access.tabs.password')}
+            onPress={() => router.navigate('/doors?tab=password')}
+          />
+        </ButtonRow>
+      )}
+    </Banner>
   );
 }
 

@@ -1,4 +1,9 @@
-import { DOOR_OPEN_TIMEOUT_MS, type OpenEvent } from '@homeward/contracts/access';
+import {
+  DOOR_OPEN_TIMEOUT_MS,
+  type OpenEvent,
+  type OpenEventFilter,
+  type StaffOpenEvent,
+} from '@homeward/contracts/access';
 import { onlineManager } from '@tanstack/react-query';
 import { nanoid } from 'nanoid';
 import { type ApiClient, getData } from '../../api/api-client';
@@ -6,7 +11,7 @@ import { type ClientErrorCode, getErrorCode } from '../../api/api-error';
 import { type PagedQuery, PAGINATION } from '../../api/query-types';
 import { runWithTimeout } from '../../api/timeout';
 import { useServices } from '../../services/services';
-import { useBindingPath } from '../bindings/binding-selection';
+import { useBindingPath, useCompoundPath } from '../bindings/binding-selection';
 
 /** After `unconfirmed` the door may have opened. */
 export type OpenFailure =
@@ -38,6 +43,17 @@ export async function sendOpenRequest(
       ? { kind: 'unconfirmed' }
       : { kind: 'refused', code };
   }
+}
+
+/** The server pushes no event for each open, so the list is fetched again whenever it appears. */
+export function useCompoundOpenEvents(filter: OpenEventFilter): PagedQuery<StaffOpenEvent> {
+  const { useInfiniteQuery } = useServices().apiQueries;
+  return useInfiniteQuery(
+    'get',
+    '/api/v1/compounds/{compoundId}/open-events',
+    { params: { path: useCompoundPath(), query: filter } },
+    { ...PAGINATION, staleTime: 0 },
+  );
 }
 
 export function useOpenEvents(): PagedQuery<OpenEvent> {

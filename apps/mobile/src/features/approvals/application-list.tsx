@@ -10,6 +10,8 @@ import { QueryList } from '../../ui/query-list';
 import { StateView } from '../../ui/state-view';
 import { useFormat } from '../../i18n/use-format';
 import { ROLE_TONES, useDescribeBinding } from '../bindings/binding-labels';
+import { CardVerificationsLink } from '../cards/card-verifications';
+import { useCardVerificationCount } from '../cards/queries';
 import { useApplications } from './queries';
 
 function ApplicationRow({ application }: { application: Application }): ReactElement {
@@ -49,6 +51,7 @@ export function ApplicationList(): ReactElement {
   return (
     <QueryList
       query={useApplications()}
+      header={useCardVerificationCount() > 0 && <CardVerificationsLink />}
       getSectionTitle={(application) => formatDay(application.createdAt)}
       renderItem={(application) => <ApplicationRow application={application} />}
       emptyState={

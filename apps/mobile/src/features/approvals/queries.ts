@@ -15,7 +15,7 @@ export function useApplications(): PagedQuery<Application> {
   );
 }
 
-export function useApplicationCount(): number | undefined {
+export function useApplicationCount(): number {
   const { apiQueries } = useServices();
   const { data } = useQuery(
     apiQueries.queryOptions(
@@ -28,7 +28,7 @@ export function useApplicationCount(): number | undefined {
       },
     ),
   );
-  return data?.count;
+  return data?.count ?? 0;
 }
 
 export function useApplication(bindingId: string): Query<Application> {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ApplicationList } from '../approvals/application-list';
 import { useApplicationCount } from '../approvals/queries';
+import { useCardVerificationCount } from '../cards/queries';
+import { PersonLists } from '../person-lists/person-lists';
 import { ResidentList } from '../residents/resident-list';
 import { type ConsoleSection, useAllowedEntries } from './entries';
 import { ToolGrid } from './tool-grid';
@@ -13,7 +15,7 @@ export function useConsoleSections(): ConsoleSection[] {
       label: t('console.sections.approvals'),
       requiredRole: 'customerService',
       Content: ApplicationList,
-      pendingCount: useApplicationCount(),
+      pendingCount: useApplicationCount() + useCardVerificationCount(),
     },
     {
       name: 'residents',
@@ -21,6 +23,7 @@ export function useConsoleSections(): ConsoleSection[] {
       requiredRole: 'customerService',
       Content: ResidentList,
     },
+    { name: 'people', label: t('personLists.title'), requiredRole: 'guard', Content: PersonLists },
     { name: 'tools', label: t('console.sections.tools'), requiredRole: null, Content: ToolGrid },
   ]);
 }

@@ -11,5 +11,19 @@ export function useConsoleTools(): ConsoleTool[] {
       path: '/staff-doors',
       requiredRole: null,
     },
+    {
+      group: 'security',
+      label: t('access.log.title'),
+      icon: 'history',
+      path: '/open-events',
+      requiredRole: 'guard',
+    },
+    {
+      group: 'administration',
+      label: t('gateUnits.title'),
+      icon: 'doorbell-video',
+      path: '/gate-units',
+      requiredRole: 'admin',
+    },
   ]);
 }

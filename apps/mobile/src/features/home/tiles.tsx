@@ -20,6 +20,18 @@ function useDoorTiles(): Tile[] {
       onPress: () => router.navigate('/doors'),
     },
     {
+      label: t('visitors.title'),
+      icon: 'account-clock-outline',
+      tone: 'primary',
+      onPress: () => router.push('/visitors'),
+    },
+    {
+      label: t('household.title'),
+      icon: 'account-group-outline',
+      tone: 'primary',
+      onPress: () => router.push('/household'),
+    },
+    {
       label: t('access.history.title'),
       icon: 'history',
       tone: 'primary',

@@ -4,11 +4,16 @@ import { BindingProvider, useBindingsByPreference } from '../bindings/binding-se
 import { BindingStatusScreen } from '../bindings/binding-status-screen';
 import { FirstCompoundSearchScreen } from '../compounds/compound-search-screen';
 import { LockedTiles } from '../home/tiles';
+import { useQrKeySync } from '../qr-codes/queries';
 import { SCREEN_OPTIONS } from './screen-options';
 import { TabBar } from './tab-bar';
+import { useQuickActions } from './use-quick-actions';
 
 export function TabsLayout(): ReactElement {
   const [binding] = useBindingsByPreference();
+  useQrKeySync();
+  useQuickActions();
+
   if (!binding) return <FirstCompoundSearchScreen />;
   if (binding.status !== 'active')
     return (
@@ -30,6 +35,7 @@ export function TabsLayout(): ReactElement {
         </Tabs.Protected>
         <Tabs.Protected guard={isStaff} redirectTo="index">
           <Tabs.Screen name="console" />
+          <Tabs.Screen name="scan" />
         </Tabs.Protected>
         <Tabs.Screen name="me" />
       </Tabs>

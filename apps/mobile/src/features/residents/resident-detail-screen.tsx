@@ -7,7 +7,9 @@ import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { MemberAccessDetails, MemberStatusActions } from '../bindings/member-access';
 import { MemberCard } from '../bindings/member-card';
+import { ResidentCardsSection } from '../cards/resident-cards-section';
 import { useCompoundDoors } from '../doors/queries';
+import { ResidentHealthCodeCard } from '../health-codes/health-code-cards';
 import { useChangeResidentStatus, useResident } from './queries';
 
 function ResidentDetails({ resident }: { resident: ResidentDetail }): ReactElement {
@@ -22,6 +24,8 @@ function ResidentDetails({ resident }: { resident: ResidentDetail }): ReactEleme
     <>
       <MemberCard member={resident} />
       <MemberAccessDetails member={resident} doorNames={doors?.map((door) => door.name)} />
+      <ResidentHealthCodeCard bindingId={resident.id} />
+      <ResidentCardsSection bindingId={resident.id} />
       <MemberStatusActions
         member={resident}
         name={resident.displayName ?? t('accounts.unnamed')}

@@ -3,7 +3,6 @@ import type { ResidentDetail } from '@homeward/contracts/residents';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MultipleChoiceField } from '../../ui/form/chip-fields';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
 import { QueryGate } from '../../ui/query-content';
@@ -16,6 +15,7 @@ import {
   TermsFields,
   toRequestedTerms,
 } from '../bindings/terms-fields';
+import { DoorChoiceField } from '../doors/door-choice-field';
 import { useCompoundDoors } from '../doors/queries';
 import { useResident, useUpdateResident } from './queries';
 
@@ -51,11 +51,10 @@ function ResidentForm({
     <FormScreen title={t('residents.editTitle')} form={form} submitLabel={t('common.save')}>
       <MemberCard member={resident} />
       <TermsFields form={form} editableTerms={editableTerms} />
-      <MultipleChoiceField
+      <DoorChoiceField
         field={form.fields.doorIds}
-        label={t('bindings.terms.doors')}
         hint={ownerDoorIds ? t('residents.ownerDoorsHint') : ownerHint}
-        options={grantableDoors.map(({ id, name }) => ({ value: id, label: name }))}
+        doors={grantableDoors}
       />
     </FormScreen>
   );

@@ -12,7 +12,13 @@ import { StateView } from '../../ui/state-view';
 import { BindingStatusBadge, ROLE_TONES, useDescribeBinding } from '../bindings/binding-labels';
 import { useResidents } from './queries';
 
-function ResidentRow({ resident }: { resident: Resident }): ReactElement {
+function ResidentRow({
+  resident,
+  onPress,
+}: {
+  resident: Resident;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const describeBinding = useDescribeBinding();
   const name = resident.displayName ?? t('accounts.unnamed');
@@ -23,12 +29,16 @@ function ResidentRow({ resident }: { resident: Resident }): ReactElement {
       title={name}
       subtitle={describeBinding(resident)}
       trailing={resident.status !== 'active' && <BindingStatusBadge status={resident.status} />}
-      onPress={() => router.push(`/residents/${resident.id}`)}
+      onPress={onPress}
     />
   );
 }
 
-export function ResidentList(): ReactElement {
+export function ResidentSearch({
+  onSelect,
+}: {
+  onSelect: (resident: Resident) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
@@ -50,7 +60,7 @@ export function ResidentList(): ReactElement {
     >
       <Button
         label={t('residents.empty.action')}
-        onPress={() => router.setParams({ section: 'approvals' })}
+        onPress={() => router.dismissTo('/console?section=approvals')}
       />
     </StateView>
   );
@@ -62,9 +72,15 @@ export function ResidentList(): ReactElement {
       </FixedContent>
       <QueryList
         query={useResidents(search)}
-        renderItem={(resident) => <ResidentRow resident={resident} />}
+        renderItem={(resident) => (
+          <ResidentRow resident={resident} onPress={() => onSelect(resident)} />
+        )}
         emptyState={search ? noMatchState : noResidentsState}
       />
     </>
   );
+}
+
+export function ResidentList(): ReactElement {
+  return <ResidentSearch onSelect={({ id }) => router.push(`/residents/${id}`)} />;
 }

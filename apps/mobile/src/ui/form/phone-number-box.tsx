@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../text';
 import { createStyles } from '../theme';
+import { FieldFrame } from './field-frame';
 import { TextBox, type TextBoxProps } from './text-box';
 import type { Field } from './use-form';
 
@@ -30,6 +31,21 @@ export function PhoneNumberBox({
       hasError={Boolean(field.error)}
       {...boxProps}
     />
+  );
+}
+
+export function PhoneNumberField({
+  field,
+  hint,
+}: {
+  field: Field<string>;
+  hint?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FieldFrame label={t('common.phoneNumber')} hint={hint} error={field.error}>
+      <PhoneNumberBox field={field} />
+    </FieldFrame>
   );
 }
 

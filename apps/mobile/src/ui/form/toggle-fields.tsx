@@ -55,7 +55,8 @@ export function SwitchRow({ field, isDisabled, ...rowProps }: SwitchRowProps): R
   const { colors } = useAppTheme();
   const control = (
     <Switch
-      aria-label={rowProps.title}
+      accessible
+      accessibilityLabel={rowProps.title}
       value={field.value}
       onValueChange={field.onChange}
       disabled={isDisabled}

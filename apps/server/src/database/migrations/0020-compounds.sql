@@ -5,6 +5,7 @@ create table compounds (
   time_zone text not null default 'Asia/Shanghai',
   property_phone_number text not null,
   requires_face boolean not null default false,
+  uses_health_codes boolean not null default false,
   device_subnets cidr[] not null
 );
 
@@ -36,6 +37,8 @@ create table residences (
   unique (unit_id, room_number),
   unique (compound_id, id)
 );
+
+create index on residences (compound_id) where room_number ~ '[^0-9]';
 
 -- The property's own record of ownership. It exists whether or not the owner uses the app.
 create table roster_owners (

@@ -21,3 +21,4 @@ create table unit_default_doors (
   foreign key (compound_id, unit_id) references units (compound_id, id) on delete cascade,
   foreign key (compound_id, door_id) references doors (compound_id, id) on delete cascade
 );
+create index on unit_default_doors (door_id);

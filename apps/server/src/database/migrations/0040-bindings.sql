@@ -13,6 +13,11 @@ create table bindings (
   room_number text,
   residence_id uuid,
   owner_binding_id uuid,
+  -- The name that the owner gave the member. The household sees it instead of the account's name.
+  member_name text,
+  lives_in_residence boolean not null default true,
+  is_suspended_by_owner boolean not null default false,
+  qr_key_version integer not null default 0,
   staff_roles text[] not null default '{}',
   can_pay boolean not null default false,
   can_invite_visitors boolean not null default false,

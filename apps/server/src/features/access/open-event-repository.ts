@@ -1,9 +1,6 @@
-import type { openEventSchema, OpenResult } from '@homeward/contracts/access';
-import type { Page, PageQuery } from '@homeward/contracts/common';
+import type { DenialReason, OpenResult } from '@homeward/contracts/access';
 import { type Insertable, type Selectable, sql } from 'kysely';
-import type { z } from 'zod';
 import type { Database } from '../../database/database';
-import { fetchPage } from '../../database/pagination';
 import type { OpenEvents } from '../../database/schema.generated';
 
 export interface RequestKey {
@@ -27,9 +24,9 @@ export function insertOpenEvent(
 export async function updateOpenResult(
   database: Database,
   eventId: string,
-  result: OpenResult,
+  outcome: { result: OpenResult; denialReason?: DenialReason },
 ): Promise<void> {
-  await database.updateTable('openEvents').set({ result }).where('id', '=', eventId).execute();
+  await database.updateTable('openEvents').set(outcome).where('id', '=', eventId).execute();
 }
 
 export function getEventOfRequest(
@@ -53,25 +50,4 @@ export async function timeOutPendingEvents(
     .where('result', '=', sql.lit('pending'))
     .where('occurredAt', '<', occurredBefore)
     .execute();
-}
-
-export function listBindingOpenEvents(
-  database: Database,
-  bindingId: string,
-  pageQuery: PageQuery,
-): Promise<Page<z.output<typeof openEventSchema>>> {
-  const query = database
-    .selectFrom('openEvents')
-    .innerJoin('doors', 'doors.id', 'openEvents.doorId')
-    .select([
-      'openEvents.id',
-      'doors.name as doorName',
-      'doors.kind as doorKind',
-      'method',
-      'result',
-      'denialReason',
-      'occurredAt',
-    ])
-    .where('bindingId', '=', bindingId);
-  return fetchPage(query, 'openEvents.id', pageQuery);
 }

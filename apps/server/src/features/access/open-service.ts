@@ -6,6 +6,7 @@ import { ApiError } from '../../http/api-error';
 import type { DoorCommandResult } from '../../ports/door-controller';
 import type { ControlledDoor } from '../doors/controller-repository';
 import { sendOpenCommand } from '../doors/controller-service';
+import { releaseEntry, reserveEntry } from '../visitor-passes/entry-repository';
 import type { OpenDeadline } from './deadline';
 import {
   getEventOfRequest,
@@ -14,7 +15,7 @@ import {
   timeOutPendingEvents,
   updateOpenResult,
 } from './open-event-repository';
-import { type AccessRequest, evaluateAccess } from './rules';
+import { type AccessRequest, evaluateAccess, type Holder } from './rules';
 
 const RESULT_POLL_INTERVAL_MS = 50;
 const ABANDONED_EVENT_AGE_SECONDS = 15;
@@ -60,19 +61,46 @@ async function waitForFirstOutcome(
   return { result: 'timeout' };
 }
 
+function getHolderColumns(
+  holder: Holder | undefined,
+): Record<'bindingId' | 'passId' | 'hostBindingId' | 'personEntryId', string | null> {
+  return {
+    bindingId: holder?.kind === 'binding' ? holder.id : null,
+    passId: holder?.kind === 'visitorPass' ? holder.id : null,
+    hostBindingId: holder?.kind === 'visitorPass' ? holder.bindingId : null,
+    personEntryId: holder?.kind === 'allowListEntry' ? holder.id : null,
+  };
+}
+
+/** Reserves a visitor's entry first, and returns it if the door certainly did not open. */
+async function admitHolder(
+  context: OpenContext,
+  { door, holder, deadline }: OpenAttempt,
+): Promise<OpenOutcome> {
+  const { passId } = getHolderColumns(holder);
+  if (passId && !(await reserveEntry(context.database, passId)))
+    return { result: 'denied', denialReason: 'passLimitReached' };
+
+  const result = deadline.isClientWaiting()
+    ? COMMAND_OUTCOMES[await sendOpenCommand(context, door, deadline.signal)]
+    : 'failed';
+  if (passId && result === 'failed') await releaseEntry(context.database, passId);
+  return { result };
+}
+
 /**
  * Commits the open event before it sends the command, so every command has an event. Only the
  * request that inserted the event sends a command, and nothing sends it again.
  */
 export async function openDoor(context: OpenContext, attempt: OpenAttempt): Promise<OpenOutcome> {
-  const { door, deadline } = attempt;
+  const { door, holder } = attempt;
   const occurredAt = context.clock.now();
   const denialReason = evaluateAccess(attempt, occurredAt);
 
   const event = await insertOpenEvent(context.database, {
     compoundId: door.compoundId,
     doorId: door.id,
-    bindingId: attempt.binding?.id ?? null,
+    ...getHolderColumns(holder),
     requesterId: attempt.requesterId,
     requestId: attempt.requestId,
     method: attempt.method,
@@ -83,11 +111,9 @@ export async function openDoor(context: OpenContext, attempt: OpenAttempt): Prom
   if (!event) return waitForFirstOutcome(context, attempt);
   if (denialReason) return { result: 'denied', denialReason };
 
-  const result = deadline.isClientWaiting()
-    ? COMMAND_OUTCOMES[await sendOpenCommand(context, door, deadline.signal)]
-    : 'failed';
-  await updateOpenResult(context.database, event.id, result);
-  return { result };
+  const outcome = await admitHolder(context, attempt);
+  await updateOpenResult(context.database, event.id, outcome);
+  return outcome;
 }
 
 /** Closes the events of requests whose server instance died before it recorded a result. */

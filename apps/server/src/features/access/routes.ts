@@ -1,13 +1,21 @@
-import { openEventSchema, openRequestSchema, openResponseSchema } from '@homeward/contracts/access';
-import { bindingParamsSchema } from '@homeward/contracts/bindings';
-import { createPageSchema, pageQuerySchema } from '@homeward/contracts/common';
+import {
+  gateScanSchema,
+  gateVerdictSchema,
+  guardScanSchema,
+  openRequestSchema,
+  openResponseSchema,
+  personalDenialReasonSchema,
+  staffOpenEventSchema,
+} from '@homeward/contracts/access';
+import { compoundParamsSchema } from '@homeward/contracts/compounds';
 import { doorReferenceSchema } from '@homeward/contracts/doors';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import { getSession } from '../../http/authorization';
+import { getGateUnit, getSession } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
 import { createOpenDeadline } from './deadline';
-import { listBindingOpenEvents } from './open-event-repository';
+import { getStaffEventOfRequest } from './history-repository';
+import { openDoorByScan, toGateVerdict } from './scan-service';
 import { openDoorByTap } from './tap-service';
 
 export function registerAccessRoutes(api: Api, context: ServerContext): void {
@@ -31,20 +39,47 @@ export function registerAccessRoutes(api: Api, context: ServerContext): void {
         deadline: createOpenDeadline(reply),
       });
       if (outcome.result !== 'denied') return outcome;
-      throw new ApiError(outcome.denialReason, `Access to doorId ${doorId} is denied`);
+      throw new ApiError(
+        personalDenialReasonSchema.parse(outcome.denialReason),
+        `Access to doorId ${doorId} is denied`,
+      );
     },
   );
 
-  api.get(
-    '/bindings/:bindingId/open-events',
+  api.post(
+    '/gate-unit/scans',
     {
-      config: { access: 'ownBinding' },
+      config: { access: 'gateUnit' },
+      schema: { body: gateScanSchema, response: { 200: gateVerdictSchema } },
+    },
+    async (request, reply) => {
+      const { id: requesterId, ...site } = getGateUnit(request);
+      const deadline = createOpenDeadline(reply);
+      return toGateVerdict(
+        await openDoorByScan(context, { ...request.body, ...site, requesterId, deadline }),
+      );
+    },
+  );
+
+  api.post(
+    '/compounds/:compoundId/scans',
+    {
+      config: { access: 'guard' },
       schema: {
-        params: bindingParamsSchema,
-        querystring: pageQuerySchema,
-        response: { 200: createPageSchema(openEventSchema) },
+        params: compoundParamsSchema,
+        body: guardScanSchema,
+        response: { 200: staffOpenEventSchema },
       },
     },
-    ({ params, query }) => listBindingOpenEvents(context.database, params.bindingId, query),
+    async (request, reply) => {
+      const key = { requesterId: getSession(request).userId, requestId: request.body.requestId };
+      await openDoorByScan(context, {
+        ...request.body,
+        ...request.params,
+        ...key,
+        deadline: createOpenDeadline(reply),
+      });
+      return getStaffEventOfRequest(context.database, key);
+    },
   );
 }

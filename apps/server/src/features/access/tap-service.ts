@@ -1,7 +1,7 @@
 import { requireFound } from '../../http/api-error';
 import { findControlledDoor } from '../doors/controller-repository';
-import { findBindingAccess } from './access-repository';
 import type { OpenDeadline } from './deadline';
+import { findBindingHolder } from './holder-repository';
 import { type OpenContext, openDoor, type OpenOutcome } from './open-service';
 
 interface Tap {
@@ -16,12 +16,12 @@ export async function openDoorByTap(context: OpenContext, tap: Tap): Promise<Ope
   const { userId, doorId, requestId, deadline } = tap;
   const [door, binding] = await Promise.all([
     findControlledDoor(context.database, doorId),
-    findBindingAccess(context.database, tap),
+    findBindingHolder(context.database, { doorId, now: context.clock.now() }, tap.bindingId),
   ]);
 
   return openDoor(context, {
     door: requireFound(door, { doorId }),
-    binding: binding?.userId === userId ? binding : null,
+    holder: binding?.userId === userId ? binding : undefined,
     method: 'tap',
     requesterId: userId,
     requestId,

@@ -12,6 +12,19 @@ export const BINDING_ADDRESS = sql<Address>`(
   where units.id = bindings.unit_id
 )`;
 
+/**
+ * The name that a household sees. It needs `users` in scope too. The owner's name for a member comes
+ * first, so that adding a phone number does not reveal its account's name.
+ */
+export const BINDING_HOUSEHOLD_NAME = sql<
+  string | null
+>`coalesce(bindings.member_name, users.display_name)`;
+
+/** The name that staff see. It needs `users` in scope too. */
+export const BINDING_STAFF_NAME = sql<
+  string | null
+>`coalesce(users.display_name, bindings.member_name)`;
+
 export const BINDING_HAS_FACE_PHOTO = sql<boolean>`exists (
   select from face_photos where face_photos.binding_id = bindings.id
 )`;

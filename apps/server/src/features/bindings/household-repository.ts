@@ -15,14 +15,14 @@ export function findResidenceOwner(
     .executeTakeFirst();
 }
 
-export async function listMemberUserIds(
+export async function listHouseholdUserIds(
   database: Database,
-  ownerBindingId: string,
+  residenceId: string,
 ): Promise<string[]> {
   const members = await database
     .selectFrom('bindings')
     .select('userId')
-    .where('ownerBindingId', '=', ownerBindingId)
+    .where('residenceId', '=', residenceId)
     .where('status', '<>', 'removed')
     .execute();
   return members.map((member) => member.userId);

@@ -53,11 +53,26 @@ export function buildBindingRejected(
 }
 
 export function buildTenantLinked(binding: ResidentBinding): NotificationContent {
-  return buildNotification('tenantLinked', binding, (home) => ({
-    zh: { title: '您的房屋新增了租客', body: `物业已通过 ${home.zh} 的租客申请。` },
+  return buildNotification(
+    'tenantLinked',
+    binding,
+    (home) => ({
+      zh: { title: '您的房屋新增了租客', body: `物业已通过 ${home.zh} 的租客申请。` },
+      en: {
+        title: 'A tenant joined your home',
+        body: `The property office approved a tenant for ${home.en}.`,
+      },
+    }),
+    { audience: 'resident', path: `/household/${binding.id}` },
+  );
+}
+
+export function buildMemberAdded(binding: ResidentBinding): NotificationContent {
+  return buildNotification('memberAdded', binding, (home) => ({
+    zh: { title: '业主已为您开通门禁', body: `您已加入 ${home.zh}，用本手机号登录归家即可开门。` },
     en: {
-      title: 'A tenant joined your home',
-      body: `The property office approved a tenant for ${home.en}.`,
+      title: 'You were added to a home',
+      body: `Sign in to Homeward with your phone number to open the doors of ${home.en}.`,
     },
   }));
 }

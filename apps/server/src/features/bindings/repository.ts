@@ -20,6 +20,8 @@ export interface ResidentBinding extends BindingLifetime {
   compoundName: string;
   timeZone: string;
   unitId: string;
+  residenceId: string | null;
+  isSuspendedByOwner: boolean;
   address: Address;
   endDate: string | null;
   ownerBindingId: string | null;
@@ -73,6 +75,8 @@ export function lockResidentBinding(
       'bindings.status',
       'bindings.compoundId',
       'bindings.unitId',
+      'bindings.residenceId',
+      'bindings.isSuspendedByOwner',
       'bindings.endDate',
       'bindings.endsAt',
       'bindings.ownerBindingId',

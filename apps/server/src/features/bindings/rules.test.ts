@@ -1,4 +1,5 @@
-import { getBindingStatus, getEndsAt, getNextStatus } from './rules';
+import { getEndsAt } from '../compounds/calendar';
+import { getBindingStatus, getNextStatus } from './rules';
 
 it.each([
   ['Asia/Shanghai', '2027-03-14T16:00:00Z'],

@@ -1,8 +1,7 @@
-import { tz } from '@date-fns/tz';
 import type { BindingRole, BindingStatus, MemberPermissions } from '@homeward/contracts/bindings';
-import { addDays, parseISO } from 'date-fns';
 import type { StoredBindingStatus } from '../../database/schema.generated';
 import { ApiError } from '../../http/api-error';
+import { getEndsAt } from '../compounds/calendar';
 
 const STATUS_TRANSITIONS = {
   approve: { from: ['pending'], to: 'active' },
@@ -40,9 +39,14 @@ export function getNextStatus(
   throw new ApiError('bindingStatusChanged', `Cannot ${action} a binding with status ${status}`);
 }
 
-/** Returns the first instant after the `YYYY-MM-DD` day `endDate` in `timeZone`. */
-export function getEndsAt(endDate: string, timeZone: string): Date {
-  return new Date(addDays(parseISO(endDate, { in: tz(timeZone) }), 1).getTime());
+/** Returns the end columns for a tenant, and none for any other role. */
+export function getTenancyTerms(
+  { role, timeZone }: { role: BindingRole; timeZone: string },
+  endDate: string | undefined,
+): { endDate?: string; endsAt?: Date } {
+  if (role !== 'tenant') return {};
+  if (!endDate) throw new ApiError('endDateRequired', 'endDate is required for role tenant');
+  return { endDate, endsAt: getEndsAt(endDate, timeZone) };
 }
 
 interface RequestedTerms {
@@ -62,7 +66,5 @@ export function getStaffTerms(
       'permissions must be absent when an owner is linked',
     );
   }
-  if (binding.role !== 'tenant') return { ...permissions };
-  if (!endDate) throw new ApiError('endDateRequired', 'endDate is required for role tenant');
-  return { ...permissions, endDate, endsAt: getEndsAt(endDate, binding.timeZone) };
+  return { ...permissions, ...getTenancyTerms(binding, endDate) };
 }

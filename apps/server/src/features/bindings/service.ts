@@ -7,7 +7,7 @@ import { deleteFacePhoto } from '../faces/service';
 import { notifyUsers } from '../notifications/service';
 import { listStaffUserIds } from './actor-repository';
 import { replaceGrantedDoors } from './door-grant-repository';
-import { listMemberUserIds, unlinkMembers } from './household-repository';
+import { listHouseholdUserIds, unlinkMembers } from './household-repository';
 import { buildBindingRemoved, buildBindingResumed, buildBindingSuspended } from './messages';
 import {
   type BindingChanges,
@@ -33,12 +33,18 @@ export async function publishBindingChanged(
   binding: ResidentBinding,
 ): Promise<void> {
   const { database } = transaction;
-  const memberUserIds = await listMemberUserIds(database, binding.id);
+  const memberUserIds = binding.residenceId
+    ? await listHouseholdUserIds(database, binding.residenceId)
+    : [];
   const staffUserIds = await listStaffUserIds(database, binding.compoundId, ['customerService']);
-  const ownerUserIds = binding.ownerUserId ? [binding.ownerUserId] : [];
 
-  const householdUserIds = [binding.userId, ...ownerUserIds, ...memberUserIds];
-  publishDataChanged(transaction, householdUserIds, ['bindings', 'doors', 'household']);
+  const householdUserIds = [binding.userId, ...memberUserIds];
+  publishDataChanged(transaction, householdUserIds, [
+    'bindings',
+    'doors',
+    'household',
+    'visitorPasses',
+  ]);
   publishDataChanged(transaction, staffUserIds, ['applications', 'residents']);
 }
 
@@ -66,8 +72,9 @@ export async function setBindingDoors(
 export async function suspendBinding(
   transaction: BindingContext,
   binding: ResidentBinding,
+  origin = { isSuspendedByOwner: false },
 ): Promise<void> {
-  await changeBindingStatus(transaction, binding, 'suspend');
+  await changeBindingStatus(transaction, binding, 'suspend', origin);
   await notifyUsers(transaction, [binding.userId], buildBindingSuspended(binding));
 }
 
@@ -98,8 +105,11 @@ export async function removeBinding(
   await notifyUsers(transaction, [binding.userId], buildBindingRemoved(binding));
 }
 
-/** Withdraws the actor's application, or ends the actor's approved binding. */
-export function leaveBinding(context: BindingContext, actor: Actor): Promise<void> {
+/** Withdraws an application or ends an approved binding, without notifying its user. */
+export function leaveBinding(
+  context: BindingContext,
+  actor: Pick<Actor, 'compoundId' | 'bindingId'>,
+): Promise<void> {
   return runTransaction(context, async (transaction) => {
     await endBinding(transaction, await requireLockedBinding(transaction, actor));
   });

@@ -51,6 +51,32 @@ export function findCompoundDetail(
     .executeTakeFirst();
 }
 
+export type CompoundProfile = Record<
+  'name' | 'streetAddress' | 'timeZone' | 'propertyPhoneNumber',
+  string
+>;
+
+export function getCompoundProfile(
+  database: Database,
+  compoundId: string,
+): Promise<CompoundProfile> {
+  return database
+    .selectFrom('compounds')
+    .select(['name', 'streetAddress', 'timeZone', 'propertyPhoneNumber'])
+    .where('id', '=', compoundId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Serializes transactions that check an invariant which no single constraint covers. */
+export async function lockCompound(database: Database, compoundId: string): Promise<void> {
+  await database
+    .selectFrom('compounds')
+    .select('id')
+    .where('id', '=', compoundId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export function findCompoundOfUnit(
   database: Database,
   unitId: string,

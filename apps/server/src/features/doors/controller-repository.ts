@@ -5,6 +5,7 @@ import type { Database } from '../../database/database';
 export interface ControlledDoor {
   id: string;
   compoundId: string;
+  name: string;
   online: boolean;
   encryptedConnection: Buffer;
   authenticationFailureCount: number;
@@ -13,6 +14,7 @@ export interface ControlledDoor {
 const CONTROLLED_DOOR_COLUMNS = [
   'doors.id',
   'doors.compoundId',
+  'doors.name',
   'doors.online',
   'doors.encryptedConnection',
   'doors.authenticationFailureCount',

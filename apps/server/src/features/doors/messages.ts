@@ -5,7 +5,7 @@ export function buildDoorsOffline(compoundId: string, doorNames: string[]): Noti
     type: 'doorsOffline',
     audience: 'staff',
     compoundId,
-    path: '/console?section=doors',
+    path: '/staff-doors',
     text: {
       zh: {
         title: '门禁离线',

@@ -7,7 +7,7 @@ import { publishDataChanged } from '../../realtime/realtime-bus';
 import { updateBinding } from '../bindings/repository';
 import { getDeviceSubnets } from './controller-repository';
 import { encryptConnection } from './controller-service';
-import { insertDoor, listGrantedDoors } from './repository';
+import { insertDoor, listCompoundDoors, listGrantedDoors } from './repository';
 import { isInSubnets } from './rules';
 
 interface NewDoor {
@@ -35,15 +35,35 @@ export async function createDoor(
   });
 }
 
+function findMissingDoorId(doors: { id: string }[], doorIds: string[]): string | undefined {
+  return doorIds.find((doorId) => !doors.some((door) => door.id === doorId));
+}
+
+export async function requireCompoundDoors(
+  { database }: Context<'database'>,
+  compoundId: string,
+  doorIds: string[],
+): Promise<void> {
+  const doorId = findMissingDoorId(await listCompoundDoors(database, compoundId), doorIds);
+  if (doorId) throw new ApiError('notFound', `Compound ${compoundId} has no doorId ${doorId}`);
+}
+
+export async function requireGrantedDoors(
+  { database }: Context<'database'>,
+  bindingId: string,
+  doorIds: string[],
+): Promise<void> {
+  const doorId = findMissingDoorId(await listGrantedDoors(database, bindingId), doorIds);
+  if (doorId)
+    throw new ApiError('doorNotGranted', `Binding ${bindingId} has no access to doorId ${doorId}`);
+}
+
 export async function setFavoriteDoor(
   context: Context<'database' | 'realtimeBus'>,
   { bindingId, userId }: Actor,
   doorId: string,
 ): Promise<void> {
-  const doors = await listGrantedDoors(context.database, bindingId);
-  if (!doors.some((door) => door.id === doorId)) {
-    throw new ApiError('doorNotGranted', `Binding ${bindingId} has no access to doorId ${doorId}`);
-  }
+  await requireGrantedDoors(context, bindingId, [doorId]);
   await updateBinding(context.database, bindingId, { favoriteDoorId: doorId });
   publishDataChanged(context, [userId], ['bindings']);
 }

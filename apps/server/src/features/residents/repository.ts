@@ -6,7 +6,7 @@ import type { Database } from '../../database/database';
 import { toContainsPattern } from '../../database/expressions';
 import { fetchPage } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
-import { BINDING_ADDRESS } from '../bindings/columns';
+import { BINDING_ADDRESS, BINDING_STAFF_NAME } from '../bindings/columns';
 import type { BindingLifetime } from '../bindings/rules';
 import type { ResidentFilter } from './search-filter';
 
@@ -26,7 +26,7 @@ function selectResidents(
       'bindings.status',
       'bindings.endDate',
       'bindings.endsAt',
-      'users.displayName',
+      BINDING_STAFF_NAME.as('displayName'),
       'users.phoneNumber',
       BINDING_ADDRESS.as('address'),
     ])
@@ -43,7 +43,7 @@ function buildFilterCondition(filter: ResidentFilter): Expression<boolean> {
         and ${BINDING_ADDRESS}::jsonb = ${JSON.stringify(filter.address)}`;
     case 'fragment':
       return sql`(bindings.room_number = ${filter.roomNumber}
-        or users.display_name ilike ${toContainsPattern(filter.text)}
+        or ${BINDING_STAFF_NAME} ilike ${toContainsPattern(filter.text)}
         or right(users.phone_number, 4) = ${filter.text})`;
   }
 }

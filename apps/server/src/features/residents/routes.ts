@@ -20,7 +20,8 @@ export function registerResidentRoutes(api: Api, context: ServerContext): void {
   api.get(
     '/compounds/:compoundId/residents',
     {
-      config,
+      // A guard picks a resident for the block list.
+      config: { access: ['customerService', 'guard'] },
       schema: {
         params: compoundParamsSchema,
         querystring: residentSearchQuerySchema,

@@ -1,9 +1,11 @@
 import { subDays, subHours } from 'date-fns';
 import type { Context } from '../../context';
 import { generateToken, hashToken } from '../../crypto/tokens';
+import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { AuthenticatedSession } from '../../http/authorization';
 import { publishDataChanged } from '../../realtime/realtime-bus';
+import { rotateQrKeys } from '../bindings/qr-key-repository';
 import {
   deleteSessionsUnusedSince,
   deleteUserSession,
@@ -48,15 +50,19 @@ export async function findSession(
   return { sessionId: session.id, userId: session.userId };
 }
 
-export async function revokeSession(
+/** Also rotates the user's QR keys, which the revoked phone could otherwise keep using offline. */
+export function revokeSession(
   context: Context<'database' | 'realtimeBus'>,
   { userId, sessionId }: AuthenticatedSession,
 ): Promise<void> {
-  if (!(await deleteUserSession(context.database, userId, sessionId))) {
-    throw new ApiError('notFound', `The caller has no session with sessionId ${sessionId}`);
-  }
-  context.realtimeBus.publishMessage({ kind: 'sessionRevoked', userId, sessionId });
-  publishDataChanged(context, [userId], ['sessions']);
+  return runTransaction(context, async (transaction) => {
+    if (!(await deleteUserSession(transaction.database, userId, sessionId))) {
+      throw new ApiError('notFound', `The caller has no session with sessionId ${sessionId}`);
+    }
+    await rotateQrKeys(transaction.database, userId);
+    transaction.realtimeBus.publishMessage({ kind: 'sessionRevoked', userId, sessionId });
+    publishDataChanged(transaction, [userId], ['sessions', 'credentials']);
+  });
 }
 
 export function deleteExpiredSessions({

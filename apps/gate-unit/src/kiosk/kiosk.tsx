@@ -1,0 +1,69 @@
+import { MAX_QR_TEXT_LENGTH } from '@homeward/contracts/access';
+import type { GateSite } from '@homeward/contracts/gate-units';
+import { createScanFilter, parseToken } from '@homeward/contracts/qr-codes';
+import { mdiDialpad } from '@mdi/js';
+import { type ReactElement, useState } from 'react';
+import { MESSAGES } from '../messages';
+import { Icon } from '../ui/icon';
+import { Label } from '../ui/label';
+import { StatusOverlay } from '../ui/status-overlay';
+import { PasswordEntry } from './password-entry';
+import { SiteHeader } from './site-header';
+import { useCamera } from './use-camera';
+import { useCardReader } from './use-card-reader';
+import { useIdleTimeout } from './use-idle-timeout';
+import { useScan } from './use-scan';
+import { Viewfinder } from './viewfinder';
+
+export function Kiosk({ site, isOffline }: { site: GateSite; isOffline: boolean }): ReactElement {
+  const camera = useCamera();
+  const [mode, setMode] = useState<'scanner' | 'password'>('scanner');
+  const [shouldSubmit] = useState(createScanFilter);
+
+  function showScanner(): void {
+    setMode('scanner');
+  }
+  const scan = useScan(showScanner);
+  useIdleTimeout(showScanner);
+  // A USB QR scanner types like a card reader.
+  useCardReader((text) =>
+    scan.submitCredential(
+      parseToken(text) ? { kind: 'qr', token: text } : { kind: 'card', cardNumber: text },
+    ),
+  );
+
+  function handleDecode(text: string): void {
+    if (shouldSubmit(text, scan))
+      scan.submitCredential({ kind: 'qr', token: text.slice(0, MAX_QR_TEXT_LENGTH) });
+  }
+
+  return (
+    <main className="kiosk">
+      <SiteHeader site={site} />
+      {(isOffline || !site.isDoorOnline) && (
+        <p role="status" className="banner warning">
+          <Label text={isOffline ? MESSAGES.offline : MESSAGES.doorOffline} />
+        </p>
+      )}
+      {mode === 'password' && (
+        <PasswordEntry site={site} onSubmit={scan.submitCredential} onCancel={showScanner} />
+      )}
+      {mode === 'scanner' && (
+        <div className="start">
+          <Viewfinder camera={camera} onDecode={handleDecode} />
+          <nav>
+            <button type="button" className="accent" onClick={() => setMode('password')}>
+              <Icon path={mdiDialpad} />
+              <Label text={MESSAGES.usePassword} />
+            </button>
+          </nav>
+        </div>
+      )}
+      <footer>
+        {MESSAGES.propertyPhone.zh} {MESSAGES.propertyPhone.en}{' '}
+        <strong>{site.propertyPhoneNumber}</strong>
+      </footer>
+      {scan.status && <StatusOverlay {...scan.status} onDismiss={scan.dismissVerdict} />}
+    </main>
+  );
+}

@@ -1,0 +1,33 @@
+import {
+  getBrightnessAsync,
+  restoreSystemBrightnessAsync,
+  setBrightnessAsync,
+} from 'expo-brightness';
+import { Platform } from 'react-native';
+import type { Display } from '../ports/display';
+
+export function createNativeDisplay(): Display {
+  let originalBrightness = 1;
+  let lastChange = Promise.resolve();
+
+  // In sequence, so that a second QR code never reads the raised value as the original one.
+  function enqueueChange(applyChange: () => Promise<void>): void {
+    lastChange = lastChange.then(applyChange).catch(() => undefined);
+  }
+
+  return {
+    raiseBrightness() {
+      enqueueChange(async () => {
+        originalBrightness = await getBrightnessAsync();
+        await setBrightnessAsync(1);
+      });
+      // Android overrides the brightness per window. iOS changes the system's own value.
+      return () =>
+        enqueueChange(() =>
+          Platform.OS === 'android'
+            ? restoreSystemBrightnessAsync()
+            : setBrightnessAsync(originalBrightness),
+        );
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { MemberEditScreen as default } from '../../../../../features/household/member-form-screens';

@@ -1,0 +1,1 @@
+export { IdCardScreen as default } from '../../../features/cards/card-form-screens';

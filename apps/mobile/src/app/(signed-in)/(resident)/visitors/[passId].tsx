@@ -1,0 +1,1 @@
+export { VisitorPassDetailScreen as default } from '../../../../features/visitor-passes/pass-detail-screen';

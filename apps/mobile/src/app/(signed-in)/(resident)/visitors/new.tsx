@@ -1,0 +1,1 @@
+export { VisitorPassFormScreen as default } from '../../../../features/visitor-passes/pass-form-screen';

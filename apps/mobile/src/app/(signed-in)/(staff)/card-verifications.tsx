@@ -1,0 +1,1 @@
+export { CardVerificationsScreen as default } from '../../../features/cards/card-verifications';

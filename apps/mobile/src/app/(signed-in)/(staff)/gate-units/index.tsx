@@ -1,0 +1,1 @@
+export { GateUnitListScreen as default } from '../../../../features/gate-units/gate-unit-list-screen';

@@ -1,0 +1,1 @@
+export { GateUnitPairingScreen as default } from '../../../../features/gate-units/pairing-screen';

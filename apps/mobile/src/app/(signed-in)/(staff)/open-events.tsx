@@ -1,0 +1,1 @@
+export { CompoundEventsScreen as default } from '../../../features/access/compound-events-screen';

@@ -1,0 +1,1 @@
+export { PasswordCheckScreen as default } from '../../../features/scanning/password-check-screen';

@@ -1,0 +1,1 @@
+export { AllowEntryEditScreen as default } from '../../../../../features/person-lists/allow-screens';

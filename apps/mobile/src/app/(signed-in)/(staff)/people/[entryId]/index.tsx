@@ -1,0 +1,1 @@
+export { PersonEntryScreen as default } from '../../../../../features/person-lists/person-entry-screen';

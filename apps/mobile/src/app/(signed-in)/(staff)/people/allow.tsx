@@ -1,0 +1,1 @@
+export { AllowFormScreen as default } from '../../../../features/person-lists/allow-screens';

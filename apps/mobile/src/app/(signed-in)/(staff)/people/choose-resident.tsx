@@ -1,0 +1,1 @@
+export { BlockedResidentPickerScreen as default } from '../../../../features/person-lists/block-screens';

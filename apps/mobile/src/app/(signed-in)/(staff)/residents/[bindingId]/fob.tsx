@@ -1,0 +1,1 @@
+export { FobEnrollmentScreen as default } from '../../../../../features/cards/card-form-screens';

@@ -1,0 +1,1 @@
+export { HealthCodeFormScreen as default } from '../../../../../features/health-codes/health-code-form-screen';

@@ -1,0 +1,107 @@
+import { formatPhoneNumber } from '@homeward/contracts/accounts';
+import { calendarDateSchema } from '@homeward/contracts/common';
+import { identifierCheck, MAX_PERSON_NOTE_LENGTH } from '@homeward/contracts/person-lists';
+import type { Resident } from '@homeward/contracts/residents';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { DateField } from '../../ui/form/date-field';
+import { FormScreen } from '../../ui/form/form-screen';
+import { allowEmpty } from '../../ui/form/optional-field';
+import { PhoneNumberField } from '../../ui/form/phone-number-box';
+import { TextField } from '../../ui/form/text-field';
+import { useForm } from '../../ui/form/use-form';
+import { Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { useToast } from '../../ui/toast';
+import { CardNumberField } from '../cards/card-number-field';
+import { ResidentSearch } from '../residents/resident-list';
+import { personFormSchema } from './person-form-schema';
+import { useBlockPerson } from './queries';
+
+const blockFormSchema = personFormSchema
+  .extend({ endDate: allowEmpty(calendarDateSchema) })
+  .check(identifierCheck);
+
+function openBlockForm({ displayName, phoneNumber }: Resident): void {
+  router.replace({
+    pathname: '/people/block',
+    params: { name: displayName ?? '', phoneNumber: formatPhoneNumber(phoneNumber) },
+  });
+}
+
+export function BlockedResidentPickerScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('personLists.pickResident')}
+      footer={
+        <Button
+          tone="primary"
+          label={t('personLists.notResident')}
+          onPress={() => router.replace('/people/block')}
+        />
+      }
+    >
+      <ResidentSearch onSelect={openBlockForm} />
+    </Screen>
+  );
+}
+
+export function BlockFormScreen(): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const blockPerson = useBlockPerson();
+  const { name = '', phoneNumber = '' } = useLocalSearchParams<{
+    name?: string;
+    phoneNumber?: string;
+  }>();
+
+  const form = useForm({
+    schema: blockFormSchema,
+    initialValues: { name, phoneNumber, cardNumber: '', note: '', endDate: '' },
+    async onSubmit(entry) {
+      const { id } = await blockPerson.mutateAsync(entry);
+      showToast({ title: t('common.saved') });
+      router.replace(`/people/${id}`);
+    },
+  });
+  const { fields } = form;
+
+  return (
+    <FormScreen
+      title={t('personLists.add.block')}
+      form={form}
+      submitLabel={t('personLists.add.block')}
+      submitTone="solidError"
+    >
+      <Banner
+        tone="warning"
+        icon="account-cancel-outline"
+        message={t('personLists.purposes.block')}
+      />
+      <TextField field={fields.name} label={t('personLists.name')} />
+      <PhoneNumberField field={fields.phoneNumber} hint={t('personLists.identifierHint')} />
+      <CardNumberField field={fields.cardNumber} label={t('personLists.optionalCard')} />
+      <TextField
+        multiline
+        field={fields.note}
+        label={t('personLists.notes.block')}
+        maxCodePointCount={MAX_PERSON_NOTE_LENGTH}
+      />
+      <DateField field={fields.endDate} label={t('personLists.endDate')}>
+        <Row>
+          <Chip
+            role="checkbox"
+            label={t('personLists.noEndDate')}
+            isSelected={fields.endDate.value === ''}
+            onPress={() => fields.endDate.onChange('')}
+          />
+        </Row>
+      </DateField>
+    </FormScreen>
+  );
+}

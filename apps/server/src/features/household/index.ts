@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerHouseholdRoutes } from './routes';
+
+export const householdFeature: Feature = { registerRoutes: registerHouseholdRoutes };

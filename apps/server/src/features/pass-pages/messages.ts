@@ -1,0 +1,53 @@
+const CHINESE_MESSAGES = {
+  title: '访客通行证',
+  active: '生效中',
+  notStarted: '未到时间',
+  qrCode: '通行二维码',
+  scanHint: '将二维码对准门口机，或出示给门卫',
+  passwordHint: '也可以在门口机选择下方房号，再输入密码',
+  address: '到访房屋',
+  streetAddress: '小区地址',
+  startsAt: '开始时间',
+  endsAt: '结束时间',
+  remainingUseCount: '剩余开门次数',
+  doors: '可开的门',
+  callProperty: '联系物业',
+  otherLanguage: 'English',
+  timePattern: 'yyyy年M月d日 HH:mm',
+  listSeparator: '、',
+  used: { title: '通行证次数已用完', message: '如需再次进入，请联系邀请您的人重新发送。' },
+  revoked: { title: '通行证已撤销', message: '如需进入，请联系邀请您的人。' },
+  expired: { title: '通行证已过期', message: '如需进入，请联系邀请您的人重新发送。' },
+  notFound: { title: '找不到这张通行证', message: '链接可能不完整，请让邀请您的人重新发送。' },
+};
+
+const ENGLISH_MESSAGES: typeof CHINESE_MESSAGES = {
+  title: 'Visitor pass',
+  active: 'Active',
+  notStarted: 'Starts later',
+  qrCode: 'Entry QR code',
+  scanHint: 'Hold it up to the gate’s camera, or show it to a guard',
+  passwordHint: 'Or choose the home below on the gate’s screen, and enter',
+  address: 'Home',
+  streetAddress: 'Address',
+  startsAt: 'From',
+  endsAt: 'Until',
+  remainingUseCount: 'Entries left',
+  doors: 'Doors',
+  callProperty: 'Call the property office',
+  otherLanguage: '中文',
+  timePattern: 'MMM d, yyyy HH:mm',
+  listSeparator: ', ',
+  used: {
+    title: 'This pass is used up',
+    message: 'To come in again, ask your host for a new one.',
+  },
+  revoked: { title: 'This pass was revoked', message: 'Please contact your host.' },
+  expired: { title: 'This pass has expired', message: 'To come in, ask your host for a new one.' },
+  notFound: {
+    title: 'We can’t find this pass',
+    message: 'The link may be incomplete. Ask your host to send it again.',
+  },
+};
+
+export const PASS_PAGE_MESSAGES = { zh: CHINESE_MESSAGES, en: ENGLISH_MESSAGES };

@@ -1,0 +1,32 @@
+import { type RawBuilder, sql } from 'kysely';
+
+function existsActiveBlock(condition: RawBuilder<unknown>, now: Date): RawBuilder<boolean> {
+  return sql`exists (
+    select from person_entries as block
+    where ${condition} and block.list = 'block' and not block.is_removed
+      and (block.ends_at is null or block.ends_at > ${now})
+  )`;
+}
+
+/** For a query that has the table `bindings` in scope. */
+export function selectIsBindingBlocked(now: Date): RawBuilder<boolean> {
+  return existsActiveBlock(
+    sql`block.compound_id = bindings.compound_id
+      and block.phone_number = (select phone_number from users where users.id = bindings.user_id)`,
+    now,
+  );
+}
+
+/** For a query that has the table `person_entries` in scope. */
+export function selectIsEntryBlocked(now: Date): RawBuilder<boolean> {
+  return existsActiveBlock(
+    sql`block.compound_id = person_entries.compound_id
+      and (block.phone_number = person_entries.phone_number or block.card_hash = person_entries.card_hash)`,
+    now,
+  );
+}
+
+/** For a query that has the table `cards` in scope. */
+export function selectIsCardBlocked(now: Date): RawBuilder<boolean> {
+  return existsActiveBlock(sql`block.card_hash = cards.card_hash`, now);
+}

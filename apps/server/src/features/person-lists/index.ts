@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerPersonListRoutes } from './routes';
+
+export const personListsFeature: Feature = { registerRoutes: registerPersonListRoutes };

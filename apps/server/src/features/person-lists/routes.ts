@@ -1,0 +1,79 @@
+import { createPageSchema } from '@homeward/contracts/common';
+import { compoundParamsSchema } from '@homeward/contracts/compounds';
+import {
+  allowEntrySchema,
+  blockEntrySchema,
+  personEntryDetailSchema,
+  personEntryParamsSchema,
+  personEntrySchema,
+  personListQuerySchema,
+} from '@homeward/contracts/person-lists';
+import type { ServerContext } from '../../context';
+import { getActor } from '../../http/authorization';
+import type { Api } from '../../http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { getEntry, listEntries } from './query-service';
+import { blockPerson, removeEntry, saveAllowEntry } from './service';
+
+export function registerPersonListRoutes(api: Api, context: ServerContext): void {
+  const config = { access: 'guard' } as const;
+  const idResponse = { 200: personEntrySchema.pick({ id: true }) };
+
+  api.get(
+    '/compounds/:compoundId/person-entries',
+    {
+      config,
+      schema: {
+        params: compoundParamsSchema,
+        querystring: personListQuerySchema,
+        response: { 200: createPageSchema(personEntrySchema) },
+      },
+    },
+    ({ params, query }) => listEntries(context, params.compoundId, query),
+  );
+
+  api.get(
+    '/compounds/:compoundId/person-entries/:entryId',
+    {
+      config,
+      schema: { params: personEntryParamsSchema, response: { 200: personEntryDetailSchema } },
+    },
+    ({ params }) => getEntry(context, params),
+  );
+
+  api.delete(
+    '/compounds/:compoundId/person-entries/:entryId',
+    { config, schema: { params: personEntryParamsSchema, response: NO_CONTENT_RESPONSE } },
+    async (request, reply) => {
+      await removeEntry(context, getActor(request), request.params.entryId);
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/compounds/:compoundId/block-list',
+    {
+      config,
+      schema: { params: compoundParamsSchema, body: blockEntrySchema, response: idResponse },
+    },
+    (request) => blockPerson(context, getActor(request), request.body),
+  );
+
+  api.post(
+    '/compounds/:compoundId/allow-list',
+    {
+      config,
+      schema: { params: compoundParamsSchema, body: allowEntrySchema, response: idResponse },
+    },
+    (request) => saveAllowEntry(context, getActor(request), request.body),
+  );
+
+  api.put(
+    '/compounds/:compoundId/allow-list/:entryId',
+    {
+      config,
+      schema: { params: personEntryParamsSchema, body: allowEntrySchema, response: idResponse },
+    },
+    (request) => saveAllowEntry(context, getActor(request), request.body, request.params.entryId),
+  );
+}

@@ -1,0 +1,70 @@
+import { type Language, languageSchema } from '@homeward/contracts/common';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { html, raw } from 'hono/html';
+import { readFileSync } from 'node:fs';
+import { renderSVG } from 'uqr';
+import { z } from 'zod';
+
+const STYLE_SHEET = readFileSync(new URL('./page.css', import.meta.url), 'utf8');
+
+/** Markup from the `html` template tag, which escapes every interpolated string. */
+export type Html = ReturnType<typeof html>;
+
+export const pageQuerystringSchema = z.object({ language: languageSchema.optional() });
+
+/** The `language` query parameter overrides the browser's first language. */
+export function getPageLanguage(
+  request: FastifyRequest<{ Querystring: { language?: Language } }>,
+): Language {
+  const isChinese = /^(zh|\*|$)/i.test(request.headers['accept-language'] ?? '');
+  return request.query.language ?? (isChinese ? 'zh' : 'en');
+}
+
+export function renderQrCode(text: string, label: string): Html {
+  return html`<div class="qr-code" role="img" aria-label="${label}">
+    ${raw(renderSVG(text, { ecc: 'M', border: 2 }))}
+  </div>`;
+}
+
+export function renderDetails(details: [label: string, value: string][]): Html {
+  return html`<dl>
+    ${details.map(
+      ([label, value]) =>
+        html`<div>
+          <dt>${label}</dt>
+          <dd>${value}</dd>
+        </div>`,
+    )}
+  </dl>`;
+}
+
+export interface Page {
+  language: Language;
+  title: string;
+  content: Html;
+}
+
+/** Sends a page that needs no script and makes no other request. */
+export async function sendPage(
+  reply: FastifyReply,
+  { language, title, content }: Page,
+): Promise<FastifyReply> {
+  const document = await html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="format-detection" content="telephone=no" />
+        <title>${title}</title>
+        <link rel="icon" href="data:," />
+        ${raw(`<style>${STYLE_SHEET}</style>`)}
+      </head>
+      <body>
+        <main>${content}</main>
+      </body>
+    </html>`;
+  return reply
+    .header('x-robots-tag', 'noindex, nofollow')
+    .type('text/html; charset=utf-8')
+    .send(String(document));
+}

@@ -1,0 +1,2 @@
+export * from './scan-filter';
+export * from './tokens';

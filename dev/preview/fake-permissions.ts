@@ -18,5 +18,6 @@ function createFakePermission(name: PermissionName): Permission {
 
 export const fakePermissions: Permissions = {
   camera: createFakePermission('camera'),
+  location: createFakePermission('location'),
   openSettings: () => Promise.resolve(window.alert('Change permissions in the control panel.')),
 };

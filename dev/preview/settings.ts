@@ -6,6 +6,8 @@ const STORAGE_KEY = 'previewSettings';
 /** The simulated phone. The control panel and the end-to-end tests set it. */
 const settingsSchema = z.object({
   apiUrl: z.string().default('http://127.0.0.1:3000'),
+  /** `insideFence` and `outsideFence` are 20 m from the first demo compound's fence. */
+  location: z.enum(['garden', 'insideFence', 'outsideFence', 'noSignal']).default('garden'),
   /** How the simulated user answers each permission prompt. */
   permissionAnswer: z.enum(['granted', 'denied']).default('granted'),
   permissionStatuses: z

@@ -19,6 +19,15 @@
           <option value="denied">Deny</option>
         </select>
       </label>
+      <label>
+        Location
+        <select id="location">
+          <option value="garden">In the garden</option>
+          <option value="insideFence">20 m inside the fence</option>
+          <option value="outsideFence">20 m outside the fence</option>
+          <option value="noSignal">No signal</option>
+        </select>
+      </label>
     </header>
     <main>
       <section class="phone">

@@ -70,6 +70,9 @@ for (const frame of phoneFrames) frame.src = previewOrigin;
 document.getElementById('permission-answer').addEventListener('change', ({ target }) => {
   updatePreviewSettings({ permissionAnswer: target.value, permissionStatuses: {} });
 });
+document.getElementById('location').addEventListener('change', ({ target }) => {
+  updatePreviewSettings({ location: target.value });
+});
 pollList('emails', (email) => createRow(email.subject, `${email.to} · ${email.text}`));
 pollList('doors', createDoorRow, prepareDoors);
 pollList('accounts', (account) =>

@@ -1,3 +1,4 @@
+import { Location } from 'expo-location/next';
 import { Linking } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 import type { Permissions } from '../ports/permissions';
@@ -14,6 +15,16 @@ export const nativePermissions: Permissions = {
     getStatus: () => Promise.resolve(VISION_CAMERA_STATUSES[VisionCamera.cameraPermissionStatus]),
     async requestAccess() {
       await VisionCamera.requestCameraPermission();
+    },
+  },
+  location: {
+    async getStatus() {
+      const { granted, canAskAgain } = await Location.getForegroundPermissions();
+      if (granted) return 'granted';
+      return canAskAgain ? 'undetermined' : 'denied';
+    },
+    async requestAccess() {
+      await Location.requestForegroundPermissions();
     },
   },
   openSettings: () => Linking.openSettings(),

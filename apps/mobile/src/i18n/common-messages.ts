@@ -20,6 +20,7 @@ export const commonMessages = {
   deleted: { zh: '已删除', en: 'Deleted' },
   done: { zh: '完成', en: 'Done' },
   phoneNumber: { zh: '手机号', en: 'Phone number' },
+  call: { zh: '电话', en: 'Call' },
   callPerson: { zh: '给{{name}}打电话', en: 'Call {{name}}' },
   callProperty: { zh: '联系物业', en: 'Call property' },
   dialerUnavailable: {
@@ -48,6 +49,10 @@ export const commonMessages = {
     camera: {
       undetermined: { zh: '需要使用相机', en: 'Allow the camera' },
       denied: { zh: '相机权限未开启', en: 'The camera is turned off' },
+    },
+    location: {
+      undetermined: { zh: '需要使用定位', en: 'Allow your location' },
+      denied: { zh: '定位权限未开启', en: 'Location is turned off' },
     },
   },
 } satisfies Messages;

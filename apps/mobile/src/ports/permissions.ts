@@ -1,4 +1,4 @@
-export type PermissionName = 'camera';
+export type PermissionName = 'camera' | 'location';
 
 /** `undetermined`: a request shows the system prompt. `denied`: only the system settings help. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied';

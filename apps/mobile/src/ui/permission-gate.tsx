@@ -8,7 +8,10 @@ import type { IconName } from './icon';
 import { Column } from './layout';
 import { StateView } from './state-view';
 
-const PERMISSION_ICONS: Record<PermissionName, IconName> = { camera: 'camera-outline' };
+const PERMISSION_ICONS: Record<PermissionName, IconName> = {
+  camera: 'camera-outline',
+  location: 'map-marker-outline',
+};
 
 interface PermissionGateProps {
   name: PermissionName;

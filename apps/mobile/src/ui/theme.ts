@@ -19,6 +19,8 @@ const LIGHT_COLORS = {
   warningContainer: '#FFF0D2',
   info: '#1D5BB0',
   infoContainer: '#E2EDFC',
+  mapCompound: '#D2EBDD',
+  mapBuilding: '#FFFFFF',
 };
 
 const DARK_COLORS: typeof LIGHT_COLORS = {
@@ -39,6 +41,8 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   warningContainer: '#3A2D12',
   info: '#9CC2FA',
   infoContainer: '#192C47',
+  mapCompound: '#1B4436',
+  mapBuilding: '#101A17',
 };
 
 /** The same in both themes. */
@@ -51,7 +55,11 @@ const FIXED_COLORS = {
   accent: '#B6F2D3',
   onAccent: '#06281F',
   alarm: '#C62828',
+  alarmStart: '#D83732',
+  alarmEnd: '#AE1F1F',
+  alarmShadow: 'rgba(198, 40, 40, 0.28)',
   onAlarm: '#FFFFFF',
+  ownPosition: '#2B7BE9',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   softShadow: 'rgba(0, 0, 0, 0.07)',
   strongShadow: 'rgba(0, 0, 0, 0.22)',

@@ -1,11 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services/services';
 import { ChipTabs } from '../../ui/chip';
 import { Screen } from '../../ui/screen';
 import { BindingHeader } from '../bindings/binding-header';
-import { useBinding } from '../bindings/binding-selection';
+import { useBinding, useHasStaffRole } from '../bindings/binding-selection';
 import { useCompoundDoors } from '../doors/queries';
+import { WelfareCheckBanner } from '../special-care/welfare-check-banner';
+import type { ConsoleSection } from './entries';
 import { useConsoleSections } from './sections';
 
 function ConsoleHeader(): ReactElement {
@@ -27,11 +30,26 @@ function ConsoleHeader(): ReactElement {
   );
 }
 
+/** Returns the first section that has had waiting items. It stays when its last item is handled. */
+function useDefaultSection(sections: ConsoleSection[]): ConsoleSection | undefined {
+  const [sectionName, setSectionName] = useState<string>();
+  const section = sections.find(
+    ({ name, pendingCount = 0 }) => pendingCount > 0 || name === sectionName,
+  );
+  if (section && section.name !== sectionName) setSectionName(section.name);
+  return section ?? sections[0];
+}
+
 export function ConsoleScreen(): ReactElement {
+  const { wakeLock } = useServices();
+  const isGuard = useHasStaffRole('guard');
+  useEffect(() => (isGuard ? wakeLock.keepScreenAwake() : undefined), [wakeLock, isGuard]);
+
   const binding = useBinding();
   const params = useLocalSearchParams();
   const sections = useConsoleSections();
-  const currentSection = sections.find(({ name }) => name === params.section) ?? sections[0];
+  const defaultSection = useDefaultSection(sections);
+  const currentSection = sections.find(({ name }) => name === params.section) ?? defaultSection;
 
   const options = sections.map(({ name, label, pendingCount }) => ({
     value: name,
@@ -47,6 +65,7 @@ export function ConsoleScreen(): ReactElement {
             value={currentSection.name}
             onChange={(section) => router.setParams({ section })}
           />
+          <WelfareCheckBanner />
           <currentSection.Content key={binding.id} />
         </>
       )}

@@ -1,7 +1,11 @@
 import type { GrantedDoor } from '@homeward/contracts/doors';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Badge } from '../../ui/badge';
+import { HeroCard } from '../../ui/card';
 import { Icon, type IconName } from '../../ui/icon';
+import { Column } from '../../ui/layout';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
@@ -13,6 +17,40 @@ const STATE_ICONS: Record<Exclude<OpenState, 'opening'>, IconName> = {
   opened: 'check-bold',
   failed: 'refresh',
 };
+
+function OpenStateIcon({ state, size }: { state: OpenState; size: number }): ReactElement {
+  if (state === 'opening') return <Spinner size="large" color="onAccent" />;
+  return <Icon name={STATE_ICONS[state]} color="onAccent" size={size} />;
+}
+
+/** The large-text Home's door card, which is one button. */
+export function CardOpenButton({ door }: { door: GrantedDoor }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { state, label, accessibilityLabel, openDoor } = useDoorOpener(door);
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={state === 'opening'}
+      onPress={openDoor}
+      style={styles.cardButton}
+    >
+      <HeroCard style={styles.cardContent}>
+        <View style={[styles.roundButton, styles.cardIcon]}>
+          <OpenStateIcon state={state} size={48} />
+        </View>
+        <Column fill align="flex-start">
+          <Text variant="display" color="onHero" maxFontSizeMultiplier={1.1}>
+            {label}
+          </Text>
+          <Text color="onHeroVariant">{door.name}</Text>
+          {!door.online && <Badge tone="warning" icon="alert-circle" label={t('doors.offline')} />}
+        </Column>
+      </HeroCard>
+    </Touchable>
+  );
+}
 
 export function RoundOpenButton({ door }: { door: GrantedDoor }): ReactElement {
   const styles = useStyles();
@@ -26,11 +64,7 @@ export function RoundOpenButton({ door }: { door: GrantedDoor }): ReactElement {
         onPress={openDoor}
         style={styles.roundButton}
       >
-        {state === 'opening' ? (
-          <Spinner size="large" color="onAccent" />
-        ) : (
-          <Icon name={STATE_ICONS[state]} color="onAccent" size={36} />
-        )}
+        <OpenStateIcon state={state} size={36} />
         <Text variant="bodyStrong" color="onAccent" maxFontSizeMultiplier={1.1}>
           {label}
         </Text>
@@ -72,6 +106,9 @@ const useStyles = createStyles(({ colors, sizes, isLargeText }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  cardButton: { borderRadius: RADII.hero },
+  cardContent: { paddingVertical: 24, flexDirection: 'row', alignItems: 'center' },
+  cardIcon: { width: 92 },
   quickButton: {
     flexGrow: 1,
     minWidth: '30%',

@@ -8,7 +8,7 @@ import { Text } from '../../ui/text';
 
 import { useDoorStatusText } from '../doors/door-labels';
 import { NoDoorsState } from '../doors/no-doors-state';
-import { QuickOpenButton, RoundOpenButton } from './door-buttons';
+import { CardOpenButton, QuickOpenButton, RoundOpenButton } from './door-buttons';
 import { FavoriteDoorPicker } from './favorite-door-picker';
 
 const QUICK_DOOR_COUNT = 3;
@@ -37,9 +37,16 @@ function FavoriteDoorSummary({
   );
 }
 
-export function FavoriteDoorCard({ doors }: { doors: GrantedDoor[] }): ReactElement {
+interface FavoriteDoorCardProps {
+  doors: GrantedDoor[];
+  /** Shows only the favorite door, as one large button. */
+  isSimplified?: boolean;
+}
+
+export function FavoriteDoorCard({ doors, isSimplified }: FavoriteDoorCardProps): ReactElement {
   const [favoriteDoor, ...otherDoors] = doors;
   if (!favoriteDoor) return <NoDoorsState isCompact />;
+  if (isSimplified) return <CardOpenButton key={favoriteDoor.id} door={favoriteDoor} />;
 
   const quickDoors = otherDoors.slice(0, QUICK_DOOR_COUNT);
   return (

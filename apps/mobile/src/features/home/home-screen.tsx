@@ -11,11 +11,14 @@ import { RADII } from '../../ui/theme';
 import { OpenEventRow } from '../access/open-event-row';
 import { OpenFailureArea } from '../access/open-failure-area';
 import { useOpenEvents } from '../access/queries';
+import { HouseholdAlarmBanners } from '../alarms/household-alarm-banners';
 import { BindingHeader } from '../bindings/binding-header';
 import { useDescribeBinding } from '../bindings/binding-labels';
 import { useBinding } from '../bindings/binding-selection';
 import { useGrantedDoors } from '../doors/queries';
+import { HomeCareCard } from '../special-care/check-in-card';
 import { FavoriteDoorCard } from './favorite-door-card';
+import { LargeTiles } from './large-tiles';
 import { HomeTiles } from './tiles';
 
 const RECENT_EVENT_COUNT = 3;
@@ -34,9 +37,10 @@ function TextSizeButton(): ReactElement {
 }
 
 /** Has its own loading and error states, so that the rest of Home never waits for the doors. */
-function DoorArea(): ReactElement {
+function DoorArea({ isSimplified }: { isSimplified: boolean }): ReactElement {
   const doorsQuery = useGrantedDoors();
-  if (doorsQuery.data) return <FavoriteDoorCard doors={doorsQuery.data} />;
+  if (doorsQuery.data)
+    return <FavoriteDoorCard doors={doorsQuery.data} isSimplified={isSimplified} />;
   if (doorsQuery.error) return <QueryErrorState isCompact query={doorsQuery} />;
   return (
     <Skeleton>
@@ -62,10 +66,35 @@ function RecentOpens(): ReactElement | null {
   );
 }
 
+function HomeContent({ isSimplified }: { isSimplified: boolean }): ReactElement {
+  return (
+    <OpenFailureArea>
+      <ScrollContent refreshControl={useRefreshControl()}>
+        <StaleDataBanner query={useGrantedDoors()} />
+        <HouseholdAlarmBanners />
+        <DoorArea isSimplified={isSimplified} />
+        <HomeCareCard />
+        {isSimplified ? <LargeTiles /> : <HomeTiles />}
+        {!isSimplified && <RecentOpens />}
+      </ScrollContent>
+    </OpenFailureArea>
+  );
+}
+
+/** Everything that the large-text Home leaves out. */
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('home.more')}>
+      <HomeContent isSimplified={false} />
+    </Screen>
+  );
+}
+
 export function HomeScreen(): ReactElement {
   const binding = useBinding();
   const describeBinding = useDescribeBinding();
-  const doorsQuery = useGrantedDoors();
+  const [isLargeText] = usePreference('isLargeText');
 
   return (
     <Screen
@@ -77,14 +106,7 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
-      <OpenFailureArea key={binding.id}>
-        <ScrollContent refreshControl={useRefreshControl()}>
-          <StaleDataBanner query={doorsQuery} />
-          <DoorArea />
-          <HomeTiles />
-          <RecentOpens />
-        </ScrollContent>
-      </OpenFailureArea>
+      <HomeContent key={binding.id} isSimplified={isLargeText} />
     </Screen>
   );
 }

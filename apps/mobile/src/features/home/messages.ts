@@ -10,5 +10,7 @@ export const homeMessages = {
     change: { zh: '{{doorName}}，更换常用的门', en: '{{doorName}}, change favorite door' },
     neverOpened: { zh: '轻点按钮即可开门', en: 'Tap to open' },
   },
+  callProperty: { zh: '找物业', en: 'Call office' },
+  more: { zh: '更多', en: 'More' },
   standardText: { zh: '标准版', en: 'Standard text' },
 } satisfies Messages;

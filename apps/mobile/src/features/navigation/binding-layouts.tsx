@@ -18,6 +18,10 @@ function GuardedStack({ isEligible }: { isEligible: (binding: Binding) => boolea
   );
 }
 
+export function AnyRoleLayout(): ReactElement {
+  return <GuardedStack isEligible={() => true} />;
+}
+
 export function ResidentLayout(): ReactElement {
   return <GuardedStack isEligible={(binding) => binding.role !== 'staff'} />;
 }

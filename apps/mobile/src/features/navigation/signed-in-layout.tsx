@@ -7,6 +7,7 @@ import { Screen } from '../../ui/screen';
 import { LargeHeader } from '../../ui/screen-header';
 import { ProfileSetupScreen } from '../accounts/profile-screens';
 import { useAccount, useLanguageSync } from '../accounts/queries';
+import { StaffAlarmArea } from '../alarms/staff-alarm-area';
 import { useBindings } from '../bindings/queries';
 import { useNotificationToasts } from '../notifications/use-notification-toasts';
 import { SCREEN_OPTIONS } from './screen-options';
@@ -30,5 +31,9 @@ export function SignedInLayout(): ReactElement {
   if (!accountQuery.data) return <StartupScreen query={accountQuery} />;
   if (!bindingsQuery.data) return <StartupScreen query={bindingsQuery} />;
   if (!accountQuery.data.displayName) return <ProfileSetupScreen />;
-  return <Stack screenOptions={SCREEN_OPTIONS} />;
+  return (
+    <StaffAlarmArea>
+      <Stack screenOptions={SCREEN_OPTIONS} />
+    </StaffAlarmArea>
+  );
 }

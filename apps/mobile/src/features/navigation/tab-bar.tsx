@@ -7,6 +7,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles, RADII, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { FixedAlarmButton } from '../alarms/fixed-alarm-button';
 
 const TAB_ICONS = {
   index: 'home-variant',
@@ -66,11 +67,18 @@ export function TabBar({
   const insets = useSafeAreaInsets();
   const tabNames = isStaff ? STAFF_TABS : RESIDENT_TABS;
 
+  const tabs = tabNames.map((name) => <TabButton key={name} name={name} {...tabBarProps} />);
+  const middleIndex = tabs.length / 2;
+
   return (
-    <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabNames.map((name) => (
-        <TabButton key={name} name={name} {...tabBarProps} />
-      ))}
+    <Row style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Row fill role="tablist">
+        {tabs.slice(0, middleIndex)}
+      </Row>
+      <FixedAlarmButton />
+      <Row fill role="tablist">
+        {tabs.slice(middleIndex)}
+      </Row>
     </Row>
   );
 }

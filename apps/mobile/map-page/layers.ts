@@ -1,0 +1,72 @@
+import type { Coordinates, MapTiles } from '@homeward/contracts/maps';
+import { circle, type LatLngTuple, type Layer, marker, polygon, tileLayer } from 'leaflet';
+import { convertToWgs84 } from '../src/features/maps/datum';
+import type { MapScene } from '../src/features/maps/map-protocol';
+import { sendEvent } from './bridge';
+import { createIcon } from './icons';
+
+const MAX_TILE_ZOOM = 18;
+const STATIC_MARKER = { interactive: false, keyboard: false };
+const Z_INDEX_OFFSETS = { gate: 1_000, ownPosition: 2_000, alarm: 3_000 };
+
+/** Aligns GCJ-02 `coordinates` with the datum of the tiles. */
+export function toLatLng(coordinates: Coordinates, tiles: MapTiles | null): LatLngTuple {
+  const { latitude, longitude } =
+    tiles?.datum === 'wgs84' ? convertToWgs84(coordinates) : coordinates;
+  return [latitude, longitude];
+}
+
+export function createCompoundLayers({ fence, buildings, gates, tiles }: MapScene): Layer[] {
+  const layers: Layer[] = [];
+  if (tiles)
+    layers.push(tileLayer(tiles.urlTemplate, { maxNativeZoom: MAX_TILE_ZOOM, maxZoom: Infinity }));
+  if (fence) {
+    const vertices = fence.map((vertex) => toLatLng(vertex, tiles));
+    layers.push(
+      polygon(vertices, { className: 'fence', fillOpacity: tiles ? 0.4 : 1, interactive: false }),
+    );
+  }
+  for (const { name, coordinates } of buildings) {
+    const icon = createIcon({ className: 'building', caption: name });
+    layers.push(marker(toLatLng(coordinates, tiles), { ...STATIC_MARKER, icon }));
+  }
+  for (const { name, coordinates } of gates) {
+    const icon = createIcon({ className: 'pin gate', symbol: 'gate', caption: name });
+    layers.push(
+      marker(toLatLng(coordinates, tiles), {
+        ...STATIC_MARKER,
+        icon,
+        zIndexOffset: Z_INDEX_OFFSETS.gate,
+      }),
+    );
+  }
+  return layers;
+}
+
+export function createMarkerLayers({ markers, tiles }: MapScene): Layer[] {
+  return markers.map(({ id, symbol, label, coordinates, isUrgent }) =>
+    marker(toLatLng(coordinates, tiles), {
+      icon: createIcon({ className: isUrgent ? 'pin alarm urgent' : 'pin alarm', symbol }),
+      title: label,
+      zIndexOffset: Z_INDEX_OFFSETS.alarm,
+    }).on('click', () => sendEvent({ type: 'markerPressed', markerId: id })),
+  );
+}
+
+export function createOwnPositionLayers({ ownPosition, tiles }: MapScene): Layer[] {
+  if (!ownPosition) return [];
+  const center = toLatLng(ownPosition, tiles);
+  return [
+    circle(center, {
+      radius: ownPosition.accuracyMeters ?? 0,
+      className: 'accuracy',
+      interactive: false,
+    }),
+    marker(center, {
+      ...STATIC_MARKER,
+      icon: createIcon({ className: 'pin own-position' }),
+      title: ownPosition.label,
+      zIndexOffset: Z_INDEX_OFFSETS.ownPosition,
+    }),
+  ];
+}

@@ -1,0 +1,92 @@
+import 'leaflet/dist/leaflet.css';
+import './styles.css';
+import { DomUtil, latLngBounds, type Layer, layerGroup, map as createMap } from 'leaflet';
+import type { MapScene, MapView } from '../src/features/maps/map-protocol';
+import { sendEvent, subscribeToCommands } from './bridge';
+import {
+  createCompoundLayers,
+  createMarkerLayers,
+  createOwnPositionLayers,
+  toLatLng,
+} from './layers';
+
+const CENTERED_ZOOM = 17.3;
+const MAX_FITTED_ZOOM = 18;
+const FIT_PADDING_PIXELS = 36;
+const SCALE_SAMPLE_PIXELS = 100;
+
+const map = createMap('map', {
+  zoomControl: false,
+  attributionControl: false,
+  zoomSnap: 0,
+  minZoom: 12,
+  maxZoom: 20,
+});
+// Leaflet's own attribution control parses its text as HTML.
+const attribution = DomUtil.create('small', 'attribution', map.getContainer());
+let scene: MapScene | undefined;
+let view: MapView = { center: null, topInset: 0 };
+
+/** Returns a function that redraws one group of layers only when its `inputs` have changed. */
+function createGroupRenderer(
+  createLayers: (scene: MapScene) => Layer[],
+): (scene: MapScene, inputs: unknown[]) => void {
+  const group = layerGroup().addTo(map);
+  let renderedJson = '';
+  return (newScene, inputs) => {
+    if (JSON.stringify(inputs) === renderedJson) return;
+    renderedJson = JSON.stringify(inputs);
+    group.clearLayers();
+    for (const layer of createLayers(newScene)) group.addLayer(layer);
+  };
+}
+
+const renderCompound = createGroupRenderer(createCompoundLayers);
+const renderMarkers = createGroupRenderer(createMarkerLayers);
+const renderOwnPosition = createGroupRenderer(createOwnPositionLayers);
+
+function setStyleVariable(name: string, value: string): void {
+  document.documentElement.style.setProperty(`--${name}`, value);
+}
+
+function applyView(): void {
+  if (!scene) return;
+  const { fence, buildings, gates, tiles } = scene;
+  const outline = fence ?? [...buildings, ...gates].map(({ coordinates }) => coordinates);
+  const points = view.center ? [view.center] : outline;
+  if (points.length === 0) return;
+
+  map.fitBounds(latLngBounds(points.map((point) => toLatLng(point, tiles))), {
+    paddingTopLeft: [FIT_PADDING_PIXELS, Math.max(view.topInset, FIT_PADDING_PIXELS)],
+    paddingBottomRight: [FIT_PADDING_PIXELS, FIT_PADDING_PIXELS],
+    maxZoom: view.center ? CENTERED_ZOOM : MAX_FITTED_ZOOM,
+    animate: false,
+  });
+}
+
+function drawScene(newScene: MapScene): void {
+  const { fence, buildings, gates, tiles, markers, ownPosition, styleVariables } = newScene;
+  scene = newScene;
+  attribution.textContent = tiles?.attribution ?? '';
+  for (const [name, value] of Object.entries(styleVariables)) setStyleVariable(name, value);
+  renderCompound(scene, [tiles, fence, buildings, gates]);
+  renderMarkers(scene, [tiles, markers]);
+  renderOwnPosition(scene, [tiles, ownPosition]);
+}
+
+map.on('zoom viewreset', () => {
+  const sampleMeters = map.distance(
+    map.containerPointToLatLng([0, 0]),
+    map.containerPointToLatLng([SCALE_SAMPLE_PIXELS, 0]),
+  );
+  setStyleVariable('meter', `${SCALE_SAMPLE_PIXELS / sampleMeters}px`);
+});
+map.on('resize', applyView);
+
+subscribeToCommands((command) => {
+  if (command.type === 'drawScene') return drawScene(command.scene);
+  view = command.view;
+  applyView();
+});
+window.addEventListener('error', () => sendEvent({ type: 'failed' }));
+sendEvent({ type: 'ready' });

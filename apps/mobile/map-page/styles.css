@@ -1,0 +1,132 @@
+html,
+body,
+#map {
+  height: 100%;
+  margin: 0;
+}
+
+#map {
+  background: var(--ground, transparent);
+  font:
+    600 var(--fontSize) / 1.2 Inter,
+    'Noto Sans CJK SC',
+    system-ui,
+    sans-serif;
+  outline: none;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+.attribution {
+  position: absolute;
+  bottom: 18px;
+  left: 14px;
+  z-index: 1000;
+  background: var(--ground);
+  color: var(--secondaryText);
+}
+
+.fence {
+  fill: var(--compound);
+  stroke: var(--primary);
+  stroke-width: 2;
+  stroke-dasharray: 7 6;
+}
+
+.accuracy {
+  fill: var(--ownPosition);
+  fill-opacity: 0.16;
+  stroke: none;
+}
+
+.leaflet-marker-icon.anchor,
+.building,
+.pin {
+  display: flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  white-space: nowrap;
+}
+
+/* A building has coordinates but no outline, so each gets a typical footprint. */
+.building {
+  width: calc(52 * var(--meter));
+  height: calc(26 * var(--meter));
+  border-radius: calc(5 * var(--meter));
+  background: var(--surface);
+  box-shadow: 0 calc(3 * var(--meter)) 0 var(--shadow);
+  color: var(--secondaryText);
+}
+
+.pin {
+  position: relative;
+  border: 2px solid var(--onAlarm);
+  border-radius: 50%;
+  box-shadow: 0 2px 6px var(--shadow);
+}
+
+.pin svg {
+  width: 66%;
+  height: 66%;
+  fill: currentColor;
+  fill-rule: evenodd;
+}
+
+.gate {
+  width: 22px;
+  height: 22px;
+  border-color: var(--surface);
+  background: var(--primary);
+  color: var(--onPrimary);
+}
+
+.gate span {
+  position: absolute;
+  top: 26px;
+  padding: 0 4px;
+  border-radius: 5px;
+  background: var(--ground);
+  color: var(--text);
+}
+
+.own-position {
+  width: 14px;
+  height: 14px;
+  border-width: 3px;
+  background: var(--ownPosition);
+}
+
+.alarm {
+  width: 32px;
+  height: 32px;
+  border-width: 3px;
+  background: var(--alarm);
+  color: var(--onAlarm);
+}
+
+.urgent::before {
+  content: '';
+  position: absolute;
+  top: -22px;
+  left: -22px;
+  z-index: -1;
+  width: 76px;
+  height: 76px;
+  border-radius: 50%;
+  background: var(--alarm);
+  opacity: 0.22;
+  animation: pulse 0.9s ease-in-out infinite alternate;
+}
+
+@keyframes pulse {
+  to {
+    transform: scale(0.7);
+  }
+}
+
+@media (prefers-reduced-motion: reduce) {
+  .urgent::before {
+    animation: none;
+  }
+}

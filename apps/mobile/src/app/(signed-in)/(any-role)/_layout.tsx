@@ -1,0 +1,1 @@
+export { AnyRoleLayout as default } from '../../../features/navigation/binding-layouts';

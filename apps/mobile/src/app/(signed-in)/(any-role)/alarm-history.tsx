@@ -1,0 +1,1 @@
+export { AlarmHistoryScreen as default } from '../../../features/alarms/alarm-history';

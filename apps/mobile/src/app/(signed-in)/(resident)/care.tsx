@@ -1,0 +1,1 @@
+export { OwnCareScreen as default } from '../../../features/special-care/own-care-screen';

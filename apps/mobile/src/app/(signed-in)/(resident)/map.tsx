@@ -1,0 +1,1 @@
+export { ResidentMapScreen as default } from '../../../features/alarms/alarm-map-screens';

@@ -1,0 +1,1 @@
+export { CareFlagScreen as default } from '../../../../features/special-care/care-flag-screen';

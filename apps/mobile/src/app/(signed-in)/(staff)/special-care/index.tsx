@@ -1,0 +1,1 @@
+export { SpecialCareScreen as default } from '../../../../features/special-care/special-care-screen';

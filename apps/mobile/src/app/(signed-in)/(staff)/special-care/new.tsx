@@ -1,0 +1,1 @@
+export { CareResidentPickerScreen as default } from '../../../../features/special-care/care-resident-picker-screen';

@@ -1,0 +1,1 @@
+export { WelfareCheckScreen as default } from '../../../../features/special-care/welfare-check-screen';

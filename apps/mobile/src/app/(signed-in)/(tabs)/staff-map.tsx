@@ -1,0 +1,1 @@
+export { StaffMapScreen as default } from '../../../features/alarms/alarm-map-screens';

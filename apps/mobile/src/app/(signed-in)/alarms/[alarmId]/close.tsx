@@ -1,0 +1,1 @@
+export { AlarmClosureScreen as default } from '../../../../features/alarms/alarm-closure-screen';

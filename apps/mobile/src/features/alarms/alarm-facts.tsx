@@ -1,0 +1,23 @@
+import { formatPhoneNumber } from '@homeward/contracts/accounts';
+import type { Alarm } from '@homeward/contracts/alarms';
+import type { ReactElement } from 'react';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { AlarmBadges, useAlarmOrigin } from './alarm-labels';
+
+/** Who sent the alarm and from where, for the people who respond. */
+export function AlarmFacts({ alarm }: { alarm: Alarm }): ReactElement {
+  const { senderName, senderPhoneNumber, careNote } = alarm;
+  return (
+    <Column gap={4}>
+      <Text variant="title">{useAlarmOrigin(alarm)}</Text>
+      {senderPhoneNumber !== null && (
+        <Text variant="caption" isTabular>
+          {[senderName, formatPhoneNumber(senderPhoneNumber)].filter(Boolean).join(' · ')}
+        </Text>
+      )}
+      <AlarmBadges alarm={alarm} />
+      {careNote !== null && <Text color="onSurfaceVariant">{careNote}</Text>}
+    </Column>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Alarm, AlarmStatus, AlarmType } from '@homeward/contracts/alarms';
+import { formatBuildingName } from '@homeward/contracts/compounds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { useCurrentTime } from '../../services/use-current-time';
+import { Badge, BadgeRow } from '../../ui/badge';
+import type { IconName } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
+
+export const ALARM_ICONS: Record<AlarmType, IconName> = {
+  medical: 'medical-bag',
+  fire: 'fire',
+  intrusion: 'shield-alert-outline',
+  other: 'alarm-light-outline',
+};
+
+const STATUS_TONES: Record<AlarmStatus, Tone> = {
+  raised: 'error',
+  accepted: 'info',
+  closed: 'neutral',
+};
+
+export function AlarmStatusBadge({ status }: { status: AlarmStatus }): ReactElement {
+  const { t } = useTranslation();
+  return <Badge tone={STATUS_TONES[status]} label={t(`alarms.statuses.${status}`)} />;
+}
+
+/** Returns the sender's address, or the name of a sender who is staff. */
+export function useAlarmOrigin({ address, senderName }: Alarm): string {
+  const { t } = useTranslation();
+  const { formatAddress } = useFormat();
+  if (address) return formatAddress(address);
+  return senderName ? t('alarms.staffSender', { name: senderName }) : t('alarms.unknownSender');
+}
+
+/** Counts up each second. It belongs on the alarm color. */
+export function WaitingTime({ alarm }: { alarm: Alarm }): ReactElement {
+  const { t } = useTranslation();
+  const seconds = Math.max(0, differenceInSeconds(useCurrentTime(), alarm.createdAt));
+  const duration = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return (
+    <Text variant="label" color="onAlarm" isTabular>
+      {t('alarms.waiting', { duration })}
+    </Text>
+  );
+}
+
+function PositionBadges({ alarm }: { alarm: Alarm }): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const { position, insideFence, address, buildingName, buildingCoordinates } = alarm;
+  if (!position) {
+    return (
+      <Badge
+        tone="neutral"
+        icon="map-marker-off-outline"
+        label={address ? t('alarms.position.addressOnly') : t('alarms.position.none')}
+      />
+    );
+  }
+  return (
+    <>
+      {insideFence === true && <Badge tone="primary" label={t('alarms.position.inside')} />}
+      {insideFence === false && (
+        <Badge tone="warning" icon="alert-circle" label={t('alarms.position.outside')} />
+      )}
+      {insideFence && buildingCoordinates && buildingName !== null && (
+        <Badge
+          tone="neutral"
+          label={t('alarms.position.near', {
+            building: formatBuildingName(buildingName, language),
+          })}
+        />
+      )}
+      {position.accuracyMeters !== null && (
+        <Badge
+          tone="neutral"
+          label={t('alarms.position.accuracy', { meters: Math.ceil(position.accuracyMeters) })}
+        />
+      )}
+    </>
+  );
+}
+
+export function AlarmBadges({ alarm }: { alarm: Alarm }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BadgeRow>
+      {alarm.careNote !== null && (
+        <Badge tone="warning" icon="heart" label={t('specialCare.title')} />
+      )}
+      {alarm.mistakeReportedAt !== null && (
+        <Badge tone="info" label={t('alarms.mistake.reported')} />
+      )}
+      <PositionBadges alarm={alarm} />
+    </BadgeRow>
+  );
+}

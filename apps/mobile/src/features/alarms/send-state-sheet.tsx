@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import type { IconName } from '../../ui/icon';
+import { Sheet } from '../../ui/sheet';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { CallPropertyButton, EmergencyNumbers } from './call-buttons';
+import type { AlarmSender, SendState } from './use-alarm-sender';
+
+const STATE_ICONS: Record<SendState, IconName> = {
+  sending: 'alarm-light-outline',
+  noConnection: 'wifi-off',
+  unconfirmed: 'help-circle-outline',
+  refused: 'alert-circle-outline',
+};
+
+export function SendStateSheet({ sender }: { sender: AlarmSender }): ReactElement {
+  const { t } = useTranslation();
+  const { state, isStateVisible, hideState, sendAlarm } = sender;
+  const title = t(`alarms.sendStates.${state}.title`);
+  const isSending = state === 'sending';
+  useAnnouncement(isStateVisible ? title : undefined);
+
+  return (
+    <Sheet
+      isVisible={isStateVisible}
+      onClose={hideState}
+      tone="error"
+      icon={STATE_ICONS[state]}
+      title={title}
+      message={t(`alarms.sendStates.${state}.message`)}
+    >
+      <CallPropertyButton />
+      <EmergencyNumbers />
+      <Button
+        tone="primary"
+        label={isSending ? t('alarms.sending') : t('alarms.sendAgain')}
+        isLoading={isSending}
+        onPress={sendAlarm}
+      />
+    </Sheet>
+  );
+}

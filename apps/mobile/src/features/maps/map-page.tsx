@@ -1,0 +1,74 @@
+import { parseJson } from '@homeward/contracts/common';
+import type { CompoundMap, Position } from '@homeward/contracts/maps';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WebViewHandle } from '../../ports/web-view';
+import { useServices } from '../../services/services';
+import pageSource from './map-page.generated.json';
+import { type MapCommand, mapEventSchema, type MapMarker, type MapView } from './map-protocol';
+import { useMapScene } from './use-map-scene';
+
+const LOAD_TIMEOUT_MS = 10_000;
+
+export interface MapContentProps {
+  markers: MapMarker[];
+  ownPosition?: Position | null;
+  /** The map moves whenever this object's identity changes. */
+  view: MapView;
+  onMarkerPress?: (markerId: string) => void;
+}
+
+interface MapPageProps extends MapContentProps {
+  compoundMap: CompoundMap;
+  onError: () => void;
+}
+
+/** Hosts the bundled Leaflet page, and keeps it in step with the props. */
+export function MapPage({
+  compoundMap,
+  markers,
+  ownPosition = null,
+  view,
+  onMarkerPress,
+  onError,
+}: MapPageProps): ReactElement {
+  const { t } = useTranslation();
+  const { WebView } = useServices();
+  const pageRef = useRef<WebViewHandle>(null);
+  // A count, because a page that reloads needs its scene again.
+  const [loadCount, setLoadCount] = useState(0);
+  const scene = useMapScene(compoundMap, markers, ownPosition);
+  const handleTimeout = useEffectEvent(onError);
+
+  useEffect(() => {
+    if (loadCount > 0) return undefined;
+    const timer = setTimeout(() => handleTimeout(), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [loadCount]);
+
+  useEffect(() => {
+    if (loadCount > 0)
+      pageRef.current?.postMessage({ type: 'drawScene', scene } satisfies MapCommand);
+  }, [loadCount, scene]);
+
+  useEffect(() => {
+    if (loadCount > 0) pageRef.current?.postMessage({ type: 'setView', view } satisfies MapCommand);
+  }, [loadCount, view]);
+
+  function handleMessage(json: string): void {
+    const event = parseJson(mapEventSchema, json);
+    if (event?.type === 'ready') setLoadCount((count) => count + 1);
+    if (event?.type === 'failed') onError();
+    if (event?.type === 'markerPressed') onMarkerPress?.(event.markerId);
+  }
+
+  return (
+    <WebView
+      ref={pageRef}
+      source={pageSource}
+      label={t('maps.title')}
+      onMessage={handleMessage}
+      onError={onError}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export type SoundName = 'alarm';
+
+export interface SoundPlayer {
+  /** Repeats the sound and vibrates, in silent mode too, until the returned function is called. */
+  loopSound: (soundName: SoundName) => () => void;
+}

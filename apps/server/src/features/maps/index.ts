@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerMapRoutes } from './routes';
+
+export const mapsFeature: Feature = { registerRoutes: registerMapRoutes };

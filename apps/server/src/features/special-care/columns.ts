@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import { BINDING_ADDRESS } from '../bindings/columns';
+
+// Computed columns for any query that has the table `bindings` in scope.
+
+/** Null unless the resident has consented to special care. */
+export const BINDING_CARE_NOTE = sql<string | null>`(
+  select note from care_flags where care_flags.binding_id = bindings.id and care_flags.status = 'active'
+)`;
+
+/** The latest check-in or door use. */
+export const BINDING_LAST_ACTIVITY_AT = sql<Date | null>`greatest(
+  (select last_check_in_at from care_flags where care_flags.binding_id = bindings.id),
+  (
+    select max(occurred_at) from open_events
+    where open_events.binding_id = bindings.id and result = 'ok'
+  )
+)`;
+
+/** Also needs the table `users` in scope. */
+export const PERSON_COLUMNS = [
+  'users.displayName',
+  'users.phoneNumber',
+  'bindings.role',
+  BINDING_ADDRESS.as('address'),
+] as const;

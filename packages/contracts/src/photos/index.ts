@@ -7,3 +7,6 @@ export const MAX_PHOTO_PIXELS = 25_000_000;
 export const STORED_PHOTO_EDGE_PIXELS = 1600;
 
 export const uploadedPhotoSchema = z.object({ id: idSchema });
+
+export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
+export type PhotoSize = z.output<typeof photoQuerySchema>['size'];

@@ -51,3 +51,17 @@ export function updateUser(
     .returning(ACCOUNT_COLUMNS)
     .executeTakeFirstOrThrow();
 }
+
+/** The lock also blocks each insert of a row that refers to the user. */
+export function lockAccount(database: Database, userId: string): Promise<Account | undefined> {
+  return database
+    .selectFrom('users')
+    .select(ACCOUNT_COLUMNS)
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export async function deleteUser(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', userId).execute();
+}

@@ -3,12 +3,14 @@ import type { Context } from '../../context';
 import { defineJob } from '../../jobs/job';
 import { getCarrierAddress } from '../accounts/carrier-address';
 import { buildNotificationEmail } from './messages';
+import { getEmailSettings } from './preference-repository';
 import {
   type Delivery,
   findUnsentEmail,
   listUnacknowledgedDeliveries,
   markEmailed,
 } from './repository';
+import { shouldSendEmail } from './rules';
 
 /** Payloads hold IDs only, so the job queue stores no personal data. */
 const deliverySchema = z.object({ notificationId: z.string(), userId: z.string() });
@@ -21,10 +23,12 @@ async function sendNotificationEmail(
   if (!unsentEmail) return;
 
   const { content, email, phoneNumber, language } = unsentEmail;
+  const settings = await getEmailSettings(context.database, delivery.userId);
+  if (!shouldSendEmail(settings, content.type)) return;
+
+  const message = buildNotificationEmail({ ...content, id: delivery.notificationId }, language);
   const to = email ?? getCarrierAddress(phoneNumber, context.config.smsGatewayDomain);
-  const result =
-    to &&
-    (await context.emailSender.sendEmail({ to, ...buildNotificationEmail(content, language) }));
+  const result = to && (await context.emailSender.sendEmail({ to, ...message }));
 
   if (result === 'accepted') await markEmailed(context.database, delivery, context.clock.now());
   else context.logger.warn(delivery, 'A notification email is undeliverable');

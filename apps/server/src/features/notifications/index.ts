@@ -1,8 +1,10 @@
 import type { Feature } from '../../feature';
 import { dispatchFallbackEmailsJob, sendBulkEmailJob, sendUrgentEmailJob } from './email-jobs';
 import { markAcknowledged } from './repository';
+import { registerNotificationRoutes } from './routes';
 
 export const notificationsFeature: Feature = {
+  registerRoutes: registerNotificationRoutes,
   jobs: [dispatchFallbackEmailsJob, sendBulkEmailJob, sendUrgentEmailJob],
 
   async handleClientMessage({ database, clock }, { userId }, message) {

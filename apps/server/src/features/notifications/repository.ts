@@ -3,6 +3,8 @@ import type { NotificationContent } from '@homeward/contracts/notifications';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
+export const NOTIFICATION_PATH = sql`(notifications.content ->> 'path')`;
+
 export interface Delivery {
   notificationId: string;
   userId: string;
@@ -17,7 +19,7 @@ interface UnsentEmail {
 
 export async function insertNotification(
   database: Database,
-  notification: { content: NotificationContent; createdAt: Date },
+  notification: { content: NotificationContent; mentionedUserId?: string; createdAt: Date },
   userIds: string[],
 ): Promise<string> {
   const { id } = await database
@@ -84,4 +86,34 @@ export function findUnsentEmail(
     .where((eb) => eb.and(delivery))
     .where('emailedAt', 'is', null)
     .executeTakeFirst();
+}
+
+export async function updateContentByPath(
+  database: Database,
+  content: NotificationContent,
+): Promise<void> {
+  await database
+    .updateTable('notifications')
+    .set({ content })
+    .where(NOTIFICATION_PATH, '=', content.path)
+    .execute();
+}
+
+export async function deleteNotificationsByPath(database: Database, path: string): Promise<void> {
+  await database.deleteFrom('notifications').where(NOTIFICATION_PATH, '=', path).execute();
+}
+
+/** Deletes the notifications that no other user received. */
+export async function deletePrivateNotifications(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await sql`
+    delete from notifications
+    where id in (select notification_id from notification_recipients where user_id = ${userId})
+      and not exists (
+        select from notification_recipients
+        where notification_id = notifications.id and user_id <> ${userId}
+      )
+  `.execute(database);
 }

@@ -1,18 +1,31 @@
 import type { NotificationContent } from '@homeward/contracts/notifications';
 import type { Context } from '../../context';
+import { publishDataChanged } from '../../realtime/realtime-bus';
+import type { ErasedAccount } from '../accounts/erased-account';
 import { dispatchFallbackEmailsJob, sendUrgentEmailJob } from './email-jobs';
-import { insertNotification } from './repository';
+import { markNotificationsRead } from './inbox-repository';
+import {
+  deleteNotificationsByPath,
+  deletePrivateNotifications,
+  insertNotification,
+  updateContentByPath,
+} from './repository';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
 
 /** `fallback` emails the users whose app does not acknowledge. `urgent` emails all, at once. */
 type EmailPolicy = 'fallback' | 'urgent';
 
+export interface NewNotification extends NotificationContent {
+  /** The user whom the text identifies. The notification is deleted with that account. */
+  mentionedUserId?: string;
+}
+
 /** Call it in the transaction of the change that causes the notification. */
 export async function notifyUsers(
   transaction: Context<'database' | 'clock' | 'realtimeBus'>,
   recipientUserIds: string[],
-  content: NotificationContent,
+  { mentionedUserId, ...content }: NewNotification,
   emailPolicy: EmailPolicy = 'fallback',
 ): Promise<void> {
   const userIds = [...new Set(recipientUserIds)];
@@ -21,7 +34,7 @@ export async function notifyUsers(
   const createdAt = transaction.clock.now();
   const notificationId = await insertNotification(
     transaction.database,
-    { content, createdAt },
+    { content, mentionedUserId, createdAt },
     userIds,
   );
 
@@ -39,4 +52,37 @@ export async function notifyUsers(
     userIds,
     event: { type: 'notification', notification: { id: notificationId, ...content } },
   });
+}
+
+/** Replaces the text of the notifications about `content.path`, in lists and in unsent emails. */
+export function reviseNotifications(
+  { database }: Context<'database'>,
+  content: NotificationContent,
+): Promise<void> {
+  return updateContentByPath(database, content);
+}
+
+/** Removes the notifications about `path` from every list, and cancels their unsent emails. */
+export function retractNotifications(
+  { database }: Context<'database'>,
+  path: string,
+): Promise<void> {
+  return deleteNotificationsByPath(database, path);
+}
+
+/** Marks the user's notifications about `path` as read, or all of them when it is undefined. */
+export async function readNotifications(
+  context: Context<'database' | 'realtimeBus'>,
+  userId: string,
+  path: string | undefined,
+): Promise<void> {
+  await markNotificationsRead(context.database, userId, path);
+  publishDataChanged(context, [userId], ['notifications']);
+}
+
+export function eraseNotifications(
+  { database }: Context<'database'>,
+  { userId }: ErasedAccount,
+): Promise<void> {
+  return deletePrivateNotifications(database, userId);
 }

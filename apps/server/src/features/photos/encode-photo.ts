@@ -4,6 +4,7 @@ import { ApiError } from '../../http/api-error';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 82;
+const THUMBNAIL_EDGE_PIXELS = 320;
 
 function rejectInvalidPhoto(): never {
   throw new ApiError('photoInvalid', 'photo must be a complete JPEG, PNG or WebP image');
@@ -33,4 +34,15 @@ export async function encodePhoto(upload: Buffer): Promise<Buffer> {
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer()
     .catch(rejectInvalidPhoto);
+}
+
+/** Scales a stored photo down until its shorter edge fits a tile. */
+export function createThumbnail(jpeg: Buffer): Promise<Buffer> {
+  return sharp(jpeg)
+    .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
+      fit: 'outside',
+      withoutEnlargement: true,
+    })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
 }

@@ -47,3 +47,15 @@ export async function lockUnattachedPhotoIds(
 export async function deletePhotoRows(database: Database, photoIds: string[]): Promise<void> {
   await database.deleteFrom('photos').where('id', '=', anyId(photoIds)).execute();
 }
+
+export async function listUnattachedUploadIds(
+  database: Database,
+  uploaderUserId: string,
+): Promise<string[]> {
+  const photos = await database
+    .selectFrom('photos')
+    .select('id')
+    .where((eb) => eb.and({ uploaderUserId, isAttached: false }))
+    .execute();
+  return photos.map((photo) => photo.id);
+}

@@ -1,13 +1,16 @@
+import type { PhotoSize } from '@homeward/contracts/photos';
 import { subHours } from 'date-fns';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import { defineJob } from '../../jobs/job';
-import { encodePhoto } from './encode-photo';
+import type { ErasedAccount } from '../accounts/erased-account';
+import { createThumbnail, encodePhoto } from './encode-photo';
 import {
   deletePhotoRows,
   insertPhoto,
+  listUnattachedUploadIds,
   lockUnattachedPhotoIds,
   markPhotosAttached,
 } from './repository';
@@ -38,8 +41,10 @@ export async function storePhoto(
 export async function readPhoto(
   { keyring, fileStorage }: Context<'keyring' | 'fileStorage'>,
   photoId: string,
+  size: PhotoSize = 'full',
 ): Promise<Buffer> {
-  return keyring.decryptBytes(await fileStorage.readFile(photoId));
+  const jpeg = keyring.decryptBytes(await fileStorage.readFile(photoId));
+  return size === 'thumbnail' ? createThumbnail(jpeg) : jpeg;
 }
 
 /** Claims uploads for a record. Only its uploader can attach a photo, and only once. */
@@ -48,6 +53,7 @@ export async function attachPhotos(
   uploaderUserId: string,
   photoIds: string[],
 ): Promise<void> {
+  if (photoIds.length === 0) return;
   if ((await markPhotosAttached(database, uploaderUserId, photoIds)) !== photoIds.length) {
     throw new ApiError(
       'photoInvalid',
@@ -75,4 +81,11 @@ export function deleteUnattachedPhotos(
   return runTransaction(context, async (transaction) => {
     await deletePhotos(transaction, await lockUnattachedPhotoIds(transaction.database, cutoff));
   });
+}
+
+export async function eraseUnattachedPhotos(
+  transaction: Context<'database' | 'clock'>,
+  { userId }: ErasedAccount,
+): Promise<void> {
+  await deletePhotos(transaction, await listUnattachedUploadIds(transaction.database, userId));
 }

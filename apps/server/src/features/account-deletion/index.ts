@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerAccountDeletionRoutes } from './routes';
+
+export const accountDeletionFeature: Feature = { registerRoutes: registerAccountDeletionRoutes };

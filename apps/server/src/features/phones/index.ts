@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerPhoneRoutes } from './routes';
+
+export const phonesFeature: Feature = { registerRoutes: registerPhoneRoutes };

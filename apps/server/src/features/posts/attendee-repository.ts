@@ -1,0 +1,59 @@
+import type { Page, PageQuery } from '@homeward/contracts/common';
+import type { Attendee } from '@homeward/contracts/posts';
+import type { Database } from '../../database/database';
+import { fetchPage } from '../../database/pagination';
+import { BINDING_ADDRESS } from '../bindings/columns';
+
+interface AttendeeKey {
+  postId: string;
+  userId: string;
+}
+
+export async function insertAttendee(
+  database: Database,
+  attendee: AttendeeKey & { bindingId: string },
+): Promise<void> {
+  await database.insertInto('eventAttendees').values(attendee).execute();
+}
+
+export function findAttendee(
+  database: Database,
+  key: AttendeeKey,
+): Promise<{ id: string } | undefined> {
+  return database
+    .selectFrom('eventAttendees')
+    .select('id')
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+}
+
+export async function deleteAttendee(database: Database, key: AttendeeKey): Promise<void> {
+  await database
+    .deleteFrom('eventAttendees')
+    .where((eb) => eb.and(key))
+    .execute();
+}
+
+export async function listAttendeeUserIds(database: Database, postId: string): Promise<string[]> {
+  const attendees = await database
+    .selectFrom('eventAttendees')
+    .select('userId')
+    .where('postId', '=', postId)
+    .execute();
+  return attendees.map((attendee) => attendee.userId);
+}
+
+export function listAttendees(
+  database: Database,
+  { compoundId, postId }: { compoundId: string; postId: string },
+  pageQuery: PageQuery,
+): Promise<Page<Attendee>> {
+  const query = database
+    .selectFrom('eventAttendees')
+    .innerJoin('bindings', 'bindings.id', 'eventAttendees.bindingId')
+    .innerJoin('users', 'users.id', 'eventAttendees.userId')
+    .select(['eventAttendees.id', 'displayName', 'phoneNumber', BINDING_ADDRESS.as('address')])
+    .where('postId', '=', postId)
+    .where('bindings.compoundId', '=', compoundId);
+  return fetchPage(query, 'eventAttendees.id', pageQuery, 'oldestFirst');
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+export const notificationCategorySchema = z.enum([
+  'alarms',
+  'care',
+  'calls',
+  'access',
+  'notices',
+  'tickets',
+  'bills',
+  'events',
+  'bindings',
+]);
+export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
+
+const CATEGORIES_BY_TYPE: Partial<Record<string, NotificationCategory>> = {
+  alarmRaised: 'alarms',
+  doorsOffline: 'access',
+  noticePublished: 'notices',
+  ticketCreated: 'tickets',
+  ticketAssigned: 'tickets',
+  ticketReplied: 'tickets',
+  ticketStatusChanged: 'tickets',
+  eventChanged: 'events',
+  eventCancelled: 'events',
+  applicationSubmitted: 'bindings',
+  bindingApproved: 'bindings',
+  bindingRejected: 'bindings',
+  bindingSuspended: 'bindings',
+  bindingResumed: 'bindings',
+  bindingRemoved: 'bindings',
+  tenantLinked: 'bindings',
+  tenancyEnding: 'bindings',
+};
+
+/** A type without a category has no preference, so it is always emailed. */
+export function getNotificationCategory(type: string): NotificationCategory | undefined {
+  return CATEGORIES_BY_TYPE[type];
+}
+
+export const notificationPreferenceSchema = z.object({
+  category: notificationCategorySchema,
+  isEmailEnabled: z.boolean(),
+  /** True where the user's staff duties require the emails. */
+  isLocked: z.boolean(),
+});
+export type NotificationPreference = z.infer<typeof notificationPreferenceSchema>;

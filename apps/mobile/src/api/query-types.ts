@@ -24,3 +24,8 @@ export const PAGINATION = {
   initialPageParam: null,
   getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
 };
+
+/** Returns the items of every page that a `PagedQuery` has loaded. */
+export function getLoadedItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

@@ -1,7 +1,10 @@
 import { formatCalendarDate, type Language, type Localized } from '@homeward/contracts/common';
 import { type Address, formatAddress } from '@homeward/contracts/compounds';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { getDay } from 'date-fns/getDay';
+import { isSameDay } from 'date-fns/isSameDay';
 import { isThisYear } from 'date-fns/isThisYear';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +17,15 @@ const RELATIVE_DAY_NAMES: Partial<Record<number, Localized>> = {
   1: { zh: '明天', en: 'Tomorrow' },
 };
 const MONTH_AND_DAY_PATTERNS: Localized = { zh: 'M月d日', en: 'MMM d' };
+const WEEKDAY_NAMES: Localized<string[]> = {
+  zh: ['周日', '周一', '周二', '周三', '周四', '周五', '周六'],
+  en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+};
+const DURATION_UNITS = {
+  minutes: { zh: '分钟', en: 'min' },
+  hours: { zh: '小时', en: 'h' },
+  days: { zh: '天', en: 'd' },
+};
 
 export interface Formatters {
   language: Language;
@@ -27,6 +39,12 @@ export interface Formatters {
   formatDateTime: (time: Time) => string;
   /** `08:12` today, and the day and time otherwise. It fits inside a sentence. */
   formatShortTime: (time: Time) => string;
+  /** `Sat, Jan 23 14:00`. */
+  formatWeekdayTime: (time: Time) => string;
+  /** `Sat, Jan 23 14:00 – 16:00`. The end has its own day when that differs. */
+  formatTimeRange: (start: Time, end: Time) => string;
+  /** `12 min`, `3 h` or `2 d`, and at least one minute. */
+  formatDuration: (start: Time, end: Time) => string;
 }
 
 export function toCalendarDate(time: Time): string {
@@ -52,8 +70,26 @@ function createFormatters(language: Language): Formatters {
     return RELATIVE_DAY_NAMES[getDayOffset(time)]?.[language] ?? formatAbsoluteDay(time);
   }
 
+  function formatWeekdayTime(time: Time): string {
+    const [day, weekday] = [formatAbsoluteDay(time), WEEKDAY_NAMES[language][getDay(time)]];
+    const dayText = language === 'zh' ? `${day} ${weekday}` : `${weekday}, ${day}`;
+    return `${dayText} ${formatClockTime(time)}`;
+  }
+
+  function formatDuration(start: Time, end: Time): string {
+    const minuteCount = Math.max(1, differenceInMinutes(end, start));
+    const hourCount = Math.floor(minuteCount / 60);
+    if (hourCount === 0) return `${minuteCount} ${DURATION_UNITS.minutes[language]}`;
+    if (hourCount < 24) return `${hourCount} ${DURATION_UNITS.hours[language]}`;
+    return `${Math.floor(hourCount / 24)} ${DURATION_UNITS.days[language]}`;
+  }
+
   return {
     language,
+    formatWeekdayTime,
+    formatDuration,
+    formatTimeRange: (start, end) =>
+      `${formatWeekdayTime(start)} – ${isSameDay(start, end) ? formatClockTime(end) : formatWeekdayTime(end)}`,
     formatAddress: (address) => formatAddress(address, language),
     formatCalendarDate: (calendarDate) => formatCalendarDate(calendarDate, language),
     formatDay,

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { PagedQuery } from '../api/query-types';
+import { getLoadedItems, type PagedQuery } from '../api/query-types';
 import { Button } from './button';
 import { RowDivider, SectionTitle } from './card';
 import { Column } from './layout';
@@ -21,6 +21,8 @@ interface QueryListProps<Item> {
   query: PagedQuery<Item>;
   /** Rows are recycled: give a row that holds state a `key`. */
   renderItem: (item: Item) => ReactElement;
+  /** Shows the first item as its own card, above the others. */
+  renderFirstItem?: (item: Item) => ReactElement;
   emptyState: ReactElement | null;
   /** `rows` joins the items in one card. `cards` leaves a gap after each. */
   layout?: 'rows' | 'cards';
@@ -44,20 +46,24 @@ export function QueryList<Item extends { id: string }>(props: QueryListProps<Ite
   const {
     query,
     renderItem,
+    renderFirstItem,
     layout = 'rows',
     getSectionTitle,
     skeleton = <SkeletonRows />,
   } = props;
   const styles = useStyles();
-  const items = useVisibleData(query)?.pages.flatMap((page) => page.items);
+  const data = useVisibleData(query);
+  const loadedItems = getLoadedItems(data);
+  const [firstItem] = loadedItems;
+  const items = renderFirstItem ? loadedItems.slice(1) : loadedItems;
 
   function isInSameSection(item: Item, neighbor: Item | undefined): boolean {
     return neighbor !== undefined && getSectionTitle?.(neighbor) === getSectionTitle?.(item);
   }
 
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
-    const isFirst = !isInSameSection(item, items?.[index - 1]);
-    const isLast = !isInSameSection(item, items?.[index + 1]);
+    const isFirst = !isInSameSection(item, items[index - 1]);
+    const isLast = !isInSameSection(item, items[index + 1]);
     const rowStyle = [styles.row, isFirst && styles.firstRow, isLast && styles.lastRow];
     return (
       <Column gap={8} style={(isLast || layout === 'cards') && styles.gapBelow}>
@@ -71,7 +77,7 @@ export function QueryList<Item extends { id: string }>(props: QueryListProps<Ite
   }
 
   function renderPlaceholder(): ReactElement | null {
-    if (items) return props.emptyState;
+    if (data) return firstItem ? null : props.emptyState;
     return query.error ? <QueryErrorState query={query} /> : <Skeleton>{skeleton}</Skeleton>;
   }
 
@@ -88,8 +94,9 @@ export function QueryList<Item extends { id: string }>(props: QueryListProps<Ite
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column gap={CARD_GAP}>
-          {items && <StaleDataBanner query={query} />}
+          {data && <StaleDataBanner query={query} />}
           {props.header}
+          {firstItem && renderFirstItem?.(firstItem)}
           {/* Adds a gap below the header only when the header has content. */}
           <View />
         </Column>

@@ -8,6 +8,7 @@ import { createStyles, RADII } from './theme';
 const STEP_MARKERS = {
   done: { name: 'check-circle', color: 'primary' },
   failed: { name: 'close-circle', color: 'error' },
+  message: { name: 'message-text', color: 'info' },
   upcoming: { name: 'circle-outline', color: 'outline' },
 } as const;
 
@@ -24,7 +25,7 @@ export function TimelineNote({ text }: { text: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.note}>
-      <Text>{text}</Text>
+      <Text selectable>{text}</Text>
     </View>
   );
 }

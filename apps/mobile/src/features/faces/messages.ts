@@ -2,6 +2,13 @@ import type { Messages } from '../../i18n/messages';
 
 export const faceMessages = {
   photo: { zh: '人脸照片', en: 'Face photo' },
+  empty: {
+    title: { zh: '没有保存人脸照片', en: 'No face photo stored' },
+    message: {
+      zh: '不提供人脸，也可以用手机开门。',
+      en: 'You can open doors with your phone without one.',
+    },
+  },
   verification: {
     title: { zh: '身份核验', en: 'Identity check' },
     photo: { zh: '拍摄人脸照片', en: 'Take a face photo' },

@@ -8,10 +8,16 @@ import { Text } from '../../ui/text';
 import { ServerPhoto } from '../photos/server-photo';
 import { useDeleteFacePhoto } from './queries';
 
-export function OwnFacePhotoCard({ bindingId }: { bindingId: string }): ReactElement {
+export function OwnFacePhotoCard({
+  bindingId,
+  title,
+}: {
+  bindingId: string;
+  title?: string;
+}): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('faces.photo')}>
+    <Section title={title ?? t('faces.photo')}>
       <Card>
         <Row gap={16}>
           <ServerPhoto

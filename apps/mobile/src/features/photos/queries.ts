@@ -7,6 +7,8 @@ import { useServices } from '../../services/services';
 export function useUploadPhoto(): Mutation<string, string> {
   const { uploadApi, localFiles } = useServices();
   return useMutation({
+    // Uploads run one at a time, so that on a slow connection each finishes within its timeout.
+    scope: { id: 'photoUpload' },
     async mutationFn(uri) {
       const formData = new FormData();
       formData.append('file', await localFiles.openFile(uri));

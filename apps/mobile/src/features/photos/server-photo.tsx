@@ -12,10 +12,19 @@ interface ServerPhotoProps {
   path: string;
   label: string;
   style: StyleProp<ViewStyle>;
+  contentFit?: 'cover' | 'contain';
+  /** Keeps the photo in memory. Leave it off for a face photo, because each view is audited. */
+  isCached?: boolean;
 }
 
-/** Shows a photo that needs the session. It is not cached, so nothing remains after sign-out. */
-export function ServerPhoto({ path, label, style }: ServerPhotoProps): ReactElement {
+/** Shows a photo that needs the session. It is never written to disk. */
+export function ServerPhoto({
+  path,
+  label,
+  style,
+  contentFit,
+  isCached,
+}: ServerPhotoProps): ReactElement {
   const { t } = useTranslation();
   const { apiUrl } = useServices().config;
   const sessionToken = useSessionToken();
@@ -34,6 +43,7 @@ export function ServerPhoto({ path, label, style }: ServerPhotoProps): ReactElem
       {failedPath === path ? (
         <IconButton
           icon="image-refresh-outline"
+          background="surfaceVariant"
           label={t('common.photoFailed')}
           onPress={() => setFailedPath(null)}
         />
@@ -43,7 +53,8 @@ export function ServerPhoto({ path, label, style }: ServerPhotoProps): ReactElem
           accessibilityLabel={label}
           source={source}
           recyclingKey={path}
-          cachePolicy="none"
+          contentFit={contentFit}
+          cachePolicy={isCached ? 'memory' : 'none'}
           onError={() => setFailedPath(path)}
           style={StyleSheet.absoluteFill}
         />

@@ -29,6 +29,13 @@ export const privacyMessages = {
         en: 'We take a face photo only with your separate consent, or a guardian’s for a child under 14. It is stored encrypted, and each time staff view it is logged. You can decline, or withdraw at any time, and the photo is then deleted.',
       },
     },
+    tickets: {
+      title: { zh: '报修、投诉与活动', en: 'Tickets and events' },
+      body: {
+        zh: '报修、投诉或报名活动时，物业客服能看到您的姓名、房号和电话；匿名投诉和建议不显示这些信息。上传的照片会去除位置等附加信息，并加密保存。',
+        en: 'When you send a ticket or join an event, customer service staff see your name, address and number, unless the ticket is anonymous. Photos are stored encrypted, with their location and other hidden details removed.',
+      },
+    },
     device: {
       title: { zh: '手机权限', en: 'Phone permissions' },
       body: {
@@ -39,8 +46,8 @@ export const privacyMessages = {
     rights: {
       title: { zh: '您的权利', en: 'Your rights' },
       body: {
-        zh: '您可以在“我的”中查看和修改资料、解除房屋绑定、退出其他设备。如需复制信息，或对本政策有疑问，请联系物业。',
-        en: 'Under Me, you can see and correct your details, unlink a home and sign out other devices. For a copy of your information, or with any question, contact your property office.',
+        zh: '您可以在“我的”中查看和修改资料、解除房屋绑定、退出其他设备或注销账号。如需复制信息，或对本政策有疑问，请联系物业。',
+        en: 'Under Me, you can see and correct your details, unlink a home, sign out other devices and delete your account. For a copy of your information, or with any question, contact your property office.',
       },
     },
   },

@@ -10,6 +10,7 @@ const SECTIONS = [
   { name: 'account', icon: 'account-outline' },
   { name: 'access', icon: 'door-open' },
   { name: 'face', icon: 'face-recognition' },
+  { name: 'tickets', icon: 'wrench-outline' },
   { name: 'device', icon: 'cellphone-lock' },
   { name: 'rights', icon: 'scale-balance' },
 ] as const;

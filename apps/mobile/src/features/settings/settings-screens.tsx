@@ -12,6 +12,7 @@ import { useAccount } from '../accounts/queries';
 import { BindingListSection } from '../bindings/binding-list-section';
 import { SignOutButton } from '../sessions/sign-out-button';
 import { LanguageRow } from './language-row';
+import { NotificationRows } from './notification-rows';
 import { ProfileCard } from './profile-card';
 
 function AccountSection({ hasEmail }: { hasEmail: boolean }): ReactElement {
@@ -33,10 +34,22 @@ function AccountSection({ hasEmail }: { hasEmail: boolean }): ReactElement {
           onPress={() => router.push('/settings/sessions')}
         />
         <ListRow
+          icon="face-recognition"
+          tone="info"
+          title={t('faces.photo')}
+          onPress={() => router.push('/settings/face-photos')}
+        />
+        <ListRow
           icon="shield-check-outline"
           tone="info"
           title={t('privacy.title')}
           onPress={() => router.push('/privacy-policy')}
+        />
+        <ListRow
+          icon="account-remove-outline"
+          tone="error"
+          title={t('accountDeletion.title')}
+          onPress={() => router.push('/settings/delete-account')}
         />
       </RowGroup>
     </Section>
@@ -68,6 +81,7 @@ function SettingsContent(): ReactElement {
       {(account) => (
         <>
           <ProfileCard account={account} />
+          <NotificationRows />
           <BindingListSection />
           <GeneralSection />
           <AccountSection hasEmail={account.email !== null} />

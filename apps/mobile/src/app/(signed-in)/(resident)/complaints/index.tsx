@@ -1,0 +1,1 @@
+export { ComplaintListScreen as default } from '../../../../features/tickets/ticket-list-screens';

@@ -1,0 +1,1 @@
+export { NewComplaintScreen as default } from '../../../../features/tickets/new-ticket-screens';

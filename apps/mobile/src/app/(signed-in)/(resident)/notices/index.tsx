@@ -1,0 +1,1 @@
+export { NoticeListScreen as default } from '../../../../features/notices/notice-list-screen';

@@ -1,0 +1,1 @@
+export { PhoneDirectoryScreen as default } from '../../../features/phones/phone-directory-screen';

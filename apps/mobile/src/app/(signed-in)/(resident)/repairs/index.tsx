@@ -1,0 +1,1 @@
+export { RepairListScreen as default } from '../../../../features/tickets/ticket-list-screens';

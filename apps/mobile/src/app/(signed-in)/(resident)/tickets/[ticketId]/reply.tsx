@@ -1,0 +1,1 @@
+export { ResidentReplyScreen as default } from '../../../../../features/tickets/reply-screens';

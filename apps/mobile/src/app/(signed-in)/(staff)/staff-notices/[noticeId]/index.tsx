@@ -1,0 +1,1 @@
+export { StaffNoticeScreen as default } from '../../../../../features/notices/staff-notice-screen';

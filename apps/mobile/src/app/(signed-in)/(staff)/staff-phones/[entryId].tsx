@@ -1,0 +1,1 @@
+export { EditPhoneEntryScreen as default } from '../../../../features/phones/phone-form-screens';

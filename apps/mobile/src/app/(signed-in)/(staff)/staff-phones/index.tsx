@@ -1,0 +1,1 @@
+export { StaffPhoneListScreen as default } from '../../../../features/phones/staff-phone-list-screen';

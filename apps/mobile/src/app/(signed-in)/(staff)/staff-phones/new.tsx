@@ -1,0 +1,1 @@
+export { NewPhoneEntryScreen as default } from '../../../../features/phones/phone-form-screens';

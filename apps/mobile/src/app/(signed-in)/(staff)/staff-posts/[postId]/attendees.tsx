@@ -1,0 +1,1 @@
+export { AttendeeListScreen as default } from '../../../../../features/posts/attendee-list-screen';

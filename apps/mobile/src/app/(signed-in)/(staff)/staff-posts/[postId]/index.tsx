@@ -1,0 +1,1 @@
+export { StaffPostScreen as default } from '../../../../../features/posts/staff-post-screen';

@@ -1,0 +1,1 @@
+export { StaffReplyScreen as default } from '../../../../../features/tickets/reply-screens';

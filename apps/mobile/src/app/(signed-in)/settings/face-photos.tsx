@@ -1,0 +1,1 @@
+export { FacePhotoListScreen as default } from '../../../features/settings/face-photo-list-screen';

@@ -1,0 +1,1 @@
+export { NotificationPreferenceScreen as default } from '../../../features/notifications/preference-screen';

@@ -1,0 +1,19 @@
+import type { NotificationCategory } from '@homeward/contracts/notifications';
+import type { IconName } from '../../ui/icon';
+import type { Tone } from '../../ui/theme';
+
+export const CATEGORY_APPEARANCES: Record<
+  NotificationCategory | 'other',
+  { icon: IconName; tone: Tone }
+> = {
+  alarms: { icon: 'alarm-light-outline', tone: 'error' },
+  care: { icon: 'heart-outline', tone: 'warning' },
+  calls: { icon: 'video-outline', tone: 'primary' },
+  access: { icon: 'door-open', tone: 'primary' },
+  notices: { icon: 'bullhorn-outline', tone: 'info' },
+  tickets: { icon: 'wrench-outline', tone: 'info' },
+  bills: { icon: 'receipt-text-outline', tone: 'info' },
+  events: { icon: 'calendar-star', tone: 'warning' },
+  bindings: { icon: 'home-outline', tone: 'primary' },
+  other: { icon: 'bell-outline', tone: 'primary' },
+};

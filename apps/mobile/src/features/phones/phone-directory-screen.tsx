@@ -1,0 +1,90 @@
+import type { PhoneEntry } from '@homeward/contracts/phones';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../ui/button';
+import { HeroCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { useDialer } from '../../ui/use-dialer';
+import { useBinding, useCallProperty } from '../bindings/binding-selection';
+import { getRowContent, PhoneEntryList } from './phone-entry-list';
+
+const EMERGENCY_SERVICES = [
+  { name: 'police', phoneNumber: '110' },
+  { name: 'fire', phoneNumber: '119' },
+  { name: 'ambulance', phoneNumber: '120' },
+] as const;
+
+/** These need no request, so they show in every state of the list. */
+function EssentialNumbers(): ReactElement {
+  const { t } = useTranslation();
+  const { propertyPhoneNumber } = useBinding().compound;
+  const dialNumber = useDialer();
+
+  return (
+    <>
+      <HeroCard>
+        <Row gap={12}>
+          <Column fill gap={2}>
+            <Text variant="label" color="onHeroVariant">
+              {t('phones.propertyOffice')}
+            </Text>
+            <Text variant="headline" color="onHero" isTabular>
+              {propertyPhoneNumber}
+            </Text>
+          </Column>
+          <IconButton
+            icon="phone"
+            color="onAccent"
+            background="accent"
+            label={t('common.callProperty')}
+            onPress={useCallProperty()}
+          />
+        </Row>
+      </HeroCard>
+      <Row wrap gap={8}>
+        {EMERGENCY_SERVICES.map(({ name, phoneNumber }) => (
+          <Button
+            key={name}
+            fill
+            isCompact
+            tone="error"
+            label={`${t(`phones.emergency.${name}`)} ${phoneNumber}`}
+            onPress={() => dialNumber(phoneNumber)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function PhoneEntryRow({ entry }: { entry: PhoneEntry }): ReactElement {
+  const { t } = useTranslation();
+  const dialNumber = useDialer();
+
+  return (
+    <Touchable
+      aria-label={`${t('common.callPerson', { name: entry.label })}, ${entry.phoneNumber}`}
+      onPress={() => dialNumber(entry.phoneNumber)}
+    >
+      <ListRow {...getRowContent(entry)} trailing={<Icon name="phone" color="primary" />} />
+    </Touchable>
+  );
+}
+
+export function PhoneDirectoryScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t('phones.title')}>
+      <PhoneEntryList
+        header={<EssentialNumbers />}
+        renderItem={(entry) => <PhoneEntryRow entry={entry} />}
+      />
+    </Screen>
+  );
+}

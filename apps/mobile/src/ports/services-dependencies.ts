@@ -1,0 +1,5 @@
+import type { PhotoPicker } from './photo-picker';
+
+export interface ServicesDependencies {
+  photoPicker: PhotoPicker;
+}

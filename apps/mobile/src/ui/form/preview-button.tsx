@@ -1,0 +1,34 @@
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../button';
+import { Sheet } from '../sheet';
+
+/** A form's secondary action. `children` show the form's content as residents will see it. */
+export function PreviewButton({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+
+  function openPreview(): void {
+    Keyboard.dismiss();
+    setIsVisible(true);
+  }
+
+  return (
+    <>
+      <Button tone="primary" label={t('publishing.preview')} onPress={openPreview} />
+      <Sheet
+        isVisible={isVisible}
+        onClose={() => setIsVisible(false)}
+        title={t('publishing.previewTitle')}
+      >
+        {children}
+        <Button
+          tone="neutral"
+          label={t('common.discard.cancel')}
+          onPress={() => setIsVisible(false)}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { test } from '../support/fixtures';
+
+test('notifications and account settings', async ({ openPhone }) => {
+  const phone = await openPhone('owner', { path: '/me' });
+  await phone.tapButton('notifications.title');
+  await phone.captureScreen('notifications', 'notifications.readAll');
+  await phone.tapButton('common.back');
+  await phone.tapButton('notifications.preferences.title');
+  await phone.captureScreen('notification-preferences', 'notifications.preferences.section');
+  await phone.tapButton('common.back');
+  await phone.tapButton('faces.photo');
+  await phone.captureScreen('face-photos-empty', 'faces.empty.title');
+  await phone.tapButton('common.back');
+  await phone.tapButton('accountDeletion.title');
+  await phone.captureScreen('delete-account', 'accountDeletion.introTitle');
+  await phone.tapButton('accountDeletion.title');
+  await phone.captureScreen('delete-account-confirm', 'accountDeletion.confirmTitle');
+  await phone.tapButton('accountDeletion.confirm');
+  await phone.captureScreen('delete-account-done', 'accountDeletion.done');
+});

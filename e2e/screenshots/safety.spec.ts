@@ -83,7 +83,7 @@ test('map', async ({ openPhone, backend }) => {
   const phone = await openPhone('tenant', { path: '/map' });
   await phone.tapButton('maps.ownPosition');
   await phone.captureScreen('map-permission', 'maps.permissionReason');
-  await phone.tapButton('common.permissions.continue');
+  await phone.tapButton('maps.enableLocation');
   await getMapPage(phone).getByTitle(phone.t('maps.ownPosition')).waitFor();
   await captureMap(phone, 'map', 'alarms.typeTitles.other');
   await getMapPage(phone)

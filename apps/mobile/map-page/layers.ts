@@ -1,5 +1,5 @@
 import type { Coordinates, MapTiles } from '@homeward/contracts/maps';
-import { circle, type LatLngTuple, type Layer, marker, polygon, tileLayer } from 'leaflet';
+import { circle, latLng, type LatLngTuple, type Layer, marker, polygon, tileLayer } from 'leaflet';
 import { convertToWgs84 } from '../src/features/maps/datum';
 import type { MapScene } from '../src/features/maps/map-protocol';
 import { sendEvent } from './bridge';
@@ -43,14 +43,21 @@ export function createCompoundLayers({ fence, buildings, gates, tiles }: MapScen
   return layers;
 }
 
-export function createMarkerLayers({ markers, tiles }: MapScene): Layer[] {
-  return markers.map(({ id, symbol, label, coordinates, isUrgent }) =>
-    marker(toLatLng(coordinates, tiles), {
-      icon: createIcon({ className: isUrgent ? 'pin alarm urgent' : 'pin alarm', symbol }),
-      title: label,
-      zIndexOffset: Z_INDEX_OFFSETS.alarm,
-    }).on('click', () => sendEvent({ type: 'markerPressed', markerId: id })),
-  );
+export function createMarkerLayers({ markers, buildings, tiles }: MapScene): Layer[] {
+  return markers.map(({ id, symbol, label, coordinates, isUrgent }) => {
+    const center = latLng(toLatLng(coordinates, tiles));
+    // A marker on a building covers the building's name, so it repeats the name.
+    const caption = buildings.find((building) =>
+      center.equals(toLatLng(building.coordinates, tiles)),
+    )?.name;
+    const icon = createIcon({
+      className: isUrgent ? 'pin alarm urgent' : 'pin alarm',
+      symbol,
+      caption,
+    });
+    const layer = marker(center, { icon, title: label, zIndexOffset: Z_INDEX_OFFSETS.alarm });
+    return layer.on('click', () => sendEvent({ type: 'markerPressed', markerId: id }));
+  });
 }
 
 export function createOwnPositionLayers({ ownPosition, tiles }: MapScene): Layer[] {

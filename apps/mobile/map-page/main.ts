@@ -70,7 +70,7 @@ function drawScene(newScene: MapScene): void {
   attribution.textContent = tiles?.attribution ?? '';
   for (const [name, value] of Object.entries(styleVariables)) setStyleVariable(name, value);
   renderCompound(scene, [tiles, fence, buildings, gates]);
-  renderMarkers(scene, [tiles, markers]);
+  renderMarkers(scene, [tiles, markers, buildings]);
   renderOwnPosition(scene, [tiles, ownPosition]);
 }
 

@@ -57,6 +57,7 @@ body,
   background: var(--surface);
   box-shadow: 0 calc(3 * var(--meter)) 0 var(--shadow);
   color: var(--secondaryText);
+  font-size: min(var(--fontSize), 26 * var(--meter));
 }
 
 .pin {
@@ -81,9 +82,9 @@ body,
   color: var(--onPrimary);
 }
 
-.gate span {
+.pin span {
   position: absolute;
-  top: 26px;
+  top: calc(100% + 4px);
   padding: 0 4px;
   border-radius: 5px;
   background: var(--ground);

@@ -17,7 +17,7 @@ import { AlarmStatusBadge } from './alarm-labels';
 import { AlarmTimeline } from './alarm-timeline';
 import { CallPropertyButton, EmergencyNumbers } from './call-buttons';
 import { CallSenderButton, HandlingActions } from './handling-actions';
-import { OwnAlarmControls, OwnAlarmHeading } from './own-alarm-status';
+import { OwnAlarmHeading, OwnAlarmTypeSection, ReportMistakeButton } from './own-alarm-status';
 import { useAlarm } from './queries';
 import { SingleAlarmMap } from './single-alarm-map';
 
@@ -26,7 +26,8 @@ function MapHeader({ alarm }: { alarm: Alarm }): ReactElement {
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
   const ownPosition = useOwnPosition();
-  const height = useWindowDimensions().height * (useAppTheme().isLargeText ? 0.3 : 0.35);
+  const heightRatio = useAppTheme().isLargeText ? 0.21 : 0.28;
+  const height = topInset + useWindowDimensions().height * heightRatio;
 
   return (
     <SingleAlarmMap
@@ -72,6 +73,7 @@ function OpenAlarmFooter({ alarm }: { alarm: Alarm }): ReactElement {
         <HandlingActions alarm={alarm} />
       ) : (
         <ButtonRow>
+          {alarm.isOwn && !alarm.mistakeReportedAt && <ReportMistakeButton alarm={alarm} />}
           <CallSenderButton alarm={alarm} />
           <CallPropertyButton />
         </ButtonRow>
@@ -91,7 +93,7 @@ function AlarmDetails({ alarm }: { alarm: Alarm }): ReactElement {
         <StaleDataBanner query={useAlarm(alarm.id)} />
         {alarm.isOwn ? <OwnAlarmHeading alarm={alarm} /> : <ResponderHeading alarm={alarm} />}
         <AlarmTimeline alarm={alarm} />
-        {alarm.isOwn && isOpen && <OwnAlarmControls alarm={alarm} />}
+        {alarm.isOwn && isOpen && <OwnAlarmTypeSection alarm={alarm} />}
       </ScrollContent>
     </Screen>
   );
@@ -112,8 +114,8 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: -RADII.hero,
-    height: RADII.hero + 16,
+    bottom: 0,
+    height: RADII.card,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
     backgroundColor: colors.background,

@@ -9,6 +9,7 @@ import { Badge, BadgeRow } from '../../ui/badge';
 import type { IconName } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
+import { useBindingsByPreference } from '../bindings/binding-selection';
 
 export const ALARM_ICONS: Record<AlarmType, IconName> = {
   medical: 'medical-bag',
@@ -28,12 +29,17 @@ export function AlarmStatusBadge({ status }: { status: AlarmStatus }): ReactElem
   return <Badge tone={STATUS_TONES[status]} label={t(`alarms.statuses.${status}`)} />;
 }
 
-/** Returns the sender's address, or the name of a sender who is staff. */
-export function useAlarmOrigin({ address, senderName }: Alarm): string {
+/** Returns the sender's address or staff name, after the compound if another one is selected. */
+export function useAlarmOrigin({ compoundId, address, senderName }: Alarm): string {
   const { t } = useTranslation();
   const { formatAddress } = useFormat();
-  if (address) return formatAddress(address);
-  return senderName ? t('alarms.staffSender', { name: senderName }) : t('alarms.unknownSender');
+  const compounds = useBindingsByPreference().map((binding) => binding.compound);
+  const compound = compounds.find(({ id }) => id === compoundId);
+  const sender = senderName
+    ? t('alarms.staffSender', { name: senderName })
+    : t('alarms.unknownSender');
+  const origin = address ? formatAddress(address) : sender;
+  return compound && compound !== compounds[0] ? `${compound.name} · ${origin}` : origin;
 }
 
 /** Counts up each second. It belongs on the alarm color. */

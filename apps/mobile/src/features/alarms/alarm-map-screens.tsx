@@ -72,7 +72,7 @@ export function StaffMapScreen(): ReactElement {
 const styles = StyleSheet.create({
   map: {
     flexGrow: 1,
-    minHeight: '50%',
+    minHeight: '60%',
     marginHorizontal: SCREEN_MARGIN,
     marginBottom: 8,
     borderRadius: RADII.hero,

@@ -19,14 +19,16 @@ import { LocationStatusRow } from './location-status-row';
 import { SosDial } from './sos-dial';
 
 const MAX_DIAL_SIZE = 300;
-const DIAL_HEIGHT_RATIO = 0.3;
+const DIAL_HEIGHT_RATIO = 0.33;
+const TALL_WINDOW_HEIGHT = 780;
 
 export function AlarmScreen(): ReactElement {
   const { t } = useTranslation();
   const binding = useBinding();
   const isOnline = useIsOnline();
   const callProperty = useCallProperty();
-  const dialSize = Math.min(MAX_DIAL_SIZE, useWindowDimensions().height * DIAL_HEIGHT_RATIO);
+  const { height: windowHeight } = useWindowDimensions();
+  const dialSize = Math.min(MAX_DIAL_SIZE, windowHeight * DIAL_HEIGHT_RATIO);
   const [type, setType] = useState<AlarmType>('other');
 
   const historyButton = (
@@ -42,7 +44,11 @@ export function AlarmScreen(): ReactElement {
       {/* Outside the scroll view, so that the button is always visible and no drag ends a hold. */}
       <FixedContent>
         <AlarmTypePicker value={type} onChange={setType} />
-        <AlarmTrigger type={type} label={t('alarms.send')} style={styles.trigger}>
+        <AlarmTrigger
+          type={type}
+          label={t('alarms.send')}
+          style={[styles.trigger, windowHeight >= TALL_WINDOW_HEIGHT && styles.spacious]}
+        >
           {(holdState) => <SosDial size={dialSize} {...holdState} />}
         </AlarmTrigger>
       </FixedContent>
@@ -71,4 +77,7 @@ export function AlarmScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ trigger: { alignSelf: 'center', marginTop: 4 } });
+const styles = StyleSheet.create({
+  trigger: { alignSelf: 'center' },
+  spacious: { marginTop: 32, marginBottom: 12 },
+});

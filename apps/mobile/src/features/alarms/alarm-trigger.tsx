@@ -31,14 +31,13 @@ export function AlarmTrigger({
   const [isConfirming, setIsConfirming] = useState(false);
   const { pressableProps, ...holdState } = useHoldGesture({
     onStart: sender.prepareAlarm,
-    onCancel: sender.discardAlarm,
+    onCancel: sender.discardPreparedAlarm,
     onComplete: sender.sendAlarm,
     onTap,
   });
 
   function confirmAlarm(): void {
     setIsConfirming(false);
-    sender.prepareAlarm();
     sender.sendAlarm();
   }
 

@@ -26,6 +26,7 @@ export function AlarmTypePicker({ value, onChange }: AlarmTypePickerProps): Reac
           <Touchable
             key={type}
             role="radio"
+            aria-label={t(`alarms.types.${type}`)}
             aria-checked={isSelected}
             onPress={() => onChange(type)}
             style={[styles.option, isSelected && styles.selected]}

@@ -105,12 +105,8 @@ export const alarmMessages = {
     readyHint: { zh: '报警时会一并发给保安', en: 'It’s sent with your alarm' },
     locatingHint: { zh: '不用等，定位后会自动补发', en: 'Don’t wait: it follows your alarm' },
     off: { zh: '定位未开启', en: 'Location is off' },
-    offHint: { zh: '仍可报警，保安只会收到您的住址', en: 'Guards will get only your home address' },
+    offHint: { zh: '仍可报警，将发送您的住址', en: 'Guards will get only your home address' },
     staffOffHint: { zh: '仍可报警，但同事看不到您在哪里', en: 'Guards won’t see where you are' },
-    actions: {
-      undetermined: { zh: '开启', en: 'Turn on' },
-      denied: { zh: '去设置', en: 'Settings' },
-    },
   },
   position: {
     inside: { zh: '小区内', en: 'Inside the fence' },
@@ -132,7 +128,7 @@ export const alarmMessages = {
     closure: { zh: '处理完毕', en: 'Staff close the alarm' },
   },
   mistake: {
-    action: { zh: '我按错了，告诉物业', en: 'I sent this by mistake' },
+    action: { zh: '按错了', en: 'Mistake?' },
     title: { zh: '确定是按错了吗？', en: 'Was it a mistake?' },
     message: {
       zh: '为了您的安全，物业核实后才会结束报警。',

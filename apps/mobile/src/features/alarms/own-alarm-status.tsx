@@ -32,33 +32,34 @@ export function OwnAlarmHeading({ alarm }: { alarm: Alarm }): ReactElement {
   );
 }
 
-/** What the sender can change while the alarm is open. */
-export function OwnAlarmControls({ alarm }: { alarm: Alarm }): ReactElement {
+/** Lets the sender say afterwards what is happening. */
+export function OwnAlarmTypeSection({ alarm }: { alarm: Alarm }): ReactElement {
   const { t } = useTranslation();
   const changeType = useChangeAlarmType(alarm.id);
-  const reportMistake = useReportMistake(alarm.id);
-
   return (
-    <>
-      <Section title={t('alarms.typeQuestion')}>
-        <AlarmTypePicker value={alarm.type} onChange={changeType.mutate} />
-        <ErrorBanner error={changeType.error} />
-      </Section>
-      {alarm.mistakeReportedAt === null && (
-        <ConfirmedButton
-          tone="neutral"
-          label={t('alarms.mistake.action')}
-          confirmation={{
-            icon: 'undo-variant',
-            title: t('alarms.mistake.title'),
-            message: t('alarms.mistake.message'),
-            confirmLabel: t('alarms.mistake.confirm'),
-            cancelLabel: t('alarms.mistake.cancel'),
-          }}
-          successMessage={t('alarms.mistake.success')}
-          onConfirm={reportMistake.mutateAsync}
-        />
-      )}
-    </>
+    <Section title={t('alarms.typeQuestion')}>
+      <AlarmTypePicker value={alarm.type} onChange={changeType.mutate} />
+      <ErrorBanner error={changeType.error} />
+    </Section>
+  );
+}
+
+export function ReportMistakeButton({ alarm }: { alarm: Alarm }): ReactElement {
+  const { t } = useTranslation();
+  const reportMistake = useReportMistake(alarm.id);
+  return (
+    <ConfirmedButton
+      tone="neutral"
+      label={t('alarms.mistake.action')}
+      confirmation={{
+        icon: 'undo-variant',
+        title: t('alarms.mistake.title'),
+        message: t('alarms.mistake.message'),
+        confirmLabel: t('alarms.mistake.confirm'),
+        cancelLabel: t('alarms.mistake.cancel'),
+      }}
+      successMessage={t('alarms.mistake.success')}
+      onConfirm={reportMistake.mutateAsync}
+    />
   );
 }

@@ -21,15 +21,22 @@ import { useBindingPath, useCompoundPath } from '../bindings/binding-selection';
 /** Neighbors get no WebSocket event about an alarm, so their open map polls. */
 const MARKER_POLL_INTERVAL_MS = 5_000;
 
+/** WebSocket events are delivered at most once, so whoever waits for one also polls. */
+const FALLBACK_POLL_INTERVAL_MS = 15_000;
+
 /** The open alarms, in all of the user's compounds, whose details the user can see. */
-export function useOpenAlarms(pollIntervalMs?: number): Query<Alarm[]> {
+export function useOpenAlarms({ shouldPoll = false } = {}): Query<Alarm[]> {
   const { apiQueries } = useServices();
   return useQuery(
     apiQueries.queryOptions(
       'get',
       '/api/v1/alarms/open',
       {},
-      { select: selectItems<Alarm>, refetchInterval: pollIntervalMs, meta: { topics: ['alarms'] } },
+      {
+        select: selectItems<Alarm>,
+        refetchInterval: shouldPoll && FALLBACK_POLL_INTERVAL_MS,
+        meta: { topics: ['alarms'] },
+      },
     ),
   );
 }
@@ -48,7 +55,10 @@ export function useAlarm(alarmId: string): Query<Alarm> {
       'get',
       '/api/v1/alarms/{alarmId}',
       { params: { path: { alarmId } } },
-      { meta: { topics: ['alarms'] } },
+      {
+        refetchInterval: ({ state }) => state.data?.closedAt === null && FALLBACK_POLL_INTERVAL_MS,
+        meta: { topics: ['alarms'] },
+      },
     ),
   );
 }

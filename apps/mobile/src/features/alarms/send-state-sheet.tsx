@@ -16,7 +16,7 @@ const STATE_ICONS: Record<SendState, IconName> = {
 
 export function SendStateSheet({ sender }: { sender: AlarmSender }): ReactElement {
   const { t } = useTranslation();
-  const { state, isStateVisible, hideState, sendAlarm } = sender;
+  const { state, isStateVisible, hideState, resendAlarm } = sender;
   const title = t(`alarms.sendStates.${state}.title`);
   const isSending = state === 'sending';
   useAnnouncement(isStateVisible ? title : undefined);
@@ -36,7 +36,7 @@ export function SendStateSheet({ sender }: { sender: AlarmSender }): ReactElemen
         tone="primary"
         label={isSending ? t('alarms.sending') : t('alarms.sendAgain')}
         isLoading={isSending}
-        onPress={sendAlarm}
+        onPress={resendAlarm}
       />
     </Sheet>
   );

@@ -17,9 +17,6 @@ import { useBindings } from '../bindings/queries';
 import { ALARM_ICONS, useAlarmOrigin, WaitingTime } from './alarm-labels';
 import { useOpenAlarms } from './queries';
 
-/** WebSocket events are delivered at most once, so staff also poll. */
-const STAFF_POLL_INTERVAL_MS = 15_000;
-
 function RingingBanner({ alarm, alarmCount }: { alarm: Alarm; alarmCount: number }): ReactElement {
   const { t } = useTranslation();
   const { soundPlayer } = useServices();
@@ -60,7 +57,7 @@ export function StaffAlarmArea({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const [bannerHeight, setBannerHeight] = useState(insets.top);
   const isStaff = useBindings().data?.some((binding) => binding.role === 'staff');
-  const openAlarms = useOpenAlarms(isStaff ? STAFF_POLL_INTERVAL_MS : undefined).data ?? [];
+  const openAlarms = useOpenAlarms({ shouldPoll: isStaff }).data ?? [];
   // A sender's own phone stays silent, because a siren could put them in danger.
   const waitingAlarms = openAlarms.filter(
     ({ status, canHandle, isOwn }) => status === 'raised' && canHandle && !isOwn,

@@ -14,18 +14,21 @@ export type SendState = 'sending' | SendFailure;
 export interface AlarmSender {
   state: SendState;
   isStateVisible: boolean;
-  /** Begins a new alarm, and starts locating. */
+  /** Starts locating for the next `sendAlarm`. */
   prepareAlarm: () => void;
-  discardAlarm: () => void;
-  /** Sends, or resends, the prepared alarm. */
+  discardPreparedAlarm: () => void;
   sendAlarm: () => void;
+  /** Sends the last alarm again, with the same `requestId`. */
+  resendAlarm: () => void;
+  /** Has no effect while `state` is `sending`, so the user cannot miss the result. */
   hideState: () => void;
 }
 
 export function useAlarmSender(type: AlarmType): AlarmSender {
   const services = useServices();
   const binding = useBinding();
-  const outgoingAlarm = useRef<OutgoingAlarm>(null);
+  const preparedAlarm = useRef<OutgoingAlarm>(null);
+  const unconfirmedAlarm = useRef<OutgoingAlarm>(null);
   const [state, setState] = useState<SendState>('sending');
   const [isStateVisible, setIsStateVisible] = useState(false);
 
@@ -35,16 +38,21 @@ export function useAlarmSender(type: AlarmType): AlarmSender {
     return () => clearTimeout(timer);
   }, [state, isStateVisible]);
 
-  async function sendAlarm(): Promise<void> {
-    if (!outgoingAlarm.current) throw new Error('prepareAlarm must be called before sendAlarm');
+  async function sendUnconfirmedAlarm(): Promise<void> {
+    const outgoingAlarm = unconfirmedAlarm.current;
+    if (!outgoingAlarm) return;
     setState('sending');
     setIsStateVisible(true);
-    const result = await outgoingAlarm.current.sendRequest(type);
+    const result = await outgoingAlarm.sendRequest(type);
+    // Another attempt has confirmed this alarm, or a new hold has replaced it.
+    if (unconfirmedAlarm.current !== outgoingAlarm) return;
+
     const hasFailed = 'failure' in result;
     services.haptics.playFeedback(hasFailed ? 'error' : 'success');
-    setIsStateVisible(hasFailed);
     if (hasFailed) return setState(result.failure);
 
+    unconfirmedAlarm.current = null;
+    setIsStateVisible(false);
     cacheAlarm(services, result.alarm);
     router.navigate(`/alarms/${result.alarm.id}`);
   }
@@ -53,10 +61,20 @@ export function useAlarmSender(type: AlarmType): AlarmSender {
     state,
     isStateVisible,
     prepareAlarm() {
-      outgoingAlarm.current = new OutgoingAlarm(services, binding.id);
+      preparedAlarm.current ??= new OutgoingAlarm(services, binding.id);
     },
-    discardAlarm: () => outgoingAlarm.current?.stopTracking(),
-    sendAlarm: () => void sendAlarm(),
-    hideState: () => setIsStateVisible(false),
+    discardPreparedAlarm() {
+      preparedAlarm.current?.stopTracking();
+      preparedAlarm.current = null;
+    },
+    sendAlarm() {
+      unconfirmedAlarm.current = preparedAlarm.current ?? new OutgoingAlarm(services, binding.id);
+      preparedAlarm.current = null;
+      void sendUnconfirmedAlarm();
+    },
+    resendAlarm: () => void sendUnconfirmedAlarm(),
+    hideState() {
+      if (state !== 'sending') setIsStateVisible(false);
+    },
   };
 }

@@ -3,7 +3,7 @@ import type { ContactCandidate } from '@homeward/contracts/emergency-contacts';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorBanner } from '../../ui/banner';
+import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { SwitchRow } from '../../ui/form/toggle-fields';

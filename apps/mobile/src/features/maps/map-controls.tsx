@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { usePermission } from '../../services/use-permission';
 import { Button, IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
-import { PermissionGate } from '../../ui/permission-gate';
 import { Sheet } from '../../ui/sheet';
 import { useToast } from '../../ui/toast';
+import { EnableLocationButton } from './enable-location-button';
 
 interface MapControlsProps {
   ownPosition: Coordinates | null;
@@ -46,15 +46,12 @@ export function MapControls({ ownPosition, onCenterChange }: MapControlsProps): 
       <Sheet
         isVisible={isAsking && !isGranted}
         onClose={() => setIsAsking(false)}
-        title={t('maps.ownPosition')}
+        icon="map-marker-outline"
+        title={t('common.permissions.location.undetermined')}
+        message={t('maps.permissionReason')}
       >
-        <PermissionGate
-          name="location"
-          reason={t('maps.permissionReason')}
-          alternative={
-            <Button tone="plain" label={t('maps.notNow')} onPress={() => setIsAsking(false)} />
-          }
-        />
+        <EnableLocationButton />
+        <Button tone="neutral" label={t('maps.notNow')} onPress={() => setIsAsking(false)} />
       </Sheet>
     </Column>
   );

@@ -9,6 +9,8 @@ export const mapMessages = {
     zh: '用于在地图上显示您的位置，报警时也能让保安更快找到您。只有报警时才会发送位置。',
     en: 'It shows you on the map, and helps guards find you. It leaves your phone only with an alarm.',
   },
+  enableLocation: { zh: '开启', en: 'Turn on' },
+  openSettings: { zh: '去设置', en: 'Settings' },
   notNow: { zh: '暂不开启', en: 'Not now' },
   notDrawn: { zh: '物业还没有绘制小区地图', en: 'This compound has no map yet' },
   loadFailed: { zh: '地图加载失败', en: 'The map didn’t load' },

@@ -11,12 +11,12 @@ export const specialCareMessages = {
   none: {
     title: { zh: '未开通特别关爱', en: 'Special care is off' },
     message: {
-      zh: '独居、高龄或行动不便的住户，可以请物业开通。',
+      zh: '独居或行动不便，可以请物业开通。',
       en: 'If you live alone or need extra help, ask the property office to set it up.',
     },
   },
   offer: {
-    title: { zh: '物业想为您开通特别关爱', en: 'You’re offered special care' },
+    title: { zh: '邀请您开通特别关爱', en: 'You’re offered special care' },
     message: {
       zh: '您同意后才会开通，随时可以关闭。',
       en: 'It starts only if you agree, and you can stop at any time.',

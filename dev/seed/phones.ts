@@ -1,7 +1,7 @@
 import type { PhoneEntryContent } from '@homeward/contracts/phones';
 import type { Demo } from './demo';
 
-/** No line has a number that starts with 0000, so a tap in the demo reaches nobody. */
+/** The numbers are fictional. */
 const PHONE_ENTRIES: PhoneEntryContent[] = [
   { category: 'property', label: '24 小时维修值班', phoneNumber: '0571-0000 8801' },
   { category: 'property', label: '南门门岗', phoneNumber: '0571-0000 8802' },

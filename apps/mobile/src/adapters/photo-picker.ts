@@ -1,3 +1,4 @@
+import { Paths } from 'expo-file-system';
 import {
   type ImagePickerResult,
   launchCameraAsync,
@@ -7,12 +8,16 @@ import type { PhotoPicker } from '../ports/photo-picker';
 import { nativeLocalFiles } from './local-files';
 import { resizePhoto } from './photo-resizer';
 
+/** For an unknown media type, Android's picker returns the user's original instead of a copy. */
+function deleteCachedCopy(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) nativeLocalFiles.deleteFile(uri);
+}
+
 /** Resizes one photo at a time, because each decoded original can take over 100 MB. */
 async function resizeAssets({ assets }: ImagePickerResult): Promise<string[]> {
   const uris: string[] = [];
   for (const { uri } of assets ?? []) {
-    // `uri` is the picker's copy in the app's cache, not the photo in the library.
-    uris.push(await resizePhoto(uri).finally(() => nativeLocalFiles.deleteFile(uri)));
+    uris.push(await resizePhoto(uri).finally(() => deleteCachedCopy(uri)));
   }
   return uris;
 }

@@ -2,6 +2,6 @@
 export interface PhotoPicker {
   /** Needs the camera permission. */
   takePhoto: () => Promise<string[]>;
-  /** Opens the system's picker, which needs no permission. */
+  /** Opens the system's picker, which needs no permission. It may return more than `maxCount`. */
   pickFromLibrary: (maxCount: number) => Promise<string[]>;
 }

@@ -31,7 +31,12 @@ export function useAudienceText(buildingNames: string[], maxBuildingCount = Infi
 
   if (buildingCount === 0) return t('notices.allResidents');
   if (buildingCount > maxBuildingCount) return t('notices.buildingCount', { buildingCount });
-  return formatList(buildingNames.map((name) => formatBuildingName(name, language)));
+  // English labels only the first name: `Building 5, 6, 7`.
+  return formatList(
+    buildingNames.map((name, index) =>
+      language === 'en' && index > 0 ? name : formatBuildingName(name, language),
+    ),
+  );
 }
 
 function useRowContent({

@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDialer } from '../../ui/use-dialer';
 import { useBinding, useCallProperty } from '../bindings/binding-selection';
@@ -22,6 +23,7 @@ const EMERGENCY_SERVICES = [
 /** These need no request, so they show in every state of the list. */
 function EssentialNumbers(): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useAppTheme();
   const { propertyPhoneNumber } = useBinding().compound;
   const dialNumber = useDialer();
 
@@ -33,7 +35,7 @@ function EssentialNumbers(): ReactElement {
             <Text variant="label" color="onHeroVariant">
               {t('phones.propertyOffice')}
             </Text>
-            <Text variant="headline" color="onHero" isTabular>
+            <Text variant={isLargeText ? 'title' : 'headline'} color="onHero" isTabular>
               {propertyPhoneNumber}
             </Text>
           </Column>

@@ -8,7 +8,7 @@ import { usePhoneEntries } from './queries';
 
 const CATEGORY_APPEARANCES: Record<PhoneCategory, Pick<RowContentProps, 'icon' | 'tone'>> = {
   property: { icon: 'office-building-outline', tone: 'primary' },
-  utilities: { icon: 'lightning-bolt-outline', tone: 'warning' },
+  utilities: { icon: 'gauge', tone: 'warning' },
   community: { icon: 'hand-heart-outline', tone: 'info' },
   services: { icon: 'storefront-outline', tone: 'primary' },
 };

@@ -45,7 +45,6 @@ export function PhotoField({
   }
 
   function addPhotos(uris: string[]): void {
-    // The picker of an older Android version ignores the selection limit.
     const acceptedUris = uris.slice(0, remainingCount);
     for (const uri of uris.slice(remainingCount)) localFiles.deleteFile(uri);
     for (const uri of acceptedUris) uploads.startUpload(uri);

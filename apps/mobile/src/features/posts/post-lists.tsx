@@ -78,9 +78,18 @@ export function PostList({ kind }: { kind: PostKind }): ReactElement {
 }
 
 export function StaffPostList({ kind }: { kind: PostKind }): ReactElement {
+  const { t } = useTranslation();
+
   return (
     <QueryList
       query={usePosts(kind)}
+      header={
+        <Button
+          icon="plus"
+          label={t(`posts.${kind}.create`)}
+          onPress={() => router.push(`/staff-posts/new?kind=${kind}`)}
+        />
+      }
       renderItem={(post) => <PostRow post={post} path={`/staff-posts/${post.id}`} />}
       emptyState={<NoPostsState kind={kind} />}
     />

@@ -3,6 +3,12 @@ import { advanceTime, createPhone, tapControl } from '@homeward/test/app/phone';
 import { buildErrorResponse, buildPage } from '@homeward/test/app/stub-api';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+/** The native switch names its value `on` on Android, and `value` on iOS. */
+function getSwitchValue(label: string) {
+  const { on, value } = screen.getByLabelText(label).props;
+  return on ?? value;
+}
+
 describe('a notification from another compound', () => {
   const compound = { ...COMPOUND, id: generateId(), propertyPhoneNumber: '0571-00006600' };
   const text = { title: 'New numbers', body: 'See the directory.' };
@@ -57,7 +63,7 @@ it('restores a preference and says why when saving it fails', async () => {
   await advanceTime(500);
 
   expect(screen.getByText(/went wrong on our side/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Gate calls')).toBeChecked();
+  expect(getSwitchValue('Gate calls')).toBe(true);
 });
 
 it('withdraws a face photo', async () => {

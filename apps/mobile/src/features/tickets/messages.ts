@@ -5,13 +5,13 @@ export const ticketMessages = {
     title: { zh: '报修', en: 'Repairs' },
     create: { zh: '我要报修', en: 'New repair' },
     placeholder: {
-      zh: '哪里出了什么问题？如：厨房水槽下的水管漏水',
+      zh: '哪里出了什么问题？如：厨房水管漏水',
       en: 'What’s wrong, and where? For example: the pipe under the kitchen sink drips.',
     },
     preferredTime: { zh: '希望上门时间', en: 'Preferred visit time' },
     emptyTitle: { zh: '没有处理中的报修', en: 'No open repairs' },
     emptyMessage: {
-      zh: '家里或公共区域有东西坏了，拍张照告诉物业。',
+      zh: '有东西坏了？拍张照告诉物业。',
       en: 'If something breaks at home or in a shared area, send the property office a photo.',
     },
   },
@@ -35,8 +35,6 @@ export const ticketMessages = {
   },
   filters: {
     unfinished: { zh: '未办结', en: 'Open' },
-    unassigned: { zh: '待受理', en: 'New' },
-    assignedToMe: { zh: '派给我', en: 'Mine' },
     finished: { zh: '已办结', en: 'Finished' },
   },
   kinds: {
@@ -132,6 +130,12 @@ export const ticketMessages = {
   staff: {
     section: { zh: '工单', en: 'Tickets' },
     title: { zh: '工单详情', en: 'Ticket' },
+    filters: {
+      unfinished: { zh: '待办', en: 'Open' },
+      unassigned: { zh: '待派', en: 'New' },
+      assignedToMe: { zh: '我的', en: 'Mine' },
+      finished: { zh: '办结', en: 'Done' },
+    },
     groupFilter: { zh: '按类型筛选', en: 'Filter by type' },
     age: { zh: '已等 {{duration}}', en: 'Waiting {{duration}}' },
     specialCare: { zh: '特殊关怀', en: 'Special care' },
@@ -156,7 +160,7 @@ export const ticketMessages = {
     },
     emptyTitle: { zh: '这里没有工单', en: 'No tickets here' },
     emptyMessage: {
-      zh: '住户提交报修、投诉或建议后，您会收到提醒。',
+      zh: '有新的报修或投诉时会提醒您。',
       en: 'You’re notified when a resident sends a repair, complaint or suggestion.',
     },
     showFinished: { zh: '查看已办结', en: 'See finished tickets' },

@@ -14,7 +14,7 @@ function Star({ isFilled, size }: { isFilled: boolean; size?: number }): ReactEl
   return (
     <Icon
       name={isFilled ? 'star' : 'star-outline'}
-      color={isFilled ? 'warning' : 'outline'}
+      color={isFilled ? 'primary' : 'outline'}
       size={size}
     />
   );

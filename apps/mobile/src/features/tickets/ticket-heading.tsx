@@ -27,7 +27,7 @@ export function TicketHeading({ ticket }: { ticket: Ticket }): ReactElement {
       {rating === null ? (
         <Badge {...STATUS_APPEARANCES[status]} label={t(`tickets.statuses.${status}`)} />
       ) : (
-        <Badge tone="warning" icon="star" label={t('tickets.rating.stars', { rating })} />
+        <Badge tone="primary" icon="star" label={t('tickets.rating.stars', { rating })} />
       )}
     </Row>
   );

@@ -89,7 +89,10 @@ export function TicketQueue(): ReactElement {
         <Row gap={8}>
           <Column fill>
             <SegmentedControl
-              options={FILTERS.map((value) => ({ value, label: t(`tickets.filters.${value}`) }))}
+              options={FILTERS.map((value) => ({
+                value,
+                label: t(`tickets.staff.filters.${value}`),
+              }))}
               value={filter}
               onChange={setFilter}
             />

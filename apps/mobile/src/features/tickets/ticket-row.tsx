@@ -11,7 +11,7 @@ import { Touchable } from '../../ui/touchable';
 import { TicketHeading } from './ticket-heading';
 
 const CATEGORY_ICONS: Record<TicketCategory, IconName> = {
-  plumbing: 'water-pump',
+  plumbing: 'pipe-leak',
   electric: 'lightning-bolt-outline',
   publicArea: 'office-building-outline',
   noise: 'volume-high',

@@ -12,7 +12,6 @@ import {
   createStaff,
   getOwnBinding,
   tapDoor,
-  uploadPhoto,
 } from '@homeward/test/server/factories';
 import { connectApp } from '@homeward/test/server/realtime-client';
 import { startTestServer } from '@homeward/test/server/test-server';

@@ -125,6 +125,14 @@ describe('an audience of chosen buildings', () => {
     );
   });
 
+  it('is retracted from the residents whom an edit removes', async () => {
+    const { buildingId } = await createBuilding(compound, '7');
+
+    await editNotice(await createNotice(), { buildingIds: [buildingId] });
+
+    expect((await reader.get('/notifications')).body.items).toEqual([]);
+  });
+
   it('notifies only the added residents when it grows', async () => {
     const building = await createBuilding(compound, '7');
     const neighbor = await createResident(building);

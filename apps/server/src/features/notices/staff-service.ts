@@ -10,7 +10,7 @@ import { ApiError, requireFound } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
 import { publishDataChanged } from '../../realtime/realtime-bus';
 import { listStaffUserIds } from '../bindings/actor-repository';
-import { listAudienceUserIds } from '../bindings/audience-repository';
+import { type Audience, listAudienceUserIds } from '../bindings/audience-repository';
 import { publishToCompound } from '../bindings/audience-service';
 import { notifyUsers, retractNotifications, reviseNotifications } from '../notifications/service';
 import { createOnce } from '../submissions/service';
@@ -39,17 +39,25 @@ async function requireOwnBuildings(
   }
 }
 
-async function notifyAudience(
+async function notifyAudience(transaction: NoticeContext, notice: PublishedNotice): Promise<void> {
+  const userIds = await listAudienceUserIds(transaction.database, notice, transaction.clock.now());
+  await notifyUsers(transaction, userIds, buildNoticePublished(notice));
+}
+
+/** Corrects the earlier notifications, and notifies only the residents of added buildings. */
+async function updateAudience(
   transaction: NoticeContext,
   notice: PublishedNotice,
-  excludedUserIds = new Set<string>(),
+  formerAudience: Audience,
 ): Promise<void> {
-  const userIds = await listAudienceUserIds(transaction.database, notice, transaction.clock.now());
-  await notifyUsers(
-    transaction,
-    userIds.filter((userId) => !excludedUserIds.has(userId)),
-    buildNoticePublished(notice),
-  );
+  const { database, clock } = transaction;
+  const notification = buildNoticePublished(notice);
+  const formerUserIds = new Set(await listAudienceUserIds(database, formerAudience, clock.now()));
+  const userIds = await listAudienceUserIds(database, notice, clock.now());
+  const addedUserIds = userIds.filter((userId) => !formerUserIds.has(userId));
+
+  await reviseNotifications(transaction, userIds, notification);
+  await notifyUsers(transaction, addedUserIds, notification);
 }
 
 export async function getStaffNotice(
@@ -81,7 +89,6 @@ export function publishNotice(
   });
 }
 
-/** Without `shouldNotifyAgain`, only the residents of added buildings are notified. */
 export function editNotice(
   context: NoticeContext,
   key: NoticeKey,
@@ -102,9 +109,7 @@ export function editNotice(
       await retractNotifications(transaction, getNoticePath(noticeId));
       await notifyAudience(transaction, notice);
     } else {
-      const notifiedUserIds = await listAudienceUserIds(database, formerAudience, clock.now());
-      await reviseNotifications(transaction, buildNoticePublished(notice));
-      await notifyAudience(transaction, notice, new Set(notifiedUserIds));
+      await updateAudience(transaction, notice, formerAudience);
     }
     await publishToCompound(transaction, compoundId, 'notices');
   });

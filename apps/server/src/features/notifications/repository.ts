@@ -103,6 +103,18 @@ export async function deleteNotificationsByPath(database: Database, path: string
   await database.deleteFrom('notifications').where(NOTIFICATION_PATH, '=', path).execute();
 }
 
+export async function deleteOtherRecipients(
+  database: Database,
+  path: string,
+  keptUserIds: string[],
+): Promise<void> {
+  await sql`
+    delete from notification_recipients
+    where notification_id in (select id from notifications where ${NOTIFICATION_PATH} = ${path})
+      and user_id not in (select unnest(${keptUserIds}::uuid[]))
+  `.execute(database);
+}
+
 /** Deletes the notifications that no other user received. */
 export async function deletePrivateNotifications(
   database: Database,

@@ -6,6 +6,7 @@ import { dispatchFallbackEmailsJob, sendUrgentEmailJob } from './email-jobs';
 import { markNotificationsRead } from './inbox-repository';
 import {
   deleteNotificationsByPath,
+  deleteOtherRecipients,
   deletePrivateNotifications,
   insertNotification,
   updateContentByPath,
@@ -54,12 +55,17 @@ export async function notifyUsers(
   });
 }
 
-/** Replaces the text of the notifications about `content.path`, in lists and in unsent emails. */
-export function reviseNotifications(
+/**
+ * Replaces the notifications about `content.path`, in lists and in unsent emails, and retracts them
+ * from every user outside `audienceUserIds`.
+ */
+export async function reviseNotifications(
   { database }: Context<'database'>,
+  audienceUserIds: string[],
   content: NotificationContent,
 ): Promise<void> {
-  return updateContentByPath(database, content);
+  await deleteOtherRecipients(database, content.path, audienceUserIds);
+  await updateContentByPath(database, content);
 }
 
 /** Removes the notifications about `path` from every list, and cancels their unsent emails. */

@@ -1,3 +1,6 @@
+import { addFacePhoto } from '@homeward/server/features/faces/service';
+import sharp from 'sharp';
+import { PORTRAIT_SVG } from '../../dev/pictures/portrait';
 import { test } from '../support/fixtures';
 
 test('notifications and account settings', async ({ openPhone }) => {
@@ -17,4 +20,21 @@ test('notifications and account settings', async ({ openPhone }) => {
   await phone.captureScreen('delete-account-confirm', 'accountDeletion.confirmTitle');
   await phone.tapButton('accountDeletion.confirm');
   await phone.captureScreen('delete-account-done', 'accountDeletion.done');
+});
+
+test('face photos', async ({ openPhone, backend }) => {
+  const owner = await backend.connectAs('owner');
+  const upload = await owner.uploadFile(
+    '/photos',
+    await sharp(Buffer.from(PORTRAIT_SVG)).jpeg().toBuffer(),
+  );
+  const account = (await owner.get('/account')).body;
+  await addFacePhoto(backend.context, account.id, {
+    bindingId: owner.bindingId,
+    photoId: upload.body.id,
+    consenter: 'self',
+  });
+
+  const phone = await openPhone('owner', { path: '/settings/face-photos' });
+  await phone.captureScreen('face-photos', 'faces.withdrawal.action');
 });

@@ -4,8 +4,12 @@ import { buildPosition, raiseAlarm } from '../../test/server/alarm-factories';
 import { getMapPage, holdAlarmButton, locatePhone, pressAlarmButton } from '../support/alarm-flows';
 import { test } from '../support/fixtures';
 
+function waitForMap(phone) {
+  return getMapPage(phone).getByText('南门').waitFor({ state: 'attached' });
+}
+
 async function captureMap(phone, name: string, text: string) {
-  await getMapPage(phone).getByText('南门').waitFor({ state: 'attached' });
+  await waitForMap(phone);
   await phone.captureScreen(name, text);
 }
 
@@ -56,7 +60,7 @@ test('alarm failures', async ({ openPhone }) => {
   await phone.captureScreen('alarm-not-sent');
 });
 
-test('handling an alarm', async ({ openPhone, backend }) => {
+test('handling an alarm', async ({ openPhone, backend, isLargeText }) => {
   const phone = await openPhone('guard', locatePhone());
   await phone.captureScreen('staff-alarms-none', 'alarms.noneOpen');
   await raiseAlarm(await backend.connectAs('owner'), { type: 'fire' });
@@ -65,7 +69,9 @@ test('handling an alarm', async ({ openPhone, backend }) => {
     position: buildPosition(-60, 60),
   });
   await phone.page.reload();
-  await captureMap(phone, 'staff-alarms', 'alarms.position.inside');
+  // With large text, the card has no map.
+  if (!isLargeText) await waitForMap(phone);
+  await phone.captureScreen('staff-alarms', 'alarms.position.inside');
   await phone.getControl('tab', 'navigation.tabs.staff-map').click();
   await captureMap(phone, 'staff-map', 'alarms.statuses.raised');
   await phone.openPath(`/alarms/${id}`);

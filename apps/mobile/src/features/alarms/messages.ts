@@ -47,7 +47,7 @@ export const alarmMessages = {
   },
   headlines: {
     raised: { zh: '已报警，正在等待接警', en: 'Sent. Waiting for a guard.' },
-    unanswered: { zh: '暂无人接警，请立即打电话', en: 'No answer yet. Call now.' },
+    unanswered: { zh: '暂无人接警，请打电话', en: 'No answer yet. Call now.' },
     accepted: { zh: '已接警，正在赶来', en: 'Help is on the way' },
     closed: { zh: '报警已结束', en: 'Alarm closed' },
   },

@@ -28,6 +28,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
     ],
   },
   plugins: [
@@ -36,6 +37,7 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['zh', 'en'] }],
     [
       'expo-location',

@@ -4,6 +4,7 @@ import closeWithGrace from 'close-with-grace';
 import { startControlPanel } from './control-panel/server';
 import { ensureDevelopmentDatabase } from './database';
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY, runExpo } from './expo-cli';
+import { buildGateUnit } from './gate-unit-build';
 import { DEMO_ACCOUNTS } from './seed/demo-accounts';
 import { LOOPBACK_HOST } from './simulators/listen';
 import { startDevelopmentStack } from './stack';
@@ -29,10 +30,11 @@ const stack = await startDevelopmentStack({
   PORT: String(PORTS.api),
   PUBLIC_URL: apiUrl,
 });
+await buildGateUnit();
 const controlPanel = await startControlPanel(stack, PORTS.controlPanel);
 
-// Metro listens on the first address of `localhost`.
-const metroEnvironment = { NODE_OPTIONS: '--dns-result-order=ipv4first' };
+// Vite has set NODE_ENV to production. Metro listens on the first address of `localhost`.
+const metroEnvironment = { NODE_ENV: 'development', NODE_OPTIONS: '--dns-result-order=ipv4first' };
 const bundlers = [
   runExpo(
     ['start', '--dev-client', '--port', String(PORTS.metro), options.lan ? '--lan' : '--localhost'],

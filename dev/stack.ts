@@ -2,6 +2,7 @@ import type { Api } from '@homeward/server/http/http-server';
 import { createProductionDependencies } from '@homeward/server/production-dependencies';
 import { createServer, type Server } from '@homeward/server/server';
 import { loadDevelopmentConfig } from './config';
+import { createFakeCameraGateway, serveCameraClips } from './fakes/fake-camera-gateway';
 import { seedIfEmpty } from './seed';
 import { type SimulatedDoor, startSimulatedDoors } from './simulated-doors';
 import { type SmtpInbox, startSmtpInbox } from './simulators/smtp-inbox';
@@ -15,7 +16,7 @@ export interface DevelopmentStack {
 }
 
 /** The preview runs on its own loopback port. A phone has no origin, so production needs no CORS. */
-function allowPreviewOrigin(http: Api): void {
+export function allowPreviewOrigin(http: Api): void {
   http.options('/*', { config: { access: 'public' }, schema: { hide: true } }, (_request, reply) =>
     reply.status(204).send(),
   );
@@ -40,7 +41,12 @@ export async function startDevelopmentStack(
 ): Promise<DevelopmentStack> {
   const inbox = await startSmtpInbox();
   const config = loadDevelopmentConfig({ SMTP_URL: inbox.url, ...variables });
-  const server = await createServer(createProductionDependencies(config));
+  const dependencies = createProductionDependencies(config);
+  const server = await createServer({
+    ...dependencies,
+    cameraGateway: dependencies.cameraGateway ?? createFakeCameraGateway(config.publicUrl),
+  });
+  serveCameraClips(server.http);
   allowPreviewOrigin(server.http);
 
   await seedIfEmpty(server.context);

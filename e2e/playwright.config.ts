@@ -1,17 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (executablePath) return executablePath;
-  throw new Error(
-    `None of ${CHROMIUM_NAMES.join(', ')} is on PATH. Install one, or set CHROMIUM_PATH.`,
-  );
-}
+import { getChromiumOptions } from '../dev/chromium';
+import { CAMERA_FILE_PATH } from './support/camera-file';
 
 const screenshotProject = { testDir: './screenshots' };
 
@@ -30,13 +19,11 @@ export default defineConfig({
     timezoneId: 'Asia/Shanghai',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
-    },
+    launchOptions: getChromiumOptions(`--use-file-for-fake-video-capture=${CAMERA_FILE_PATH}`),
   },
   projects: [
     { name: 'acceptance', testDir: './acceptance' },
+    { name: 'integration', testDir: './integration' },
     {
       ...screenshotProject,
       name: 'screenshots-zh-light',

@@ -23,7 +23,13 @@ const config: ExpoConfig = {
     // A backup would copy the cached lists, which hold personal data, off the phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0B5D4B' },
-    permissions: ['android.permission.CAMERA'],
+    // The camera, WebRTC and loudspeaker libraries have no config plugin here.
+    permissions: [
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.CAMERA',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.WAKE_LOCK',
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -33,11 +39,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
-    [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-    ],
-    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-localization', { supportedLocales: ['zh', 'en'] }],
     [
       'expo-location',

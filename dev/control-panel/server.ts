@@ -7,6 +7,7 @@ import { DEMO_ACCOUNTS } from '../seed/demo-accounts';
 import { LOOPBACK_HOST } from '../simulators/listen';
 import { doorBehaviorSchema } from '../simulators/relay-simulator';
 import type { DevelopmentStack } from '../stack';
+import { registerGateUnitRoutes } from './gate-unit-routes';
 
 const doorUpdateSchema = z.object({ id: z.string(), behavior: doorBehaviorSchema });
 
@@ -17,6 +18,8 @@ export async function startControlPanel(
 ): Promise<FastifyInstance> {
   const http = fastify({ forceCloseConnections: true });
   await http.register(staticFiles, { root: fileURLToPath(new URL('./public', import.meta.url)) });
+
+  await registerGateUnitRoutes(http, stack);
 
   http.get('/api/accounts', () => ({ items: Object.values(DEMO_ACCOUNTS) }));
   http.get('/api/emails', () => ({ items: stack.inbox.emails }));

@@ -1,7 +1,8 @@
 import alarmSoundUrl from '@homeward/mobile/assets/alarm.wav';
+import ringtoneUrl from '@homeward/mobile/assets/ringtone.wav';
 import type { SoundName, SoundPlayer } from '@homeward/mobile/src/ports/sound-player';
 
-const SOUND_URLS: Record<SoundName, string> = { alarm: alarmSoundUrl };
+const SOUND_URLS: Record<SoundName, string> = { alarm: alarmSoundUrl, ringtone: ringtoneUrl };
 const VOLUME = 0.1;
 
 export const fakeSoundPlayer: SoundPlayer = {

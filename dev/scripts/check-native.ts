@@ -10,8 +10,24 @@ const DEVELOPMENT_SOURCE_PATTERN = /\/(dev|test|e2e)\/|\.test\.|fake|simulator/i
 const BROWSER_PACKAGE_PATTERN = /\/node_modules\/(react-native-web|react-dom)\//;
 
 const EXPECTED_PERMISSIONS = {
-  android: ['CAMERA', 'INTERNET', 'VIBRATE'],
-  ios: ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription'],
+  android: [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'RECORD_AUDIO',
+    'VIBRATE',
+    'WAKE_LOCK',
+  ],
+  ios: [
+    'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMicrophoneUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ],
 };
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });

@@ -4,6 +4,10 @@ const PEAK_AMPLITUDE = 30_000;
 const WAV_HEADER_BYTES = 44;
 
 const SIREN = { centerHz: 1_000, deviationHz: 300, sweepsPerSecond: 2 };
+const CHIME_NOTES = [
+  { frequencyHz: 988, durationSeconds: 0.5 },
+  { frequencyHz: 784, durationSeconds: 1.5 },
+];
 
 /** Encodes `samples` in the range -1 to 1 as a mono 16-bit PCM WAV file. */
 function encodeWav(samples: number[]): Buffer {
@@ -28,6 +32,17 @@ function encodeWav(samples: number[]): Buffer {
     );
   }
   return file;
+}
+
+/** A two-note door chime that fades to silence. */
+export function synthesizeRingtone(): Buffer {
+  const samples = CHIME_NOTES.flatMap(({ frequencyHz, durationSeconds }) =>
+    Array.from({ length: SAMPLE_RATE_HZ * durationSeconds }, (_, index) => {
+      const seconds = index / SAMPLE_RATE_HZ;
+      return Math.sin(2 * Math.PI * frequencyHz * seconds) * (1 - seconds / durationSeconds) ** 2;
+    }),
+  );
+  return encodeWav(samples);
 }
 
 /** One second of a frequency-modulated tone. It ends at its starting phase, so it loops cleanly. */

@@ -1,16 +1,33 @@
 import type { ServerContext } from '@homeward/server/context';
 import { runTransaction } from '@homeward/server/database/transaction';
+import { seedAlarms } from './alarms';
 import { LAUREL_PLAN, RIVERSIDE_PLAN, seedCompound } from './compounds';
 import { seedCredentials } from './credentials';
 import type { Demo } from './demo';
+import { seedMaps } from './maps';
+import { seedNotices } from './notices';
 import { seedOpenEvents } from './open-events';
 import { seedPeople } from './people';
+import { seedPhones } from './phones';
+import { seedPosts } from './posts';
+import { seedSpecialCare } from './special-care';
+import { seedTickets } from './tickets';
+import { seedCalls, seedCameras } from './video';
 import { seedVisitorPasses } from './visitor-passes';
 
 const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedOpenEvents,
   seedCredentials,
   seedVisitorPasses,
+  seedCalls,
+  seedCameras,
+  seedMaps,
+  seedSpecialCare,
+  seedAlarms,
+  seedTickets,
+  seedNotices,
+  seedPhones,
+  seedPosts,
 ];
 
 /** Adds the demo data to a database that has no compound. */

@@ -33,7 +33,7 @@ export async function seedVisitorPasses({
     const period = { startsAt, endsAt: addHours(startsAt, durationHours) };
     const { id: passId } = await insertPass(
       context.database,
-      { ...pass, ...period, bindingId, requestId: randomUUID() },
+      { ...pass, ...period, bindingId },
       doorIds,
     );
     await issuePassword(context, residenceId, { passId });

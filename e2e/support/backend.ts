@@ -4,7 +4,6 @@ import path from 'node:path';
 import { upsertUser } from '@homeward/server/features/accounts/repository';
 import { checkDoorHealth } from '@homeward/server/features/doors/health-service';
 import { createSession } from '@homeward/server/features/sessions/service';
-import getPort from 'get-port';
 import { createTemporaryDatabase } from '../../dev/database';
 import { DEMO_ACCOUNTS, type DemoAccountName } from '../../dev/seed/demo-accounts';
 import type { DoorBehavior } from '../../dev/simulators/relay-simulator';
@@ -15,16 +14,17 @@ import { waitUntil } from '../../test/wait-until';
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /** The development stack on its own database and port. */
-export async function startBackend() {
+export async function startBackend(port: number, serverVariables = {}) {
   const temporaryDatabase = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_NAME);
   const fileDirectory = await mkdtemp(path.join(tmpdir(), 'homeward-files-'));
-  const port = await getPort({ host: '127.0.0.1' });
+
   const stack = await startDevelopmentStack({
     DATABASE_URL: temporaryDatabase.url,
     FILE_STORAGE_DIRECTORY: fileDirectory,
     PORT: String(port),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    ...serverVariables,
   });
   const { context } = stack.server;
 

@@ -2,6 +2,7 @@ import { type BrowserContext, expect, test as baseTest } from '@playwright/test'
 import type { DemoAccountName } from '../../dev/seed/demo-accounts';
 import { type Backend, startBackend } from './backend';
 import { createPhone } from './phone';
+import { getFreePort } from './programs';
 
 interface PhoneOptions {
   path?: string;
@@ -11,6 +12,8 @@ interface PhoneOptions {
 
 interface Fixtures {
   isLargeText: boolean;
+  serverVariables: Record<string, string>;
+  apiPort: number;
   backend: Backend;
   /** Opens the preview in its own browser context, signed in unless `accountName` is null. */
   openPhone: (
@@ -23,11 +26,14 @@ export const EMPTY_PAGE = { items: [], nextCursor: null };
 
 export const test = baseTest.extend<Fixtures>({
   isLargeText: [false, { option: true }],
+  serverVariables: {},
 
   // Playwright reads a fixture's dependencies from its destructuring pattern.
   // eslint-disable-next-line no-empty-pattern
-  async backend({}, runTest) {
-    const backend = await startBackend();
+  apiPort: async ({}, runTest) => runTest(await getFreePort()),
+
+  async backend({ apiPort, serverVariables }, runTest) {
+    const backend = await startBackend(apiPort, serverVariables);
     await runTest(backend);
     await backend.stop();
   },

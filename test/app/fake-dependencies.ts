@@ -1,5 +1,11 @@
 import { mock } from 'jest-mock-extended';
 import { Fragment, useImperativeHandle } from 'react';
+import {
+  createFakeLocationProvider,
+  createFakeSoundPlayer,
+  FakeWebView,
+} from './fake-alarm-devices';
+import { createFakeCallMedia } from './fake-call-media';
 
 function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -33,6 +39,7 @@ function FakeFaceCamera({ ref }) {
 export function createFakeDependencies() {
   return {
     config: { apiUrl: 'https://homeward.example' },
+    callMedia: createFakeCallMedia(),
     device: {
       modelName: 'Test phone',
       getLanguage: () => 'en',
@@ -53,6 +60,16 @@ export function createFakeDependencies() {
     storage: createMemoryStorage(),
     FaceCamera: FakeFaceCamera,
     QrScanner: jest.fn(() => null),
+    CallVideo: () => null,
+    StreamPlayer: jest.fn(() => null),
     RootView: Fragment,
+    locationProvider: createFakeLocationProvider(),
+    soundPlayer: createFakeSoundPlayer(),
+    wakeLock: { keepScreenAwake: jest.fn(() => jest.fn()) },
+    WebView: FakeWebView,
+    photoPicker: {
+      takePhoto: jest.fn(async () => ['file:///cache/camera.jpg']),
+      pickFromLibrary: jest.fn(async () => ['file:///cache/library.jpg']),
+    },
   };
 }

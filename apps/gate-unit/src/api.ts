@@ -26,13 +26,14 @@ export async function sendRequest<Output>(
   responseSchema: z.ZodType<Output>,
   body?: object,
 ): Promise<Output> {
+  const isJson = !(body instanceof FormData);
   const response = await fetch(`${apiUrl}/api/v1/gate-unit${path}`, {
     method: body ? 'POST' : 'GET',
     headers: {
       authorization: `Bearer ${storage.getItem(KEY_STORAGE_NAME) ?? ''}`,
-      'content-type': 'application/json',
+      ...(isJson && { 'content-type': 'application/json' }),
     },
-    body: body && JSON.stringify(body),
+    body: isJson ? JSON.stringify(body) : body,
     signal: AbortSignal.timeout(DOOR_OPEN_TIMEOUT_MS),
   });
   const json: unknown = response.status === 204 ? undefined : await response.json();

@@ -7,6 +7,7 @@ export interface GateDependencies {
   apiUrl: string;
   storage: Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
   openCamera: () => Promise<MediaStream>;
+  openMicrophone: () => Promise<MediaStream>;
   /** Resolves with the text of each QR code in the video's current frame. */
   decodeQrCodes: (video: HTMLVideoElement) => Promise<string[]>;
   playSound: (sound: Sound) => void;

@@ -1,20 +1,28 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { AppConfig } from './config';
+import type { CallMedia, CallVideoProps } from './ports/call-media';
 import type { Device } from './ports/device';
 import type { Display } from './ports/display';
 import type { FaceCameraProps } from './ports/face-camera';
 import type { Haptics } from './ports/haptics';
 import type { KeyValueStorage } from './ports/key-value-storage';
 import type { LocalFiles } from './ports/local-files';
+import type { LocationProvider } from './ports/location-provider';
 import type { Network } from './ports/network';
 import type { Permissions } from './ports/permissions';
+import type { PhotoPicker } from './ports/photo-picker';
 import type { QrScannerProps } from './ports/qr-scanner';
 import type { QuickActions } from './ports/quick-actions';
 import type { Sharing } from './ports/sharing';
+import type { SoundPlayer } from './ports/sound-player';
+import type { StreamPlayerProps } from './ports/stream-player';
+import type { WakeLock } from './ports/wake-lock';
+import type { WebViewProps } from './ports/web-view';
 
 /** What an entry point hands to `createApp`. */
 export interface AppDependencies {
   config: AppConfig;
+  callMedia: CallMedia;
   device: Device;
   display: Display;
   haptics: Haptics;
@@ -27,8 +35,15 @@ export interface AppDependencies {
   secureStorage: KeyValueStorage;
   /** For preferences and cached lists. */
   storage: KeyValueStorage;
+  CallVideo: ComponentType<CallVideoProps>;
   FaceCamera: ComponentType<FaceCameraProps>;
   QrScanner: ComponentType<QrScannerProps>;
+  StreamPlayer: ComponentType<StreamPlayerProps>;
   /** Wraps every screen, inside the router's own providers. */
   RootView: ComponentType<PropsWithChildren>;
+  locationProvider: LocationProvider;
+  soundPlayer: SoundPlayer;
+  wakeLock: WakeLock;
+  WebView: ComponentType<WebViewProps>;
+  photoPicker: PhotoPicker;
 }

@@ -1,12 +1,38 @@
 import { z } from 'zod';
 
+const baseUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+  .overwrite((url) => url.replace(/\/$/, ''));
+
+/** Each group configures one optional service, which needs all of its variables. */
+const VARIABLE_GROUPS = [
+  ['TURN_URLS', 'TURN_SECRET'],
+  ['MEDIAMTX_API_URL', 'MEDIAMTX_HLS_URL'],
+];
+
+function checkVariableGroups(variables: Record<string, unknown>, context: z.RefinementCtx): void {
+  for (const group of VARIABLE_GROUPS) {
+    const missingNames = group.filter((name) => variables[name] === undefined);
+    if (missingNames.length === group.length) continue;
+    for (const name of missingNames) context.addIssue({ code: 'custom', path: [name] });
+  }
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
+  PUBLIC_URL: baseUrlSchema,
   SERVER_SECRET: z.string().min(32, 'must have at least 32 characters'),
   EMAIL_FROM: z.email().optional(),
   SMS_GATEWAY_DOMAIN: z.hostname().optional(),
+  TURN_URLS: z
+    .string()
+    .regex(/^turns?:[^,]+(,turns?:[^,]+)*$/, 'must be turn: URLs, separated by commas')
+    .optional(),
+  TURN_SECRET: z.string().min(16, 'must have at least 16 characters').optional(),
+  TURN_RELAY_ONLY: z.stringbool().default(false),
+  MEDIAMTX_API_URL: baseUrlSchema.optional(),
+  MEDIAMTX_HLS_URL: baseUrlSchema.optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(20),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -24,6 +50,8 @@ export interface Config {
   serverSecret: string;
   emailFrom: string;
   smsGatewayDomain: string | undefined;
+  turn: { urls: string[]; secret: string; isRelayOnly: boolean } | undefined;
+  mediaMtx: { apiUrl: string; hlsUrl: string } | undefined;
   host: string;
   port: number;
   trustedProxies: string;
@@ -34,7 +62,9 @@ export interface Config {
 
 /** Throws an error that names each missing or invalid variable, but never its value. */
 export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config {
-  const { data: variables, error } = environmentSchema.safeParse(environment);
+  const { data: variables, error } = environmentSchema
+    .superRefine(checkVariableGroups)
+    .safeParse(environment);
   if (error) {
     const problems = error.issues.map((issue) => {
       const variableName = issue.path.join('.');
@@ -43,6 +73,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
     throw new Error(`Invalid configuration. ${problems.join('; ')}`);
   }
 
+  const { TURN_URLS, TURN_SECRET, MEDIAMTX_API_URL, MEDIAMTX_HLS_URL } = variables;
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -51,6 +82,18 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
     serverSecret: variables.SERVER_SECRET,
     emailFrom: variables.EMAIL_FROM ?? `no-reply@${new URL(variables.PUBLIC_URL).hostname}`,
     smsGatewayDomain: variables.SMS_GATEWAY_DOMAIN,
+    turn:
+      TURN_URLS && TURN_SECRET
+        ? {
+            urls: TURN_URLS.split(','),
+            secret: TURN_SECRET,
+            isRelayOnly: variables.TURN_RELAY_ONLY,
+          }
+        : undefined,
+    mediaMtx:
+      MEDIAMTX_API_URL && MEDIAMTX_HLS_URL
+        ? { apiUrl: MEDIAMTX_API_URL, hlsUrl: MEDIAMTX_HLS_URL }
+        : undefined,
     host: variables.HOST,
     port: variables.PORT,
     trustedProxies: variables.TRUSTED_PROXIES,

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Keyring } from './crypto/keyring';
 import type { Database } from './database/database';
+import type { CameraGateway } from './ports/camera-gateway';
 import type { Clock } from './ports/clock';
 import type { DoorController } from './ports/door-controller';
 import type { EmailSender } from './ports/email-sender';
@@ -13,6 +14,8 @@ export interface ServerDependencies {
   config: Config;
   logger: Logger;
   clock: Clock;
+  /** Undefined where no gateway is configured. */
+  cameraGateway: CameraGateway | undefined;
   doorController: DoorController;
   emailSender: EmailSender;
   fileStorage: FileStorage;

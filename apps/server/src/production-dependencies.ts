@@ -1,5 +1,6 @@
 import { createHttpRelayController } from './adapters/http-relay-controller';
 import { createLocalFileStorage } from './adapters/local-file-storage';
+import { createMediaMtxCameraGateway } from './adapters/mediamtx-camera-gateway';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender';
 import { systemClock } from './adapters/system-clock';
 import type { Config } from './config';
@@ -11,6 +12,7 @@ export function createProductionDependencies(config: Config): ServerDependencies
     config,
     logger: createLogger(config.logLevel),
     clock: systemClock,
+    cameraGateway: config.mediaMtx && createMediaMtxCameraGateway(config.mediaMtx),
     doorController: createHttpRelayController(),
     emailSender: createSmtpEmailSender(config),
     fileStorage: createLocalFileStorage(config.fileStorageDirectory),

@@ -44,6 +44,11 @@
           <ul id="emails" data-empty-text="Sign-in codes and notifications arrive here."></ul>
         </section>
         <section>
+          <h2>Gate unit</h2>
+          <iframe id="gate-unit" src="gate/" title="Gate unit"></iframe>
+          <ul id="credentials"></ul>
+        </section>
+        <section>
           <h2>Doors</h2>
           <ul id="doors"></ul>
         </section>

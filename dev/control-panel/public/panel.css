@@ -84,3 +84,18 @@ button {
   background: #fff;
   font: inherit;
 }
+#gate-unit {
+  width: 100%;
+  aspect-ratio: 16 / 10;
+  border: 0;
+  border-radius: 16px;
+}
+li button {
+  flex: none;
+  padding: 6px 10px;
+  border: 0;
+  border-radius: 10px;
+  background: #dcf1e8;
+  color: #0b5d4b;
+  font: inherit;
+}

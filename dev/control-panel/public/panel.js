@@ -39,6 +39,30 @@ function createDoorRow(door) {
   return row;
 }
 
+function createButton(label, onclick) {
+  return Object.assign(document.createElement('button'), { textContent: label, onclick });
+}
+
+/** Types in one burst, as a USB reader does. */
+function presentToGateUnit(text) {
+  const gateUnitWindow = document.getElementById('gate-unit').contentWindow;
+  for (const key of [...text, 'Enter'])
+    gateUnitWindow.dispatchEvent(new KeyboardEvent('keydown', { key }));
+}
+
+function presentToScanners(scannedText) {
+  for (const frame of phoneFrames) frame.contentWindow.postMessage({ scannedText }, previewOrigin);
+}
+
+function createCredentialRow({ name, text }) {
+  const row = createRow(name, '');
+  row.append(
+    createButton('Show to gate', () => presentToGateUnit(text)),
+    createButton('Show to guard', () => presentToScanners(text)),
+  );
+  return row;
+}
+
 /** Puts the most recently opened door first. */
 function prepareDoors(doors) {
   return doors
@@ -74,6 +98,7 @@ document.getElementById('location').addEventListener('change', ({ target }) => {
   updatePreviewSettings({ location: target.value });
 });
 pollList('emails', (email) => createRow(email.subject, `${email.to} · ${email.text}`));
+pollList('credentials', createCredentialRow);
 pollList('doors', createDoorRow, prepareDoors);
 pollList('accounts', (account) =>
   createRow(account.phoneNumber, `${account.displayName} · ${account.description}`),

@@ -1,30 +1,31 @@
 import { MAX_QR_TEXT_LENGTH } from '@homeward/contracts/access';
 import type { GateSite } from '@homeward/contracts/gate-units';
 import { createScanFilter, parseToken } from '@homeward/contracts/qr-codes';
-import { mdiDialpad } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
+import { CallScreen } from '../calls/call-screen';
+import { ResidenceCall } from '../calls/residence-call';
+import { useRealtimeClient } from '../calls/use-realtime-client';
 import { MESSAGES } from '../messages';
-import { Icon } from '../ui/icon';
 import { Label } from '../ui/label';
 import { StatusOverlay } from '../ui/status-overlay';
 import { PasswordEntry } from './password-entry';
 import { SiteHeader } from './site-header';
+import { type KioskMode, StartScreen } from './start-screen';
 import { useCamera } from './use-camera';
 import { useCardReader } from './use-card-reader';
-import { useIdleTimeout } from './use-idle-timeout';
 import { useScan } from './use-scan';
 import { Viewfinder } from './viewfinder';
 
 export function Kiosk({ site, isOffline }: { site: GateSite; isOffline: boolean }): ReactElement {
   const camera = useCamera();
-  const [mode, setMode] = useState<'scanner' | 'password'>('scanner');
+  const [mode, setMode] = useState<KioskMode>('scanner');
   const [shouldSubmit] = useState(createScanFilter);
 
   function showScanner(): void {
     setMode('scanner');
   }
   const scan = useScan(showScanner);
-  useIdleTimeout(showScanner);
+  const callProps = { camera, realtimeClient: useRealtimeClient(), onClose: showScanner };
   // A USB QR scanner types like a card reader.
   useCardReader((text) =>
     scan.submitCredential(
@@ -48,16 +49,12 @@ export function Kiosk({ site, isOffline }: { site: GateSite; isOffline: boolean 
       {mode === 'password' && (
         <PasswordEntry site={site} onSubmit={scan.submitCredential} onCancel={showScanner} />
       )}
+      {mode === 'residenceCall' && <ResidenceCall site={site} {...callProps} />}
+      {mode === 'guardCall' && <CallScreen callee={MESSAGES.guards} request={{}} {...callProps} />}
       {mode === 'scanner' && (
-        <div className="start">
+        <StartScreen onSelect={setMode}>
           <Viewfinder camera={camera} onDecode={handleDecode} />
-          <nav>
-            <button type="button" className="accent" onClick={() => setMode('password')}>
-              <Icon path={mdiDialpad} />
-              <Label text={MESSAGES.usePassword} />
-            </button>
-          </nav>
-        </div>
+        </StartScreen>
       )}
       <footer>
         {MESSAGES.propertyPhone.zh} {MESSAGES.propertyPhone.en}{' '}

@@ -6,6 +6,7 @@ import { MESSAGES } from '../messages';
 import { Keypad } from '../ui/keypad';
 import { Step } from '../ui/step';
 import { ResidenceSelector, type SelectedResidence } from './residence-selector';
+import { useIdleTimeout } from './use-idle-timeout';
 
 interface PasswordEntryProps {
   site: GateSite;
@@ -15,6 +16,7 @@ interface PasswordEntryProps {
 
 export function PasswordEntry({ site, onSubmit, onCancel }: PasswordEntryProps): ReactElement {
   const [residence, setResidence] = useState<SelectedResidence>();
+  useIdleTimeout(onCancel);
   if (!residence)
     return <ResidenceSelector site={site} onSelect={setResidence} onCancel={onCancel} />;
 

@@ -11,6 +11,7 @@ import { MESSAGES } from '../messages';
 import { Keypad } from '../ui/keypad';
 import { Label } from '../ui/label';
 import { Step } from '../ui/step';
+import { useIdleTimeout } from './use-idle-timeout';
 
 export interface SelectedResidence {
   unitId: string;
@@ -64,6 +65,8 @@ export function ResidenceSelector({
   const [chosenUnit, setChosenUnit] = useState<Building['units'][number]>();
   const building = chosenBuilding ?? findOnlyItem(site.buildings);
   const unit = chosenUnit ?? findOnlyItem(building?.units);
+
+  useIdleTimeout(onCancel);
 
   function undoChoice(): void {
     if (chosenUnit) setChosenUnit(undefined);

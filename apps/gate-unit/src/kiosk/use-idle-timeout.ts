@@ -14,6 +14,7 @@ export function useIdleTimeout(onIdle: () => void): void {
       timer = window.setTimeout(() => handleIdle(), IDLE_TIMEOUT_MS);
     }
 
+    restartTimer();
     window.addEventListener('pointerdown', restartTimer);
     return () => {
       clearTimeout(timer);

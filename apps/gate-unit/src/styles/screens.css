@@ -185,3 +185,61 @@
 .extra-keys button {
   flex: 1 0 3rem;
 }
+
+.call {
+  position: relative;
+  display: grid;
+  flex: 1;
+  place-content: center;
+  justify-items: center;
+  gap: 1.1rem;
+  overflow: hidden;
+  border-radius: 1.6rem;
+  background: rgb(6 40 31 / 55%);
+  font-size: 1.3rem;
+  text-align: center;
+}
+
+.call video {
+  position: absolute;
+  top: 1rem;
+  right: 1rem;
+  max-width: 30%;
+  max-height: 45%;
+  border-radius: 1rem;
+}
+
+.call h2 {
+  font-size: 2.2rem;
+}
+
+.call .emblem {
+  padding: 1.4rem;
+  border-radius: 50%;
+  background: var(--accent);
+  color: var(--on-accent);
+  font-size: 2.8rem;
+  line-height: 0;
+}
+
+.call .ringing {
+  animation: ring 1.4s ease-out infinite;
+}
+
+.call > button {
+  display: flex;
+  align-items: center;
+  gap: 0.8rem;
+  padding: 0.7rem 2.4rem;
+  border-radius: 3rem;
+  background: var(--alarm);
+}
+
+@keyframes ring {
+  from {
+    box-shadow: 0 0 0 0 rgb(182 242 211 / 55%);
+  }
+  to {
+    box-shadow: 0 0 0 1.6rem transparent;
+  }
+}

@@ -2,33 +2,48 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { AppConfig } from '../config';
 import type { AppDependencies } from '../dependencies';
+import { nativeCallMedia, NativeCallVideo } from './call-media';
 import { createNativeDevice } from './device';
 import { createNativeDisplay } from './display';
 import { NativeFaceCamera } from './face-camera';
 import { nativeHaptics } from './haptics';
 import { nativeLocalFiles } from './local-files';
+import { nativeLocationProvider } from './location-provider';
 import { createNativeNetwork } from './network';
 import { nativePermissions } from './permissions';
+import { nativePhotoPicker } from './photo-picker';
 import { NativeQrScanner } from './qr-scanner';
 import { createNativeQuickActions } from './quick-actions';
 import { nativeSecureStorage } from './secure-storage';
 import { nativeSharing } from './sharing';
+import { nativeSoundPlayer } from './sound-player';
+import { NativeStreamPlayer } from './stream-player';
+import { nativeWakeLock } from './wake-lock';
+import { NativeWebView } from './web-view';
 
 export function createNativeDependencies(config: AppConfig): AppDependencies {
   return {
+    callMedia: nativeCallMedia,
     config,
     device: createNativeDevice(),
     display: createNativeDisplay(),
     haptics: nativeHaptics,
     localFiles: nativeLocalFiles,
+    locationProvider: nativeLocationProvider,
     network: createNativeNetwork(),
     permissions: nativePermissions,
+    photoPicker: nativePhotoPicker,
     quickActions: createNativeQuickActions(),
     secureStorage: nativeSecureStorage,
     sharing: nativeSharing,
+    soundPlayer: nativeSoundPlayer,
     storage: AsyncStorage,
+    wakeLock: nativeWakeLock,
+    CallVideo: NativeCallVideo,
     FaceCamera: NativeFaceCamera,
     QrScanner: NativeQrScanner,
     RootView: GestureHandlerRootView,
+    StreamPlayer: NativeStreamPlayer,
+    WebView: NativeWebView,
   };
 }

@@ -1,9 +1,10 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
 import alarmSound from '../../assets/alarm.wav';
+import ringtoneSound from '../../assets/ringtone.wav';
 import type { SoundName, SoundPlayer } from '../ports/sound-player';
 
-const SOUND_ASSETS: Record<SoundName, number> = { alarm: alarmSound };
+const SOUND_ASSETS: Record<SoundName, number> = { alarm: alarmSound, ringtone: ringtoneSound };
 const VIBRATION_PATTERN_MS = [0, 700, 500];
 
 export const nativeSoundPlayer: SoundPlayer = {

@@ -3,7 +3,7 @@ import { advanceTime, createPhone } from '@homeward/test/app/phone';
 import { buildPage } from '@homeward/test/app/stub-api';
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { HEARTBEAT_INTERVAL_MS } from './realtime-client';
+import { HEARTBEAT_INTERVAL_MS } from '@homeward/contracts/realtime-client';
 
 const TEXT = { title: 'You’re approved', body: 'Welcome.' };
 const NOTIFICATION = {

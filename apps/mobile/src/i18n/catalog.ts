@@ -1,25 +1,39 @@
 import { accessMessages } from '../features/access/messages';
+import { accountDeletionMessages } from '../features/account-deletion/messages';
 import { accountMessages } from '../features/accounts/messages';
+import { alarmMessages } from '../features/alarms/messages';
 import { approvalMessages } from '../features/approvals/messages';
 import { bindingMessages } from '../features/bindings/messages';
+import { callMessages } from '../features/calls/messages';
+import { cameraMessages } from '../features/cameras/messages';
 import { cardMessages } from '../features/cards/messages';
 import { compoundMessages } from '../features/compounds/messages';
 import { consoleMessages } from '../features/console/messages';
 import { doorMessages } from '../features/doors/messages';
+import { emergencyContactMessages } from '../features/emergency-contacts/messages';
 import { faceMessages } from '../features/faces/messages';
 import { gateUnitMessages } from '../features/gate-units/messages';
 import { healthCodeMessages } from '../features/health-codes/messages';
 import { homeMessages } from '../features/home/messages';
 import { householdMessages } from '../features/household/messages';
+import { mapMessages } from '../features/maps/messages';
 import { navigationMessages } from '../features/navigation/messages';
+import { noticeMessages } from '../features/notices/messages';
+import { notificationMessages } from '../features/notifications/messages';
 import { passwordMessages } from '../features/passwords/messages';
 import { personListMessages } from '../features/person-lists/messages';
+import { phoneMessages } from '../features/phones/messages';
+import { photoMessages } from '../features/photos/messages';
+import { postMessages } from '../features/posts/messages';
 import { privacyMessages } from '../features/privacy/messages';
+import { publishingMessages } from '../features/publishing/messages';
 import { qrCodeMessages } from '../features/qr-codes/messages';
 import { residentMessages } from '../features/residents/messages';
 import { scanningMessages } from '../features/scanning/messages';
 import { sessionMessages } from '../features/sessions/messages';
 import { settingsMessages } from '../features/settings/messages';
+import { specialCareMessages } from '../features/special-care/messages';
+import { ticketMessages } from '../features/tickets/messages';
 import { verificationCodeMessages } from '../features/verification-codes/messages';
 import { visitorMessages } from '../features/visitor-passes/messages';
 import { commonMessages } from './common-messages';
@@ -29,29 +43,43 @@ import { validationMessages } from './validation-messages';
 
 export const CATALOG = {
   access: accessMessages,
+  accountDeletion: accountDeletionMessages,
   accounts: accountMessages,
+  alarms: alarmMessages,
   approvals: approvalMessages,
   bindings: bindingMessages,
+  calls: callMessages,
+  cameras: cameraMessages,
   cards: cardMessages,
   common: commonMessages,
   compounds: compoundMessages,
   console: consoleMessages,
   doors: doorMessages,
+  emergencyContacts: emergencyContactMessages,
   errors: errorMessages,
   faces: faceMessages,
   gateUnits: gateUnitMessages,
   healthCodes: healthCodeMessages,
   home: homeMessages,
   household: householdMessages,
+  maps: mapMessages,
   navigation: navigationMessages,
+  notices: noticeMessages,
+  notifications: notificationMessages,
   passwords: passwordMessages,
   personLists: personListMessages,
+  phones: phoneMessages,
+  photos: photoMessages,
+  posts: postMessages,
   privacy: privacyMessages,
+  publishing: publishingMessages,
   qrCodes: qrCodeMessages,
   residents: residentMessages,
   scanning: scanningMessages,
   sessions: sessionMessages,
   settings: settingsMessages,
+  specialCare: specialCareMessages,
+  tickets: ticketMessages,
   validation: validationMessages,
   verificationCodes: verificationCodeMessages,
   visitors: visitorMessages,

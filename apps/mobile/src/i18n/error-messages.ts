@@ -125,4 +125,45 @@ export const errorMessages: Record<ClientErrorCode, Localized> = {
     zh: '配对码不正确或已失效。',
     en: 'That pairing code is wrong or has expired.',
   },
+
+  callEnded: {
+    zh: '通话已结束，或已由其他人接听。',
+    en: 'The call has ended, or someone else answered it.',
+  },
+  cameraGatewayNotConfigured: {
+    zh: '服务器还没有配置视频网关',
+    en: 'Video isn’t set up on the server',
+  },
+  cameraGatewayUnavailable: {
+    zh: '视频网关暂时不可用，请稍后重试。',
+    en: 'The video service isn’t answering. Try again in a moment.',
+  },
+  alarmAlreadyAccepted: { zh: '同事已先一步接警。', en: 'A colleague accepted this alarm first.' },
+  alarmClosed: { zh: '这起报警已经结束。', en: 'This alarm has already been closed.' },
+  careConsentRequired: { zh: '请先同意开通特别关爱。', en: 'Turn on special care first.' },
+  welfareCheckClosed: {
+    zh: '同事已经记录了这次探访。',
+    en: 'A colleague has already recorded this visit.',
+  },
+  alreadySubmitted: {
+    zh: '修改前的内容已提交成功。请返回列表打开它，再补充刚才的改动。',
+    en: 'Your earlier version did arrive. Open it from the list to add these changes.',
+  },
+  ticketStatusChanged: {
+    zh: '这条工单的状态刚有变化，请查看最新进展。',
+    en: 'This ticket’s status just changed. Check the latest progress.',
+  },
+  eventFull: {
+    zh: '名额刚刚报满，有人退出后可以再报名。',
+    en: 'The last spot was just taken. You can join if someone leaves.',
+  },
+  eventEnded: { zh: '活动已经结束了。', en: 'This event has ended.' },
+  capacityBelowAttendeeCount: {
+    zh: '名额不能少于已报名的人数。',
+    en: 'Capacity can’t be lower than the number who have joined.',
+  },
+  lastAdminAccount: {
+    zh: '您是小区唯一的管理员。请先添加另一位管理员，再注销账号。',
+    en: 'You’re a compound’s only admin. Add another admin before you delete your account.',
+  },
 };

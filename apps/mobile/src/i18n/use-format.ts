@@ -55,6 +55,12 @@ export function formatClockTime(time: Time): string {
   return format(time, 'HH:mm');
 }
 
+/** `2:05`. A negative duration, from a clock that is behind, shows as zero. */
+export function formatTimer(durationMs: number): string {
+  const seconds = Math.max(0, Math.floor(durationMs / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
 function getDayOffset(time: Time): number {
   return differenceInCalendarDays(time, Date.now());
 }

@@ -37,4 +37,24 @@ export const validationMessages: Record<ValidationCode, Localized> = {
     zh: '请填写手机号或卡号，只有姓名无法识别',
     en: 'Enter a phone number or a card. A name alone matches nobody.',
   },
+  invalidStreamUrl: {
+    zh: '请输入以 rtsp:// 开头、使用 IP 的地址',
+    en: 'Enter an rtsp:// address with the camera’s IP address',
+  },
+  tooManyPhotos: {
+    zh: '照片太多了，请删除几张',
+    en: 'That’s too many photos. Please remove some.',
+  },
+  timeInPast: {
+    zh: '这个时间已经过了，请重新选择',
+    en: 'That time has passed. Choose a later one.',
+  },
+  invalidCapacity: {
+    zh: '请输入 1 到 10000 之间的整数',
+    en: 'Enter a whole number from 1 to 10,000',
+  },
+  invalidDialableNumber: {
+    zh: '请输入电话号码，如 0571-8800 1234 或 95598',
+    en: 'Enter a number such as 0571-8800 1234 or 95598',
+  },
 };

@@ -1,4 +1,4 @@
-export type SoundName = 'alarm';
+export type SoundName = 'alarm' | 'ringtone';
 
 export interface SoundPlayer {
   /** Repeats the sound and vibrates, in silent mode too, until the returned function is called. */

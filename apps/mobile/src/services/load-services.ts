@@ -2,7 +2,7 @@ import createApiQueries from 'openapi-react-query';
 import { createApiClient } from '../api/api-client';
 import { createQueryClient } from '../api/query-client';
 import { persistQueryCache } from '../api/query-persistence';
-import { RealtimeClient } from '../api/realtime-client';
+import { RealtimeClient } from '@homeward/contracts/realtime-client';
 import type { AppDependencies } from '../dependencies';
 import { createI18n } from '../i18n/create-i18n';
 import type { Services } from './services';
@@ -45,7 +45,11 @@ export async function loadServices(dependencies: AppDependencies): Promise<Servi
     i18n: await createI18n(preferenceStore, device),
     preferenceStore,
     queryClient,
-    realtimeClient: new RealtimeClient({ ...config, network, onUnauthenticated: clearSession }),
+    realtimeClient: new RealtimeClient({
+      ...config,
+      WebSocket: network.WebSocket,
+      onUnauthenticated: clearSession,
+    }),
     uploadApi: createApiClient({ ...apiOptions, timeoutMs: UPLOAD_TIMEOUT_MS }),
     clearSession,
   };

@@ -3,7 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import { createContext, use } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 import type { ApiClient, ApiQueries } from '../api/api-client';
-import type { RealtimeClient } from '../api/realtime-client';
+import type { RealtimeClient } from '@homeward/contracts/realtime-client';
 import type { AppDependencies } from '../dependencies';
 import type { Credentials, Preferences } from './stores';
 

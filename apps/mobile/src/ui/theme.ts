@@ -61,6 +61,7 @@ const FIXED_COLORS = {
   onAlarm: '#FFFFFF',
   ownPosition: '#2B7BE9',
   backdrop: 'rgba(0, 0, 0, 0.5)',
+  videoScrim: 'rgba(6, 20, 16, 0.62)',
   softShadow: 'rgba(0, 0, 0, 0.07)',
   strongShadow: 'rgba(0, 0, 0, 0.22)',
   transparent: 'transparent',

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconBox, type IconName } from './icon';
@@ -11,7 +12,8 @@ export interface Tile {
   icon: IconName;
   tone: Tone;
   badgeCount?: number;
-  onPress: () => void;
+  /** The route that the tile opens. */
+  path: string;
 }
 
 const MAX_BADGE_COUNT = 99;
@@ -30,12 +32,12 @@ export function TileGrid({
 
   return (
     <Row wrap align="flex-start" style={styles.grid}>
-      {tiles.map(({ label, icon, tone, badgeCount = 0, onPress }) => (
+      {tiles.map(({ label, icon, tone, badgeCount = 0, path }) => (
         <Touchable
           key={label}
           aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
           disabled={isDisabled}
-          onPress={onPress}
+          onPress={() => router.navigate(path)}
           style={[styles.tile, { width }]}
         >
           <IconBox name={icon} tone={isDisabled ? 'neutral' : tone} />

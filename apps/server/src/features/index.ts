@@ -3,52 +3,76 @@ import { hashToken } from '../crypto/tokens';
 import type { Feature } from '../feature';
 import type { Authorizer } from '../http/authorization';
 import { accessFeature } from './access';
+import { accountDeletionFeature } from './account-deletion';
 import { accountsFeature } from './accounts';
+import { alarmsFeature } from './alarms';
 import { approvalsFeature } from './approvals';
 import { bindingsFeature } from './bindings';
 import { findActorByBinding, findStaffActor } from './bindings/actor-service';
+import { callsFeature } from './calls';
+import { camerasFeature } from './cameras';
 import { cardsFeature } from './cards';
 import { compoundsFeature } from './compounds';
 import { doorsFeature } from './doors';
+import { emergencyContactsFeature } from './emergency-contacts';
 import { facesFeature } from './faces';
 import { gateUnitsFeature } from './gate-units';
 import { findGateUnitByKeyHash } from './gate-units/repository';
 import { healthCodesFeature } from './health-codes';
 import { householdFeature } from './household';
+import { mapsFeature } from './maps';
+import { noticesFeature } from './notices';
 import { notificationsFeature } from './notifications';
 import { passPagesFeature } from './pass-pages';
 import { passwordsFeature } from './passwords';
 import { personListsFeature } from './person-lists';
+import { phonesFeature } from './phones';
 import { photosFeature } from './photos';
+import { postsFeature } from './posts';
 import { qrCodesFeature } from './qr-codes';
 import { rateLimitsFeature } from './rate-limits';
 import { residentsFeature } from './residents';
 import { sessionsFeature } from './sessions';
 import { findSession } from './sessions/service';
+import { specialCareFeature } from './special-care';
+import { submissionsFeature } from './submissions';
+import { ticketsFeature } from './tickets';
 import { verificationCodesFeature } from './verification-codes';
 import { visitorPassesFeature } from './visitor-passes';
 
 export const FEATURES: Feature[] = [
   accessFeature,
+  accountDeletionFeature,
   accountsFeature,
+  alarmsFeature,
   approvalsFeature,
   bindingsFeature,
+  callsFeature,
+  camerasFeature,
   cardsFeature,
   compoundsFeature,
   doorsFeature,
+  emergencyContactsFeature,
   facesFeature,
   gateUnitsFeature,
   healthCodesFeature,
   householdFeature,
+  mapsFeature,
+  noticesFeature,
   notificationsFeature,
   passPagesFeature,
   passwordsFeature,
   personListsFeature,
+  phonesFeature,
   photosFeature,
+  postsFeature,
   qrCodesFeature,
   rateLimitsFeature,
   residentsFeature,
   sessionsFeature,
+  specialCareFeature,
+  submissionsFeature,
+  ticketsFeature,
   verificationCodesFeature,
   visitorPassesFeature,
 ];

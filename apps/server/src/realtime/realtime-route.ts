@@ -24,6 +24,17 @@ interface RealtimeRouteOptions {
   features: Feature[];
 }
 
+/** A gate unit's ID serves as its user ID and its session ID. */
+async function findSubscriber(
+  authorizer: Authorizer,
+  token: string,
+): Promise<AuthenticatedSession | undefined> {
+  const session = await authorizer.findSession(token);
+  if (session) return session;
+  const gateUnit = await authorizer.findGateUnit(token);
+  return gateUnit && { userId: gateUnit.id, sessionId: gateUnit.id };
+}
+
 function serveConnection(
   socket: WebSocket,
   context: ServerContext,
@@ -39,7 +50,7 @@ function serveConnection(
 
   async function authenticateConnection(sessionToken: string): Promise<void> {
     hasSentToken = true;
-    session = await authorizer.findSession(sessionToken);
+    session = await findSubscriber(authorizer, sessionToken);
     if (!session) return socket.close(UNAUTHENTICATED_CLOSE_CODE);
     if (socket.readyState !== socket.OPEN) return;
     connections.addConnection({ ...session, socket });

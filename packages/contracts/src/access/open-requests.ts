@@ -9,7 +9,12 @@ import { denialReasonSchema, openResultSchema } from './open-events';
 export const DOOR_OPEN_TIMEOUT_MS = 5_000;
 export const MAX_QR_TEXT_LENGTH = 200;
 
-export const openRequestSchema = z.object({ bindingId: idSchema, requestId: requestIdSchema });
+export const openRequestSchema = z.object({
+  bindingId: idSchema,
+  requestId: requestIdSchema,
+  /** A live call at this door, which makes the method `video`. */
+  callId: idSchema.optional(),
+});
 
 export const openResponseSchema = z.object({
   result: openResultSchema.extract(['ok', 'failed', 'timeout']),

@@ -16,4 +16,10 @@ export type AuditAction =
   | 'personEntryUpdated'
   | 'personEntryRemoved'
   | 'gateUnitAdded'
-  | 'gateUnitRevoked';
+  | 'gateUnitRevoked'
+  | 'cameraAdded'
+  | 'cameraUpdated'
+  | 'cameraRemoved'
+  | 'cameraViewed'
+  | 'careFlagSaved'
+  | 'careFlagRemoved';

@@ -43,6 +43,20 @@ export const ERROR_STATUS_CODES = {
   cardAlreadyEnrolled: 409,
   cardBlocked: 409,
   pairingCodeInvalid: 400,
+
+  callEnded: 403,
+  cameraGatewayNotConfigured: 503,
+  cameraGatewayUnavailable: 503,
+  alarmAlreadyAccepted: 409,
+  alarmClosed: 409,
+  careConsentRequired: 409,
+  welfareCheckClosed: 409,
+  alreadySubmitted: 409,
+  ticketStatusChanged: 409,
+  eventFull: 409,
+  eventEnded: 409,
+  capacityBelowAttendeeCount: 409,
+  lastAdminAccount: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;

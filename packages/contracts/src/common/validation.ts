@@ -20,6 +20,11 @@ export const validationCodeSchema = z.enum([
   'endBeforeStart',
   'passTooLong',
   'identifierRequired',
+  'invalidStreamUrl',
+  'tooManyPhotos',
+  'timeInPast',
+  'invalidCapacity',
+  'invalidDialableNumber',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

@@ -15,7 +15,14 @@ export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 
 const CATEGORIES_BY_TYPE: Partial<Record<string, NotificationCategory>> = {
   alarmRaised: 'alarms',
+  careRequested: 'care',
+  lateCheckIn: 'care',
+  incomingCall: 'calls',
+  missedCall: 'calls',
+  cardReviewed: 'access',
   doorsOffline: 'access',
+  passwordEntrySuspended: 'access',
+  visitorEntered: 'access',
   noticePublished: 'notices',
   ticketCreated: 'tickets',
   ticketAssigned: 'tickets',
@@ -29,6 +36,7 @@ const CATEGORIES_BY_TYPE: Partial<Record<string, NotificationCategory>> = {
   bindingSuspended: 'bindings',
   bindingResumed: 'bindings',
   bindingRemoved: 'bindings',
+  memberAdded: 'bindings',
   tenantLinked: 'bindings',
   tenancyEnding: 'bindings',
 };

@@ -52,7 +52,7 @@ export const postContentSchema = z.discriminatedUnion('kind', [
         .nullable(),
     })
     .refine(({ startsAt, endsAt }) => Date.parse(endsAt) > Date.parse(startsAt), {
-      ...reportAs('endNotAfterStart'),
+      ...reportAs('endBeforeStart'),
       path: ['endsAt'],
     }),
 ]);

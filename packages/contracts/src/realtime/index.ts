@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { callSignalSchema, gateCallSchema, incomingCallSchema } from '../calls';
 import { idSchema } from '../common';
 import { notificationSchema } from '../notifications';
 
@@ -20,12 +21,24 @@ export type Topic =
   | 'credentials'
   | 'visitorPasses'
   | 'personLists'
-  | 'gateUnits';
+  | 'gateUnits'
+  | 'callHistory'
+  | 'cameras'
+  | 'alarms'
+  | 'emergencyContacts'
+  | 'specialCare'
+  | 'tickets'
+  | 'notices'
+  | 'phones'
+  | 'posts'
+  | 'notifications'
+  | 'notificationPreferences';
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticate'), sessionToken: z.string() }),
   z.object({ type: z.literal('ping') }),
   z.object({ type: z.literal('acknowledge'), notificationId: idSchema }),
+  callSignalSchema,
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
@@ -34,5 +47,8 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('dataChanged'), topics: z.array(z.string()) }),
   z.object({ type: z.literal('notification'), notification: notificationSchema }),
+  z.object({ type: z.literal('incomingCallChanged'), call: incomingCallSchema }),
+  z.object({ type: z.literal('gateCallChanged'), call: gateCallSchema }),
+  callSignalSchema,
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;

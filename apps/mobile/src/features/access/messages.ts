@@ -71,7 +71,6 @@ export const accessMessages = {
   history: {
     title: { zh: '开门记录', en: 'History' },
     visitor: { zh: '访客 {{name}}', en: 'Visitor: {{name}}' },
-    recent: { zh: '最近开门', en: 'Recent' },
     emptyTitle: { zh: '还没有开门记录', en: 'No doors opened yet' },
     emptyMessage: {
       zh: '每次开门都会记在这里，家人和业主都看不到。',

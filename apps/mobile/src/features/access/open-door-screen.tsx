@@ -27,6 +27,13 @@ export function OpenDoorScreen(): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useTabParameter(TABS);
   const Panel = PANELS[tab];
+  const callsButton = (
+    <IconButton
+      icon="doorbell-video"
+      label={t('calls.history.title')}
+      onPress={() => router.push('/calls')}
+    />
+  );
   const historyButton = (
     <IconButton
       icon="history"
@@ -36,7 +43,19 @@ export function OpenDoorScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<LargeHeader title={t('access.title')} actions={historyButton} />}>
+    <Screen
+      header={
+        <LargeHeader
+          title={t('access.title')}
+          actions={
+            <>
+              {callsButton}
+              {historyButton}
+            </>
+          }
+        />
+      }
+    >
       <FixedContent>
         <SegmentedControl
           options={TABS.map((value) => ({ value, label: t(`access.tabs.${value}`) }))}

@@ -17,6 +17,11 @@ import type { OpenFailure } from './queries';
 type DoorFailure = OpenFailure & { doorName: string };
 type ReportFailure = (failure: DoorFailure | null) => void;
 
+interface AreaProps {
+  /** The user is not at the door, so a QR code or a password is no help. */
+  isRemote?: boolean;
+}
+
 const ReportFailureContext = createContext<ReportFailure | null>(null);
 
 export function useReportOpenFailure(): ReportFailure {
@@ -25,12 +30,17 @@ export function useReportOpenFailure(): ReportFailure {
   return reportFailure;
 }
 
-function OpenFailureBanner({ failure }: { failure: DoorFailure }): ReactElement {
+function OpenFailureBanner({
+  failure,
+  isRemote,
+}: AreaProps & { failure: DoorFailure }): ReactElement {
   const { t } = useTranslation();
   const { doorName } = failure;
   // A gate unit has its own connection. It cannot help with a refusal or a faulty door.
   const hasAlternatives =
-    useBinding().role !== 'staff' && ['noConnection', 'unconfirmed'].includes(failure.kind);
+    useBinding().role !== 'staff' &&
+    !isRemote &&
+    ['noConnection', 'unconfirmed'].includes(failure.kind);
   const titleKey = failure.kind === 'unconfirmed' ? 'unconfirmedTitle' : 'title';
 
   return (
@@ -71,7 +81,10 @@ function OpenFailureBanner({ failure }: { failure: DoorFailure }): ReactElement 
 }
 
 /** Shows the latest failure of the Open buttons in `children` below them, where it cannot scroll away. */
-export function OpenFailureArea({ children }: PropsWithChildren): ReactElement {
+export function OpenFailureArea({
+  isRemote,
+  children,
+}: PropsWithChildren<AreaProps>): ReactElement {
   const [failure, setFailure] = useState<DoorFailure | null>(null);
   useFocusEffect(useCallback(() => () => setFailure(null), []));
 
@@ -80,7 +93,7 @@ export function OpenFailureArea({ children }: PropsWithChildren): ReactElement {
       {children}
       {failure && (
         <FixedContent>
-          <OpenFailureBanner failure={failure} />
+          <OpenFailureBanner failure={failure} isRemote={isRemote} />
         </FixedContent>
       )}
     </ReportFailureContext>

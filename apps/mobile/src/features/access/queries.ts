@@ -27,11 +27,11 @@ const RESULT_FAILURES = {
 /** Sends one open request, and resolves within 5 s: with null if the door opened. */
 export async function sendOpenRequest(
   api: ApiClient,
-  { doorId, bindingId }: { doorId: string; bindingId: string },
+  { doorId, ...claims }: { doorId: string; bindingId: string; callId?: string },
 ): Promise<OpenFailure | null> {
   if (!onlineManager.isOnline()) return { kind: 'noConnection' };
 
-  const request = { params: { path: { doorId } }, body: { bindingId, requestId: nanoid() } };
+  const request = { params: { path: { doorId } }, body: { ...claims, requestId: nanoid() } };
   try {
     const { result } = await runWithTimeout(DOOR_OPEN_TIMEOUT_MS, (signal) =>
       getData(api.POST('/api/v1/doors/{doorId}/open', { ...request, signal })),

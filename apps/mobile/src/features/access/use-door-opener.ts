@@ -1,8 +1,9 @@
 import type { Door } from '@homeward/contracts/doors';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { invalidateTopics } from '../../api/query-client';
 import { useServices } from '../../services/services';
+import { useTimeout } from '../../services/use-timeout';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBinding } from '../bindings/binding-selection';
 import { useReportOpenFailure } from './open-failure-area';
@@ -11,6 +12,13 @@ import { sendOpenRequest } from './queries';
 const SUCCESS_DISPLAY_MS = 3_000;
 
 export type OpenState = 'idle' | 'opening' | 'opened' | 'failed';
+
+export const OPEN_STATE_ICONS = {
+  idle: 'lock-open-variant',
+  opening: 'lock-open-variant',
+  opened: 'check-bold',
+  failed: 'refresh',
+} as const;
 
 interface DoorOpener {
   state: OpenState;
@@ -22,7 +30,7 @@ interface DoorOpener {
 }
 
 /** The state of one Open button. It must be inside an `OpenFailureArea`. */
-export function useDoorOpener(door: Pick<Door, 'id' | 'name'>): DoorOpener {
+export function useDoorOpener(door: Pick<Door, 'id' | 'name'>, callId?: string): DoorOpener {
   const { t } = useTranslation();
   const { api, haptics, queryClient } = useServices();
   const binding = useBinding();
@@ -38,7 +46,7 @@ export function useDoorOpener(door: Pick<Door, 'id' | 'name'>): DoorOpener {
     setState('opening');
     reportFailure(null);
 
-    const failure = await sendOpenRequest(api, { doorId: door.id, bindingId: binding.id });
+    const failure = await sendOpenRequest(api, { doorId: door.id, bindingId: binding.id, callId });
 
     isRequestActive.current = false;
     haptics.playFeedback(failure ? 'error' : 'success');
@@ -50,11 +58,7 @@ export function useDoorOpener(door: Pick<Door, 'id' | 'name'>): DoorOpener {
     );
   }
 
-  useEffect(() => {
-    if (state !== 'opened') return undefined;
-    const timer = setTimeout(() => setState('idle'), SUCCESS_DISPLAY_MS);
-    return () => clearTimeout(timer);
-  }, [state]);
+  useTimeout(state === 'opened' ? SUCCESS_DISPLAY_MS : null, () => setState('idle'));
 
   const accessibilityLabel = t(`access.actionLabels.${state}`, { doorName: door.name });
   useAnnouncement(state === 'opened' ? accessibilityLabel : undefined);

@@ -1,9 +1,8 @@
 import type { Alarm, AlarmStatus, AlarmType } from '@homeward/contracts/alarms';
 import { formatBuildingName } from '@homeward/contracts/compounds';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { formatTimer, useFormat } from '../../i18n/use-format';
 import { useCurrentTime } from '../../services/use-current-time';
 import { Badge, BadgeRow } from '../../ui/badge';
 import type { IconName } from '../../ui/icon';
@@ -45,8 +44,7 @@ export function useAlarmOrigin({ compoundId, address, senderName }: Alarm): stri
 /** Counts up each second. It belongs on the alarm color. */
 export function WaitingTime({ alarm }: { alarm: Alarm }): ReactElement {
   const { t } = useTranslation();
-  const seconds = Math.max(0, differenceInSeconds(useCurrentTime(), alarm.createdAt));
-  const duration = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  const duration = formatTimer(useCurrentTime() - Date.parse(alarm.createdAt));
   return (
     <Text variant="label" color="onAlarm" isTabular>
       {t('alarms.waiting', { duration })}

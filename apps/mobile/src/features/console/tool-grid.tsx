@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../ui/card';
@@ -18,7 +17,7 @@ function ToolGroup({
   const { t } = useTranslation();
   const tiles = useConsoleTools()
     .filter((tool) => tool.group === group)
-    .map((tool) => ({ ...tool, tone, onPress: () => router.push(tool.path) }));
+    .map((tool) => ({ ...tool, tone }));
   if (tiles.length === 0) return null;
 
   return (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useOpenWelfareChecks } from '../special-care/staff-queries';
 import { type ConsoleTool, useAllowedEntries } from './entries';
 
 export function useConsoleTools(): ConsoleTool[] {
@@ -19,11 +20,33 @@ export function useConsoleTools(): ConsoleTool[] {
       requiredRole: 'guard',
     },
     {
+      group: 'security',
+      label: t('calls.history.title'),
+      icon: 'phone-log-outline',
+      path: '/staff-calls',
+      requiredRole: 'guard',
+    },
+    {
       group: 'administration',
       label: t('gateUnits.title'),
       icon: 'doorbell-video',
       path: '/gate-units',
       requiredRole: 'admin',
+    },
+    {
+      group: 'service',
+      label: t('specialCare.title'),
+      icon: 'hand-heart-outline',
+      path: '/special-care',
+      requiredRole: 'customerService',
+      badgeCount: useOpenWelfareChecks().length,
+    },
+    {
+      group: 'service',
+      label: t('phones.title'),
+      icon: 'phone-outline',
+      path: '/staff-phones',
+      requiredRole: 'customerService',
     },
   ]);
 }

@@ -4,23 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../ui/badge';
 import { HeroCard } from '../../ui/card';
-import { Icon, type IconName } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { type OpenState, useDoorOpener } from '../access/use-door-opener';
-
-const STATE_ICONS: Record<Exclude<OpenState, 'opening'>, IconName> = {
-  idle: 'lock-open-variant',
-  opened: 'check-bold',
-  failed: 'refresh',
-};
+import { OPEN_STATE_ICONS, type OpenState, useDoorOpener } from '../access/use-door-opener';
 
 function OpenStateIcon({ state, size }: { state: OpenState; size: number }): ReactElement {
   if (state === 'opening') return <Spinner size="large" color="onAccent" />;
-  return <Icon name={STATE_ICONS[state]} color="onAccent" size={size} />;
+  return <Icon name={OPEN_STATE_ICONS[state]} color="onAccent" size={size} />;
 }
 
 /** The large-text Home's door card, which is one button. */
@@ -87,7 +81,7 @@ export function QuickOpenButton({ door }: { door: GrantedDoor }): ReactElement {
     >
       {state === 'opening' && <Spinner color={color} />}
       {(state === 'opened' || state === 'failed') && (
-        <Icon name={STATE_ICONS[state]} color={color} size={16} />
+        <Icon name={OPEN_STATE_ICONS[state]} color={color} size={16} />
       )}
       <Text variant="label" color={color} align="center" numberOfLines={2}>
         {door.name}

@@ -1,16 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
 import { usePreference } from '../../services/services';
 import { IconButton } from '../../ui/button';
-import { RowGroup, Section } from '../../ui/card';
 import { QueryErrorState, StaleDataBanner, useRefreshControl } from '../../ui/query-states';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { RADII } from '../../ui/theme';
-import { OpenEventRow } from '../access/open-event-row';
 import { OpenFailureArea } from '../access/open-failure-area';
-import { useOpenEvents } from '../access/queries';
 import { HouseholdAlarmBanners } from '../alarms/household-alarm-banners';
 import { BindingHeader } from '../bindings/binding-header';
 import { useDescribeBinding } from '../bindings/binding-labels';
@@ -18,10 +15,21 @@ import { useBinding } from '../bindings/binding-selection';
 import { useGrantedDoors } from '../doors/queries';
 import { HomeCareCard } from '../special-care/check-in-card';
 import { FavoriteDoorCard } from './favorite-door-card';
+import { HomeSummary } from './home-summary';
 import { LargeTiles } from './large-tiles';
 import { HomeTiles } from './tiles';
 
-const RECENT_EVENT_COUNT = 3;
+function QrCodeButton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="qrcode"
+      background="surface"
+      label={t('qrCodes.label')}
+      onPress={() => router.navigate('/doors?tab=qr')}
+    />
+  );
+}
 
 function TextSizeButton(): ReactElement {
   const { t } = useTranslation();
@@ -49,23 +57,6 @@ function DoorArea({ isSimplified }: { isSimplified: boolean }): ReactElement {
   );
 }
 
-function RecentOpens(): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
-  const events = useOpenEvents().data?.pages[0]?.items.slice(0, RECENT_EVENT_COUNT);
-  if (!events?.length) return null;
-
-  return (
-    <Section title={t('access.history.recent')}>
-      <RowGroup>
-        {events.map((event) => (
-          <OpenEventRow key={event.id} event={event} time={formatDateTime(event.occurredAt)} />
-        ))}
-      </RowGroup>
-    </Section>
-  );
-}
-
 function HomeContent({ isSimplified }: { isSimplified: boolean }): ReactElement {
   return (
     <OpenFailureArea>
@@ -75,7 +66,7 @@ function HomeContent({ isSimplified }: { isSimplified: boolean }): ReactElement 
         <DoorArea isSimplified={isSimplified} />
         <HomeCareCard />
         {isSimplified ? <LargeTiles /> : <HomeTiles />}
-        {!isSimplified && <RecentOpens />}
+        {!isSimplified && <HomeSummary />}
       </ScrollContent>
     </OpenFailureArea>
   );
@@ -102,7 +93,12 @@ export function HomeScreen(): ReactElement {
         <BindingHeader
           title={binding.compound.name}
           subtitle={describeBinding(binding)}
-          actions={<TextSizeButton />}
+          actions={
+            <>
+              <TextSizeButton />
+              {!isLargeText && <QrCodeButton />}
+            </>
+          }
         />
       }
     >

@@ -13,13 +13,13 @@ import { useCallProperty } from '../bindings/binding-selection';
 export function LargeTiles(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const tiles: Tile[] = [
+  const tiles: (Omit<Tile, 'path'> & { onPress: () => void })[] = [
     { label: t('home.callProperty'), icon: 'phone', tone: 'primary', onPress: useCallProperty() },
     {
-      label: t('alarms.title'),
-      icon: 'alarm-light',
-      tone: 'error',
-      onPress: () => router.push('/alarm'),
+      label: t('tickets.repairs.title'),
+      icon: 'wrench',
+      tone: 'info',
+      onPress: () => router.push('/repairs'),
     },
     { label: t('maps.title'), icon: 'map', tone: 'info', onPress: () => router.push('/map') },
     {

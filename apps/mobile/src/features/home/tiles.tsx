@@ -1,5 +1,4 @@
 import type { Binding } from '@homeward/contracts/bindings';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/card';
@@ -7,56 +6,47 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { type Tile, TileGrid } from '../../ui/tile-grid';
-import { useBinding, useCallProperty } from '../bindings/binding-selection';
 import { isApplication } from '../bindings/binding-summary';
+import { useUnreadNoticeCount } from '../notices/queries';
 
 function useDoorTiles(): Tile[] {
   const { t } = useTranslation();
+  const tone = 'primary';
   return [
-    {
-      label: t('access.title'),
-      icon: 'door-open',
-      tone: 'primary',
-      onPress: () => router.navigate('/doors'),
-    },
-    {
-      label: t('visitors.title'),
-      icon: 'account-clock-outline',
-      tone: 'primary',
-      onPress: () => router.push('/visitors'),
-    },
-    {
-      label: t('household.title'),
-      icon: 'account-group-outline',
-      tone: 'primary',
-      onPress: () => router.push('/household'),
-    },
-    {
-      label: t('access.history.title'),
-      icon: 'history',
-      tone: 'primary',
-      onPress: () => router.push('/open-history'),
-    },
+    { label: t('access.title'), icon: 'door-open', tone, path: '/doors?tab=tap' },
+    { label: t('visitors.title'), icon: 'account-clock-outline', tone, path: '/visitors' },
+    { label: t('household.title'), icon: 'account-group-outline', tone, path: '/household' },
+    { label: t('access.history.title'), icon: 'history', tone, path: '/open-history' },
   ];
 }
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
-  const binding = useBinding();
   const tiles: Tile[] = [
     ...useDoorTiles(),
+    { label: t('tickets.repairs.title'), icon: 'wrench-outline', tone: 'info', path: '/repairs' },
     {
-      label: t('bindings.list'),
-      icon: 'home-outline',
+      label: t('tickets.complaints.title'),
+      icon: 'message-text-outline',
       tone: 'info',
-      onPress: () => router.push(`/bindings/${binding.id}`),
+      path: '/complaints',
     },
     {
-      label: t('common.callProperty'),
-      icon: 'phone-outline',
-      tone: 'warning',
-      onPress: useCallProperty(),
+      label: t('notices.title'),
+      icon: 'bullhorn-outline',
+      tone: 'info',
+      path: '/notices',
+      badgeCount: useUnreadNoticeCount(),
     },
+    {
+      label: t('navigation.tabs.community'),
+      icon: 'storefront-outline',
+      tone: 'warning',
+      path: '/community',
+    },
+    { label: t('phones.title'), icon: 'phone-outline', tone: 'warning', path: '/phones' },
+    { label: t('maps.title'), icon: 'map-outline', tone: 'warning', path: '/map' },
+    { label: t('alarms.title'), icon: 'alarm-light-outline', tone: 'error', path: '/alarm' },
   ];
 
   return (

@@ -9,6 +9,7 @@ import { ProfileSetupScreen } from '../accounts/profile-screens';
 import { useAccount, useLanguageSync } from '../accounts/queries';
 import { StaffAlarmArea } from '../alarms/staff-alarm-area';
 import { useBindings } from '../bindings/queries';
+import { IncomingCallOverlay } from '../calls/incoming-call-overlay';
 import { useNotificationToasts } from '../notifications/use-notification-toasts';
 import { SCREEN_OPTIONS } from './screen-options';
 
@@ -34,6 +35,7 @@ export function SignedInLayout(): ReactElement {
   return (
     <StaffAlarmArea>
       <Stack screenOptions={SCREEN_OPTIONS} />
+      <IncomingCallOverlay />
     </StaffAlarmArea>
   );
 }

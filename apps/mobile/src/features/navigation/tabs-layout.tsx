@@ -32,10 +32,12 @@ export function TabsLayout(): ReactElement {
         <Tabs.Protected guard={!isStaff} redirectTo="console">
           <Tabs.Screen name="index" />
           <Tabs.Screen name="doors" />
+          <Tabs.Screen name="community" />
         </Tabs.Protected>
         <Tabs.Protected guard={isStaff} redirectTo="index">
           <Tabs.Screen name="console" />
           <Tabs.Screen name="scan" />
+          <Tabs.Screen name="staff-map" />
         </Tabs.Protected>
         <Tabs.Screen name="me" />
       </Tabs>

@@ -17,6 +17,10 @@ export function useNotificationToasts(): void {
     if (event.type !== 'notification' || !isAppActive()) return;
 
     const { notification } = event;
+    realtimeClient.sendMessage({ type: 'acknowledge', notificationId: notification.id });
+    // The call has its own screen.
+    if (notification.type === 'incomingCall') return;
+
     const { title, body } = notification.text[language];
     showToast({
       icon: 'bell-outline',
@@ -24,7 +28,6 @@ export function useNotificationToasts(): void {
       message: body,
       onPress: () => openNotification(notification),
     });
-    realtimeClient.sendMessage({ type: 'acknowledge', notificationId: notification.id });
     void invalidateTopics(queryClient, ['notifications', ...(notification.topics ?? [])]);
   });
 }

@@ -36,6 +36,20 @@ export const privacyMessages = {
         en: 'When you send a ticket or join an event, customer service staff see your name, address and number, unless the ticket is anonymous. Photos are stored encrypted, with their location and other hidden details removed.',
       },
     },
+    safety: {
+      title: { zh: '报警与特别关爱', en: 'Alarms and special care' },
+      body: {
+        zh: '只有在报警时才会上传您的位置，物业和您选择的紧急联系人能看到详情，邻居只能看到楼栋。特别关爱需要您同意，关爱备注只有物业能看到。',
+        en: 'Your location is uploaded only with an alarm. Staff and your chosen contacts see the details; neighbors see only the building. Special care needs your consent, and its note is shown to staff.',
+      },
+    },
+    video: {
+      title: { zh: '门口来电与监控', en: 'Gate calls and cameras' },
+      body: {
+        zh: '视频通话不录音、不录像。门口机会在呼叫时拍一张照片，只有被呼叫的人能看到。监控画面只有保安能查看，每次查看都有记录。',
+        en: 'Calls are not recorded. The gate unit takes one picture of a caller, which only the people who were called can see. Only guards see the cameras, and each view is logged.',
+      },
+    },
     device: {
       title: { zh: '手机权限', en: 'Phone permissions' },
       body: {

@@ -11,6 +11,8 @@ const SECTIONS = [
   { name: 'access', icon: 'door-open' },
   { name: 'face', icon: 'face-recognition' },
   { name: 'tickets', icon: 'wrench-outline' },
+  { name: 'safety', icon: 'alarm-light-outline' },
+  { name: 'video', icon: 'cctv' },
   { name: 'device', icon: 'cellphone-lock' },
   { name: 'rights', icon: 'scale-balance' },
 ] as const;

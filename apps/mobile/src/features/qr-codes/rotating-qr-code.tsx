@@ -9,11 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/services';
 import { useCurrentTime } from '../../services/use-current-time';
-import { ProgressBar } from '../../ui/progress-bar';
+import { ProgressMeter } from '../../ui/progress-meter';
 import { QrCode } from '../../ui/qr-code';
 import { QueryErrorState } from '../../ui/query-states';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
-import { Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
 import { useBinding } from '../bindings/binding-selection';
 import { useQrKeyRequest } from './queries';
@@ -47,10 +46,11 @@ export function RotatingQrCode({ kind, ...codeProps }: RotatingQrCodeProps): Rea
   return (
     <>
       <QrCode text={signToken({ kind, id }, key, getQrWindow(codeTime))} {...codeProps} />
-      <ProgressBar fraction={remainingMs / QR_WINDOW_MS} />
-      <Text variant="caption" align="center" isTabular>
-        {t('qrCodes.countdown', { seconds: Math.ceil(remainingMs / 1000) })}
-      </Text>
+      <ProgressMeter
+        label={t('qrCodes.countdown', { seconds: Math.ceil(remainingMs / 1000) })}
+        value={remainingMs}
+        max={QR_WINDOW_MS}
+      />
     </>
   );
 }

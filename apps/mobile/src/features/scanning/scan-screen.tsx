@@ -1,11 +1,12 @@
 import { MAX_QR_TEXT_LENGTH } from '@homeward/contracts/access';
 import { createScanFilter } from '@homeward/contracts/qr-codes';
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePreference, useServices } from '../../services/services';
 import { useIsScreenVisible } from '../../services/use-is-screen-visible';
+import { useTimeout } from '../../services/use-timeout';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { OptionPicker } from '../../ui/option-picker';
@@ -35,11 +36,7 @@ function Scanner({ doorId }: { doorId: string }): ReactElement {
   const [shouldSubmit] = useState(createScanFilter);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
-  useEffect(() => {
-    if (!event) return undefined;
-    const timer = setTimeout(reset, VERDICT_DISPLAY_MS);
-    return () => clearTimeout(timer);
-  }, [event, reset]);
+  useTimeout(event ? VERDICT_DISPLAY_MS : null, reset);
 
   function handleDecode(text: string): void {
     setHasCameraFailed(false);

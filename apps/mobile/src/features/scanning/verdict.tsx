@@ -2,7 +2,7 @@ import type { OpenResult, StaffOpenEvent } from '@homeward/contracts/access';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { IconButton } from '../../ui/button';
+import { CallButton } from '../../ui/call-button';
 import { Card, RowGroup } from '../../ui/card';
 import { Icon, type IconName } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -10,7 +10,6 @@ import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { type Tone, TONES, useAppTheme } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useDialer } from '../../ui/use-dialer';
 
 const UNCERTAIN_APPEARANCE = { tone: 'warning', icon: 'alert-circle' } as const;
 const RESULT_APPEARANCES: Record<OpenResult, { tone: Tone; icon: IconName }> = {
@@ -28,7 +27,6 @@ function Holder({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { formatAddress } = useFormat();
-  const dialNumber = useDialer();
   if (personName === null) return null;
 
   const details = [
@@ -37,13 +35,7 @@ function Holder({
     address && formatAddress(address),
   ];
   const callButton = phoneNumber !== null && (
-    <IconButton
-      icon="phone"
-      color="primary"
-      background="primaryContainer"
-      label={t('common.callPerson', { name: personName })}
-      onPress={() => dialNumber(phoneNumber)}
-    />
+    <CallButton name={personName} phoneNumber={phoneNumber} />
   );
   return (
     <RowGroup>

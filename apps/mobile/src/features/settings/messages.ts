@@ -3,6 +3,7 @@ import type { Messages } from '../../i18n/messages';
 export const settingsMessages = {
   title: { zh: '设置', en: 'Settings' },
   accountSection: { zh: '账号与安全', en: 'Account and security' },
+  safetySection: { zh: '安全与关爱', en: 'Safety and care' },
   generalSection: { zh: '通用', en: 'General' },
   largeText: { zh: '长辈版', en: 'Large text' },
   largeTextHint: { zh: '字更大，按钮更好按', en: 'Bigger words and buttons' },

@@ -14,6 +14,7 @@ import { SignOutButton } from '../sessions/sign-out-button';
 import { LanguageRow } from './language-row';
 import { NotificationRows } from './notification-rows';
 import { ProfileCard } from './profile-card';
+import { SafetySection } from './safety-section';
 
 function AccountSection({ hasEmail }: { hasEmail: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -83,6 +84,7 @@ function SettingsContent(): ReactElement {
           <ProfileCard account={account} />
           <NotificationRows />
           <BindingListSection />
+          <SafetySection />
           <GeneralSection />
           <AccountSection hasEmail={account.email !== null} />
           <SignOutButton tone="error" />

@@ -1,9 +1,9 @@
 import type { Door } from '@homeward/contracts/doors';
 import { MAX_PASS_USE_COUNT, passRequestSchema } from '@homeward/contracts/visitor-passes';
 import { router, useLocalSearchParams } from 'expo-router';
-import { nanoid } from 'nanoid';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRequestId } from '../../api/use-request-id';
 import { useServices } from '../../services/services';
 import { RowGroup } from '../../ui/card';
 import { SingleChoiceField } from '../../ui/form/chip-fields';
@@ -27,7 +27,7 @@ function PassForm({ doors }: { doors: Door[] }): ReactElement {
     visitorName?: string;
   }>();
   const [presetName, setPresetName] = useState<PresetName>('guest');
-  const [requestId] = useState(nanoid);
+  const requestId = useRequestId();
   const [serverTime] = useState(() => Date.now() + credentialStore.getState().clockOffsetMs);
 
   const form = useForm({

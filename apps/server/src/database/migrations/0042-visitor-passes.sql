@@ -1,14 +1,12 @@
 create table visitor_passes (
   id uuid primary key default generate_id(),
   binding_id uuid not null references bindings on delete cascade,
-  request_id text not null,
   visitor_name text not null,
   max_use_count integer not null,
   used_count integer not null default 0,
   starts_at timestamptz not null,
   ends_at timestamptz not null,
   is_revoked boolean not null default false,
-  unique (binding_id, request_id),
   check (used_count between 0 and max_use_count),
   check (starts_at < ends_at)
 );

@@ -1,4 +1,6 @@
 import { requireFound } from '../../http/api-error';
+import type { CallContext } from '../calls/lifecycle-service';
+import { recordDoorOpened, requireLiveCallAtDoor } from '../calls/phone-service';
 import { findControlledDoor } from '../doors/controller-repository';
 import type { OpenDeadline } from './deadline';
 import { findBindingHolder } from './holder-repository';
@@ -9,22 +11,29 @@ interface Tap {
   bindingId: string;
   doorId: string;
   requestId: string;
+  callId?: string;
   deadline: OpenDeadline;
 }
 
-export async function openDoorByTap(context: OpenContext, tap: Tap): Promise<OpenOutcome> {
-  const { userId, doorId, requestId, deadline } = tap;
+export async function openDoorByTap(
+  context: OpenContext & CallContext,
+  tap: Tap,
+): Promise<OpenOutcome> {
+  const { userId, doorId, callId, requestId, deadline } = tap;
+  if (callId) await requireLiveCallAtDoor(context, { callId, userId }, doorId);
   const [door, binding] = await Promise.all([
     findControlledDoor(context.database, doorId),
     findBindingHolder(context.database, { doorId, now: context.clock.now() }, tap.bindingId),
   ]);
 
-  return openDoor(context, {
+  const outcome = await openDoor(context, {
     door: requireFound(door, { doorId }),
     holder: binding?.userId === userId ? binding : undefined,
-    method: 'tap',
+    method: callId ? 'video' : 'tap',
     requesterId: userId,
     requestId,
     deadline,
   });
+  if (callId && outcome.result === 'ok') await recordDoorOpened(context, callId);
+  return outcome;
 }

@@ -4,6 +4,11 @@ import {
   sendReply,
   submitTicket,
 } from '@homeward/test/server/content-factories';
+import {
+  buildPassRequest,
+  createGateUnit,
+  ID_CARD_NUMBER,
+} from '@homeward/test/server/credential-factories';
 import { findFilesContaining, findTablesContaining } from '@homeward/test/server/data-scan';
 import {
   buildImage,
@@ -35,6 +40,18 @@ describe('an owner who has used every feature', () => {
   const FEATURE_SETUPS = [
     (owner) => server.anonymous.post('/sign-in-codes', { phoneNumber: owner.phoneNumber }),
     (owner) => tapDoor(owner, compound.door),
+    (owner) => owner.get(`${owner.path}/password`),
+    (owner) => owner.put(`${owner.path}/id-card`, { cardNumber: ID_CARD_NUMBER }),
+    (owner) =>
+      owner.post(
+        `${owner.path}/visitor-passes`,
+        buildPassRequest(compound, { visitorName: `${NAME}的朋友` }),
+      ),
+    (owner) => owner.post(`${owner.path}/alarms`, { requestId: owner.bindingId, type: 'medical' }),
+    async () =>
+      (await createGateUnit(compound, admin)).post('/gate-unit/calls', {
+        residence: { unitId: compound.unitId, roomNumber: '1203' },
+      }),
     async (owner) => {
       const text = `我是${NAME}，电话${owner.phoneNumber}，邮箱${EMAIL}`;
       const { id } = (await submitTicket(owner, { text, photoIds: [await uploadPortrait(owner)] }))

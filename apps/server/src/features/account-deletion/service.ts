@@ -4,10 +4,12 @@ import { requireFound } from '../../http/api-error';
 import { anonymizeOpenEvents } from '../access/erasure-repository';
 import { buildIdentityPattern, type ErasedAccount } from '../accounts/erased-account';
 import { deleteUser, lockAccount } from '../accounts/repository';
+import { anonymizeUserAlarms } from '../alarms/erasure';
 import { eraseBindings, requireOtherAdmins } from '../bindings/erasure-service';
 import { eraseNotifications } from '../notifications/service';
 import { eraseUnattachedPhotos } from '../photos/service';
 import { revokeSession } from '../sessions/service';
+import { eraseUserSpecialCare } from '../special-care/erasure';
 import { anonymizeTickets } from '../tickets/erasure-service';
 import { listOwnedIds } from './repository';
 
@@ -28,6 +30,8 @@ const ERASE_FUNCTIONS: EraseFunction[] = [
   revokeSessions,
   anonymizeOpenEvents,
   anonymizeTickets,
+  anonymizeUserAlarms,
+  eraseUserSpecialCare,
   eraseUnattachedPhotos,
   eraseNotifications,
   eraseBindings,

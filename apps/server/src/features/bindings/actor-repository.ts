@@ -49,18 +49,26 @@ export function findStaffBindingRow(
 }
 
 /** Returns the active staff who have one of `staffRoles`, admins included. */
-export async function listStaffUserIds(
+export function listStaffMembers(
   database: Database,
   compoundId: string,
   staffRoles: StaffRole[],
-): Promise<string[]> {
-  const staffBindings = await database
+): Promise<{ bindingId: string; userId: string }[]> {
+  return database
     .selectFrom('bindings')
-    .select('userId')
+    .select(['id as bindingId', 'userId'])
     .where('compoundId', '=', compoundId)
     .where('role', '=', sql.lit('staff'))
     .where('status', '=', sql.lit('active'))
     .where('staffRoles', '&&', sql.val(staffRoles.flatMap(getSufficientRoles)))
     .execute();
-  return staffBindings.map((binding) => binding.userId);
+}
+
+export async function listStaffUserIds(
+  database: Database,
+  compoundId: string,
+  staffRoles: StaffRole[],
+): Promise<string[]> {
+  const staffMembers = await listStaffMembers(database, compoundId, staffRoles);
+  return staffMembers.map((staffMember) => staffMember.userId);
 }

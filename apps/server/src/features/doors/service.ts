@@ -17,17 +17,26 @@ interface NewDoor {
   connection: DoorConnection;
 }
 
+/** Keeps an admin from reaching another compound's devices, or the server's own services. */
+export async function requireDeviceAddress(
+  { database }: Context<'database'>,
+  compoundId: string,
+  host: string,
+): Promise<void> {
+  const deviceSubnets = await getDeviceSubnets(database, compoundId);
+  if (!isInSubnets(host, deviceSubnets)) {
+    throw new ApiError(
+      'addressOutsideDeviceSubnets',
+      `host must be in the device subnets ${deviceSubnets.join(', ')}, received ${host}`,
+    );
+  }
+}
+
 export async function createDoor(
   context: Context<'database' | 'clock' | 'keyring'>,
   { connection, ...door }: NewDoor,
 ): Promise<string> {
-  const deviceSubnets = await getDeviceSubnets(context.database, door.compoundId);
-  if (!isInSubnets(connection.host, deviceSubnets)) {
-    throw new ApiError(
-      'addressOutsideDeviceSubnets',
-      `host must be in the device subnets ${deviceSubnets.join(', ')}, received ${connection.host}`,
-    );
-  }
+  await requireDeviceAddress(context, door.compoundId, connection.host);
   return insertDoor(context.database, {
     ...door,
     encryptedConnection: encryptConnection(context, connection),

@@ -4,11 +4,7 @@ import type { Database } from '../../database/database';
 import type { EmergencyContacts } from '../../database/schema.generated';
 import type { Actor } from '../../http/authorization';
 import { isBindingActive } from '../bindings/active-condition';
-
-/** An owner can add any phone number as a member, and must not learn its account's name. */
-const CANDIDATE_NAME = sql<
-  string | null
->`case when bindings.role = 'owner' then users.display_name end`;
+import { BINDING_HOUSEHOLD_NAME } from '../bindings/columns';
 
 export function listContactCandidates(
   database: Database,
@@ -26,7 +22,7 @@ export function listContactCandidates(
       'bindings.id',
       'bindings.role',
       'users.phoneNumber',
-      CANDIDATE_NAME.as('name'),
+      BINDING_HOUSEHOLD_NAME.as('name'),
       isSelected.as('isSelected'),
     ])
     .where('bindings.residenceId', '=', residenceId)
@@ -69,17 +65,5 @@ export async function deleteContact(database: Database, contact: EmergencyContac
   await database
     .deleteFrom('emergencyContacts')
     .where((eb) => eb.and(contact))
-    .execute();
-}
-
-/** Deletes the user's contacts, and removes the user from everyone else's. */
-export async function eraseUserEmergencyContacts(
-  database: Database,
-  userId: string,
-): Promise<void> {
-  const bindingIds = database.selectFrom('bindings').select('id').where('userId', '=', userId);
-  await database
-    .deleteFrom('emergencyContacts')
-    .where((eb) => eb('bindingId', 'in', bindingIds).or('contactBindingId', 'in', bindingIds))
     .execute();
 }

@@ -136,6 +136,11 @@ export function revokeGateUnit(
       details: { gateUnitId },
     });
     await publishGateUnitsChanged(transaction, admin.compoundId);
+    transaction.realtimeBus.publishMessage({
+      kind: 'sessionRevoked',
+      userId: gateUnitId,
+      sessionId: gateUnitId,
+    });
   });
 }
 

@@ -8,18 +8,18 @@ import {
 } from '@homeward/contracts/notices';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../../context';
+import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { getResidentActor } from '../../http/resident-actor';
 import { NO_CONTENT_RESPONSE } from '../../http/responses';
 import { countUnreadNotices, listNotices, type Reader } from './resident-repository';
 import { getNotice, markNoticeRead } from './resident-service';
 
 export function registerResidentNoticeRoutes(api: Api, context: ServerContext): void {
-  const config = { access: 'activeBinding' } as const;
+  const config = { access: 'resident' } as const;
   const params = ownNoticeParamsSchema;
 
   function getReader(request: FastifyRequest): Reader {
-    return { ...getResidentActor(request), now: context.clock.now() };
+    return { ...getActor(request), now: context.clock.now() };
   }
 
   api.get(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { defineJob } from '../../jobs/job';
+import { defineJob, type Job } from '../../jobs/job';
 import { getCarrierAddress } from '../accounts/carrier-address';
 import { buildNotificationEmail } from './messages';
 import { getEmailSettings } from './preference-repository';
@@ -41,19 +41,35 @@ export const sendUrgentEmailJob = defineJob({
   run: sendNotificationEmail,
 });
 
-export const sendBulkEmailJob = defineJob({
+const sendBulkEmailJob = defineJob({
   name: 'sendBulkEmail',
   lane: 'bulk',
   payloadSchema: deliverySchema,
   run: sendNotificationEmail,
 });
 
-export const dispatchFallbackEmailsJob = defineJob({
-  name: 'dispatchFallbackEmails',
-  lane: 'bulk',
-  payloadSchema: deliverySchema.pick({ notificationId: true }),
-  async run(context, { notificationId }) {
-    const deliveries = await listUnacknowledgedDeliveries(context.database, notificationId);
-    await sendBulkEmailJob.enqueue(context, deliveries);
-  },
-});
+/** Defines a job that adds one `sendJob` for each recipient whose app has not acknowledged. */
+function defineDispatchJob(name: string, sendJob: Job<Delivery>): Job<{ notificationId: string }> {
+  return defineJob({
+    name,
+    lane: sendJob.lane,
+    payloadSchema: deliverySchema.pick({ notificationId: true }),
+    async run(context, { notificationId }) {
+      const deliveries = await listUnacknowledgedDeliveries(context.database, notificationId);
+      await sendJob.enqueue(context, deliveries);
+    },
+  });
+}
+
+export const dispatchUrgentEmailsJob = defineDispatchJob(
+  'dispatchUrgentEmails',
+  sendUrgentEmailJob,
+);
+export const dispatchBulkEmailsJob = defineDispatchJob('dispatchBulkEmails', sendBulkEmailJob);
+
+export const EMAIL_JOBS = [
+  dispatchUrgentEmailsJob,
+  dispatchBulkEmailsJob,
+  sendUrgentEmailJob,
+  sendBulkEmailJob,
+];

@@ -1,11 +1,11 @@
 import type { Feature } from '../../feature';
-import { dispatchFallbackEmailsJob, sendBulkEmailJob, sendUrgentEmailJob } from './email-jobs';
+import { EMAIL_JOBS } from './email-jobs';
 import { markAcknowledged } from './repository';
 import { registerNotificationRoutes } from './routes';
 
 export const notificationsFeature: Feature = {
   registerRoutes: registerNotificationRoutes,
-  jobs: [dispatchFallbackEmailsJob, sendBulkEmailJob, sendUrgentEmailJob],
+  jobs: EMAIL_JOBS,
 
   async handleClientMessage({ database, clock }, { userId }, message) {
     if (message.type !== 'acknowledge') return;

@@ -99,8 +99,14 @@ export async function updateContentByPath(
     .execute();
 }
 
-export async function deleteNotificationsByPath(database: Database, path: string): Promise<void> {
-  await database.deleteFrom('notifications').where(NOTIFICATION_PATH, '=', path).execute();
+export async function deleteNotificationsByPath(
+  database: Database,
+  paths: string[],
+): Promise<void> {
+  await database
+    .deleteFrom('notifications')
+    .where(NOTIFICATION_PATH, '=', sql<string>`any(${paths}::text[])`)
+    .execute();
 }
 
 export async function deleteOtherRecipients(

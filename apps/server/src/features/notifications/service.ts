@@ -2,7 +2,7 @@ import type { NotificationContent } from '@homeward/contracts/notifications';
 import type { Context } from '../../context';
 import { publishDataChanged } from '../../realtime/realtime-bus';
 import type { ErasedAccount } from '../accounts/erased-account';
-import { dispatchFallbackEmailsJob, sendUrgentEmailJob } from './email-jobs';
+import { dispatchBulkEmailsJob, dispatchUrgentEmailsJob, sendUrgentEmailJob } from './email-jobs';
 import { markNotificationsRead } from './inbox-repository';
 import {
   deleteNotificationsByPath,
@@ -12,10 +12,14 @@ import {
   updateContentByPath,
 } from './repository';
 
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
+/** `delayMs` is the time that an app has to acknowledge. */
+const FALLBACKS = {
+  fallback: { job: dispatchBulkEmailsJob, delayMs: 5_000 },
+  promptFallback: { job: dispatchUrgentEmailsJob, delayMs: 1_000 },
+};
 
-/** `fallback` emails the users whose app does not acknowledge. `urgent` emails all, at once. */
-type EmailPolicy = 'fallback' | 'urgent';
+/** A fallback emails the users whose app does not acknowledge. `urgent` emails all, at once. */
+type EmailPolicy = keyof typeof FALLBACKS | 'urgent';
 
 export interface NewNotification extends NotificationContent {
   /** The user whom the text identifies. The notification is deleted with that account. */
@@ -43,9 +47,8 @@ export async function notifyUsers(
     const deliveries = userIds.map((userId) => ({ notificationId, userId }));
     await sendUrgentEmailJob.enqueue(transaction, deliveries);
   } else {
-    await dispatchFallbackEmailsJob.enqueue(transaction, [{ notificationId }], {
-      delayMs: ACKNOWLEDGEMENT_TIMEOUT_MS,
-    });
+    const { job, delayMs } = FALLBACKS[emailPolicy];
+    await job.enqueue(transaction, [{ notificationId }], { delayMs });
   }
 
   transaction.realtimeBus.publishMessage({
@@ -68,12 +71,12 @@ export async function reviseNotifications(
   await updateContentByPath(database, content);
 }
 
-/** Removes the notifications about `path` from every list, and cancels their unsent emails. */
+/** Removes the notifications about `paths` from every list, and cancels their unsent emails. */
 export function retractNotifications(
   { database }: Context<'database'>,
-  path: string,
+  ...paths: string[]
 ): Promise<void> {
-  return deleteNotificationsByPath(database, path);
+  return deleteNotificationsByPath(database, paths);
 }
 
 /** Marks the user's notifications about `path` as read, or all of them when it is undefined. */

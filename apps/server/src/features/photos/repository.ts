@@ -3,7 +3,7 @@ import { anyId } from '../../database/expressions';
 
 export async function insertPhoto(
   database: Database,
-  photo: { uploaderUserId: string; createdAt: Date },
+  photo: { uploaderUserId: string | null; createdAt: Date },
 ): Promise<string> {
   const { id } = await database
     .insertInto('photos')
@@ -11,6 +11,14 @@ export async function insertPhoto(
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
+}
+
+export async function markPhotoAttached(database: Database, photoId: string): Promise<void> {
+  await database
+    .updateTable('photos')
+    .set({ isAttached: true })
+    .where('id', '=', photoId)
+    .execute();
 }
 
 /** Returns how many of the photos belong to the uploader and were still unattached. */

@@ -27,7 +27,8 @@ export const deletePhotoFileJob = defineJob({
 /** Re-encodes, encrypts and stores an upload. The row comes first, so no file is left untracked. */
 export async function storePhoto(
   context: Context<'database' | 'clock' | 'keyring' | 'fileStorage'>,
-  uploaderUserId: string,
+  /** Null for a device. */
+  uploaderUserId: string | null,
   upload: Buffer,
 ): Promise<string> {
   const jpeg = await encodePhoto(upload);

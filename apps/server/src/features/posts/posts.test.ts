@@ -104,7 +104,7 @@ describe('publishing', () => {
   });
 
   it.each([
-    ['endNotAfterStart', { endsAt: EVENT_CONTENT.startsAt }],
+    ['endBeforeStart', { endsAt: EVENT_CONTENT.startsAt }],
     ['invalidCapacity', { capacity: 0 }],
     ['invalidDialableNumber', { kind: 'service', phoneNumber: '' }],
   ])('reports %s', async (expectedCode, overrides) => {

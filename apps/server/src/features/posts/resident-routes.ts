@@ -10,7 +10,6 @@ import {
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { getResidentActor } from '../../http/resident-actor';
 import { NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
 import { joinEvent, leaveEvent } from './attendance-service';
 import { getPost, listPosts, readCoverPhoto } from './read-service';
@@ -54,18 +53,18 @@ export function registerResidentPostRoutes(api: Api, context: ServerContext): vo
 
   api.put(
     '/bindings/:bindingId/posts/:postId/attendance',
-    { config, schema: { params, response: NO_CONTENT_RESPONSE } },
+    { config: { access: 'resident' }, schema: { params, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
-      await joinEvent(context, getResidentActor(request), request.params.postId);
+      await joinEvent(context, getActor(request), request.params.postId);
       return reply.status(204).send();
     },
   );
 
   api.delete(
     '/bindings/:bindingId/posts/:postId/attendance',
-    { config, schema: { params, response: NO_CONTENT_RESPONSE } },
+    { config: { access: 'resident' }, schema: { params, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
-      await leaveEvent(context, getResidentActor(request), request.params.postId);
+      await leaveEvent(context, getActor(request), request.params.postId);
       return reply.status(204).send();
     },
   );

@@ -1,12 +1,16 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { BINDING_ADDRESS } from '../bindings/columns';
+
+/** Null unless the resident has consented to special care. */
+export function selectCareNote(bindingId: RawBuilder<unknown>): RawBuilder<string | null> {
+  return sql`(
+    select note from care_flags where care_flags.binding_id = ${bindingId} and care_flags.status = 'active'
+  )`;
+}
 
 // Computed columns for any query that has the table `bindings` in scope.
 
-/** Null unless the resident has consented to special care. */
-export const BINDING_CARE_NOTE = sql<string | null>`(
-  select note from care_flags where care_flags.binding_id = bindings.id and care_flags.status = 'active'
-)`;
+export const BINDING_CARE_NOTE = selectCareNote(sql.ref('bindings.id'));
 
 /** The latest check-in or door use. */
 export const BINDING_LAST_ACTIVITY_AT = sql<Date | null>`greatest(

@@ -184,7 +184,7 @@ describe('with consent', () => {
   it("leaves no flag or check after the user's data is erased", async () => {
     await listChecksAfter(24);
 
-    await eraseUserSpecialCare(server.database, resident.userId);
+    await eraseUserSpecialCare(server, resident);
 
     expect(await listChecksAfter(24)).toEqual([]);
   });

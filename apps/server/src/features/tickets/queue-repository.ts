@@ -14,6 +14,7 @@ import { fetchRankedPage } from '../../database/ranked-pagination';
 import type { DB } from '../../database/schema.generated';
 import type { Actor } from '../../http/authorization';
 import { BINDING_ADDRESS } from '../bindings/columns';
+import { selectCareNote } from '../special-care/columns';
 import { GROUP_CONDITIONS, isVisibleTo, STATUS_CONDITIONS, TICKET_COLUMNS } from './columns';
 
 type StaffTicketRow = z.output<typeof staffTicketSchema>;
@@ -32,8 +33,7 @@ const AUTHOR = sql<StaffTicket['author']>`(
   where bindings.id = ${DISCLOSED_BINDING_ID}
 )`;
 
-/** The special care note of the binding `DISCLOSED_BINDING_ID`. */
-const CARE_NOTE = sql<string | null>`null::text`;
+const CARE_NOTE = selectCareNote(DISCLOSED_BINDING_ID);
 
 const ASSIGNEE = sql<TicketAssignee | null>`(
   select json_build_object('id', bindings.id, 'displayName', users.display_name)

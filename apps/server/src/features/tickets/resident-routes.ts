@@ -12,8 +12,8 @@ import {
   ticketSchema,
 } from '@homeward/contracts/tickets';
 import type { ServerContext } from '../../context';
+import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { getResidentActor } from '../../http/resident-actor';
 import { NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
 import { CREATED_RECORD_RESPONSE } from '../submissions/service';
 import { getOwnTicket, readTicketPhoto } from './read-service';
@@ -21,7 +21,7 @@ import { listOwnTickets } from './repository';
 import { changeTicketStatus, createTicket, rateTicket, replyToTicket } from './service';
 
 export function registerResidentTicketRoutes(api: Api, context: ServerContext): void {
-  const config = { access: 'activeBinding' } as const;
+  const config = { access: 'resident' } as const;
   const params = ownTicketParamsSchema;
 
   api.get(
@@ -47,13 +47,13 @@ export function registerResidentTicketRoutes(api: Api, context: ServerContext): 
         response: CREATED_RECORD_RESPONSE,
       },
     },
-    (request) => createTicket(context, getResidentActor(request), request.body),
+    (request) => createTicket(context, getActor(request), request.body),
   );
 
   api.get(
     '/bindings/:bindingId/tickets/:ticketId',
     { config, schema: { params, response: { 200: ticketDetailSchema } } },
-    (request) => getOwnTicket(context, getResidentActor(request), request.params.ticketId),
+    (request) => getOwnTicket(context, getActor(request), request.params.ticketId),
   );
 
   api.get(
@@ -63,7 +63,7 @@ export function registerResidentTicketRoutes(api: Api, context: ServerContext): 
       schema: { params: params.extend({ photoId: idSchema }), querystring: photoQuerySchema },
     },
     async (request, reply) => {
-      const author = getResidentActor(request);
+      const author = getActor(request);
       return sendJpeg(
         reply,
         await readTicketPhoto(context, author, request.params, request.query.size),
@@ -74,15 +74,14 @@ export function registerResidentTicketRoutes(api: Api, context: ServerContext): 
   api.post(
     '/bindings/:bindingId/tickets/:ticketId/replies',
     { config, schema: { params, body: ticketReplySchema, response: CREATED_RECORD_RESPONSE } },
-    (request) =>
-      replyToTicket(context, getResidentActor(request), request.params.ticketId, request.body),
+    (request) => replyToTicket(context, getActor(request), request.params.ticketId, request.body),
   );
 
   api.post(
     '/bindings/:bindingId/tickets/:ticketId/status-changes',
     { config, schema: { params, body: ownTicketActionSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
-      const author = getResidentActor(request);
+      const author = getActor(request);
       await changeTicketStatus(context, author, request.params.ticketId, request.body.action);
       return reply.status(204).send();
     },
@@ -92,7 +91,7 @@ export function registerResidentTicketRoutes(api: Api, context: ServerContext): 
     '/bindings/:bindingId/tickets/:ticketId/rating',
     { config, schema: { params, body: ticketRatingSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
-      const author = getResidentActor(request);
+      const author = getActor(request);
       await rateTicket(context, author, request.params.ticketId, request.body.rating);
       return reply.status(204).send();
     },

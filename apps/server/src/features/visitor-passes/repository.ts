@@ -89,17 +89,6 @@ export function findPassRow(
     .executeTakeFirst();
 }
 
-export function findPassOfRequest(
-  database: Database,
-  key: { bindingId: string; requestId: string },
-): Promise<{ id: string } | undefined> {
-  return database
-    .selectFrom('visitorPasses')
-    .select('id')
-    .where((eb) => eb.and(key))
-    .executeTakeFirst();
-}
-
 export async function insertPass(
   database: Database,
   pass: Insertable<VisitorPasses>,

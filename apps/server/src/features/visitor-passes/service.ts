@@ -10,7 +10,6 @@ import { addDays, hoursToMilliseconds } from 'date-fns';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import { mapPage } from '../../database/pagination';
-import { runTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/api-error';
 import type { Resident } from '../../http/authorization';
 import { publishDataChanged } from '../../realtime/realtime-bus';
@@ -20,9 +19,9 @@ import { findPassword, issuePassword } from '../passwords/service';
 import { requireNotBlocked } from '../person-lists/query-service';
 import { createPassUrl, createStaticToken } from '../qr-codes/tokens';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service';
+import { createOnce } from '../submissions/service';
 import { listEntries } from './entry-repository';
 import {
-  findPassOfRequest,
   findPassRow,
   insertPass,
   listPassRows,
@@ -58,12 +57,12 @@ async function requireCapacity(transaction: PassContext, bindingId: string): Pro
   await consumeRateLimit(transaction, PASS_LIMIT, bindingId);
 }
 
-/** A repeated requestId returns the first pass. */
 export async function createPass(
   context: PassContext,
   host: Resident,
-  { doorIds, ...pass }: z.output<typeof passRequestSchema>,
+  request: z.output<typeof passRequestSchema>,
 ): Promise<{ id: string }> {
+  const { doorIds, requestId, ...pass } = request;
   const { bindingId } = host;
   const now = context.clock.now();
   if (!host.canInviteVisitors)
@@ -77,19 +76,12 @@ export async function createPass(
   await requireNotBlocked(context, bindingId);
   await requireGrantedDoors(context, bindingId, doorIds);
 
-  return runTransaction(context, async (transaction) => {
+  return createOnce(context, host, request, async (transaction, passId) => {
     await requireLockedBinding(transaction, host);
-    const earlierPass = await findPassOfRequest(transaction.database, {
-      bindingId,
-      requestId: pass.requestId,
-    });
-    if (earlierPass) return earlierPass;
-
     await requireCapacity(transaction, bindingId);
-    const inserted = await insertPass(transaction.database, { ...pass, bindingId }, doorIds);
-    await issuePassword(transaction, host.residenceId, { passId: inserted.id });
+    await insertPass(transaction.database, { ...pass, id: passId, bindingId }, doorIds);
+    await issuePassword(transaction, host.residenceId, { passId });
     publishDataChanged(transaction, [host.userId], ['visitorPasses']);
-    return inserted;
   });
 }
 

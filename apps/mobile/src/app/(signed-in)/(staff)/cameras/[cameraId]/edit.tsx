@@ -1,0 +1,1 @@
+export { CameraEditScreen as default } from '../../../../../features/cameras/camera-form-screens';

@@ -1,5 +1,0 @@
-import type { PhotoPicker } from './photo-picker';
-
-export interface ServicesDependencies {
-  photoPicker: PhotoPicker;
-}

@@ -1,0 +1,2 @@
+export * from './peer-link';
+export * from './schemas';

@@ -1,5 +1,6 @@
 import type { CallMedia, CallVideoProps } from '@homeward/mobile/src/ports/call-media';
 import type { StreamPlayerProps } from '@homeward/mobile/src/ports/stream-player';
+import Hls from 'hls.js';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { openSilentMicrophone, openSyntheticCamera } from './synthetic-media';
 import { PORTRAIT_SVG } from '../pictures/portrait';
@@ -42,16 +43,23 @@ export function BrowserCallVideo({ track }: CallVideoProps): ReactElement {
   );
 }
 
-/** Chromium plays HLS natively from version 142. */
 export function BrowserStreamPlayer({
   url,
   contentFit,
   onStatusChange,
 }: StreamPlayerProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  useEffect(() => {
+    const player = new Hls({ enableWorker: false });
+    player.on(Hls.Events.ERROR, (_event, { fatal }) => fatal && onStatusChange('failed'));
+    player.loadSource(url);
+    if (videoRef.current) player.attachMedia(videoRef.current);
+    return () => player.destroy();
+  }, [url, onStatusChange]);
+
   return (
     <video
-      src={url}
-      crossOrigin="anonymous"
+      ref={videoRef}
       autoPlay
       muted
       playsInline

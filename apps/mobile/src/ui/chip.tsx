@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createStyles, RADII, SCREEN_MARGIN, TONES, useAppTheme } from './theme';
 import { Touchable } from './touchable';
+
+/** Leaves the previous tab partly visible, which shows that the bar scrolls. */
+const SELECTED_TAB_INSET = 150;
 
 export interface Option<Value> {
   value: Value;
@@ -54,8 +57,14 @@ export function ChipTabs<Value extends string>({
   onChange,
 }: ChipTabsProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [tabOffsets, setTabOffsets] = useState<Partial<Record<string, number>>>({});
+  const scrollOffset = Math.max(0, (tabOffsets[value] ?? 0) - SELECTED_TAB_INSET);
+  useEffect(() => scrollViewRef.current?.scrollTo({ x: scrollOffset }), [scrollOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -63,13 +72,19 @@ export function ChipTabs<Value extends string>({
       contentContainerStyle={styles.tabContent}
     >
       {options.map((option) => (
-        <Chip
+        <View
           key={option.value}
-          role="tab"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+          }
+        >
+          <Chip
+            role="tab"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -41,11 +41,9 @@ export function startScheduler(context: ServerContext, tasks: PeriodicTask[]): W
 
   const connection = keepDedicatedConnection(context, 'scheduler', async (client, disconnected) => {
     await waitForSchedulerLock(client, disconnected);
-    for (const task of tasks) {
-      runTask(task);
-      const timer = setInterval(() => runTask(task), task.intervalMs);
-      disconnected.addEventListener('abort', () => clearInterval(timer));
-    }
+    tasks.forEach(runTask);
+    const timers = tasks.map((task) => setInterval(() => runTask(task), task.intervalMs));
+    disconnected.addEventListener('abort', () => timers.forEach(clearInterval));
   });
 
   return {

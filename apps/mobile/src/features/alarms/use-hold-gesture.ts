@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { PressableProps } from 'react-native';
 import {
   Easing,
@@ -8,6 +8,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { useServices } from '../../services/services';
+import { useTimeout } from '../../services/use-timeout';
 
 const HOLD_DURATION_MS = 2_000;
 const HAPTIC_INTERVAL_MS = 400;
@@ -45,7 +46,7 @@ export function useHoldGesture({
   const [isHolding, setIsHolding] = useState(false);
   const isComplete = useRef(false);
 
-  const completeHold = useEffectEvent(() => {
+  useTimeout(isHolding ? HOLD_DURATION_MS : null, () => {
     isComplete.current = true;
     setIsHolding(false);
     onComplete();
@@ -54,10 +55,8 @@ export function useHoldGesture({
   useEffect(() => {
     if (!isHolding) return undefined;
     progress.set(withTiming(1, PROGRESS_TIMING));
-    const holdTimer = setTimeout(() => completeHold(), HOLD_DURATION_MS);
     const hapticTimer = setInterval(() => haptics.playFeedback('press'), HAPTIC_INTERVAL_MS);
     return () => {
-      clearTimeout(holdTimer);
       clearInterval(hapticTimer);
       progress.set(0);
     };

@@ -45,7 +45,7 @@ describe('an incoming call', () => {
   it('rings without using the microphone or the camera', async () => {
     const phone = await ringPhone();
 
-    expect(phone.soundPlayer.loopSound).toHaveBeenCalledWith('ringtone');
+    expect(phone.soundPlayer.currentSound).toBe('ringtone');
     expect(phone.callMedia.captureTrack).not.toHaveBeenCalled();
   });
 
@@ -118,7 +118,7 @@ describe('an incoming call', () => {
     await phone.receiveEvent({ type: 'incomingCallChanged', call: CALL });
     await advanceTime(100);
 
-    expect(phone.soundPlayer.loopSound).not.toHaveBeenCalled();
+    expect(phone.soundPlayer.currentSound).toBeNull();
   });
 });
 

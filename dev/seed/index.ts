@@ -30,15 +30,19 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedPosts,
 ];
 
-/** Adds the demo data to a database that has no compound. */
-export async function seedIfEmpty(serverContext: ServerContext): Promise<void> {
-  if (await serverContext.database.selectFrom('compounds').select('id').executeTakeFirst()) return;
+/** Adds the demo data to a database that has no compound. Otherwise it returns undefined. */
+export async function seedIfEmpty(
+  serverContext: ServerContext,
+): Promise<Omit<Demo, 'context'> | undefined> {
+  if (await serverContext.database.selectFrom('compounds').select('id').executeTakeFirst())
+    return undefined;
 
-  await runTransaction(serverContext, async (context) => {
+  return runTransaction(serverContext, async (context) => {
     const laurel = await seedCompound(context, LAUREL_PLAN);
     const riverside = await seedCompound(context, RIVERSIDE_PLAN);
     const people = await seedPeople(context, laurel, riverside);
     for (const seedFeature of FEATURE_SEEDS)
       await seedFeature({ context, laurel, riverside, people });
+    return { laurel, riverside, people };
   });
 }

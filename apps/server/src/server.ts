@@ -4,6 +4,7 @@ import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { createAuthorizer, FEATURES } from './features';
 import { type Api, createHttpServer } from './http/http-server';
+import { abandonedJobTask } from './jobs/abandoned-jobs';
 import { startJobRunners } from './jobs/job-runners';
 import { startScheduler } from './jobs/scheduler';
 import type { Worker } from './jobs/worker';
@@ -52,7 +53,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     async startWorkers() {
       const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
       const periodicTasks = FEATURES.flatMap((feature) => feature.periodicTasks ?? []);
-      workers.push(startJobRunners(context, jobs), startScheduler(context, periodicTasks));
+      workers.push(
+        startJobRunners(context, jobs),
+        startScheduler(context, [...periodicTasks, abandonedJobTask]),
+      );
     },
     async close() {
       await http.close();

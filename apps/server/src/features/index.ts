@@ -8,7 +8,6 @@ import { accountsFeature } from './accounts';
 import { alarmsFeature } from './alarms';
 import { approvalsFeature } from './approvals';
 import { bindingsFeature } from './bindings';
-import { findActorByBinding, findStaffActor } from './bindings/actor-service';
 import { callsFeature } from './calls';
 import { camerasFeature } from './cameras';
 import { cardsFeature } from './cards';
@@ -32,8 +31,9 @@ import { postsFeature } from './posts';
 import { qrCodesFeature } from './qr-codes';
 import { rateLimitsFeature } from './rate-limits';
 import { residentsFeature } from './residents';
+import { retentionFeature } from './retention';
 import { sessionsFeature } from './sessions';
-import { findSession } from './sessions/service';
+import { findSession, findSessionActor } from './sessions/service';
 import { specialCareFeature } from './special-care';
 import { submissionsFeature } from './submissions';
 import { ticketsFeature } from './tickets';
@@ -69,6 +69,7 @@ export const FEATURES: Feature[] = [
   qrCodesFeature,
   rateLimitsFeature,
   residentsFeature,
+  retentionFeature,
   sessionsFeature,
   specialCareFeature,
   submissionsFeature,
@@ -81,7 +82,6 @@ export function createAuthorizer(context: Context<'database' | 'clock'>): Author
   return {
     findGateUnit: (gateUnitKey) => findGateUnitByKeyHash(context.database, hashToken(gateUnitKey)),
     findSession: (sessionToken) => findSession(context, sessionToken),
-    findActorByBinding: (userId, bindingId) => findActorByBinding(context, userId, bindingId),
-    findStaffActor: (userId, compoundId) => findStaffActor(context, userId, compoundId),
+    findSessionActor: (sessionToken, scope) => findSessionActor(context, sessionToken, scope),
   };
 }

@@ -1,12 +1,12 @@
 import {
+  bindingParamsSchema,
   type BindingRole,
   type BindingStatus,
   hasStaffRole,
   type StaffRole,
 } from '@homeward/contracts/bindings';
-import { idSchema } from '@homeward/contracts/common';
+import { compoundParamsSchema } from '@homeward/contracts/compounds';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { z } from 'zod';
 import { ApiError } from './api-error';
 
 /**
@@ -46,11 +46,17 @@ export interface Actor {
 
 export type Resident = Actor & { residenceId: string };
 
+/** Names a binding directly, or as the user's staff binding in a compound. */
+export type ActorScope = { bindingId: string } | { compoundId: string };
+
 export interface Authorizer {
   findGateUnit: (gateUnitKey: string) => Promise<AuthenticatedGateUnit | undefined>;
   findSession: (sessionToken: string) => Promise<AuthenticatedSession | undefined>;
-  findActorByBinding: (userId: string, bindingId: string) => Promise<Actor | undefined>;
-  findStaffActor: (userId: string, compoundId: string) => Promise<Actor | undefined>;
+  /** Finds the session and its user's binding in one query. */
+  findSessionActor: (
+    sessionToken: string,
+    scope: ActorScope,
+  ) => Promise<{ session: AuthenticatedSession; actor: Actor } | undefined>;
 }
 
 declare module 'fastify' {
@@ -90,23 +96,30 @@ export function getCallerId({ session, gateUnit }: FastifyRequest): string | und
   return session?.userId ?? gateUnit?.id;
 }
 
-const scopeParamsSchema = z.object({ bindingId: idSchema, compoundId: idSchema }).partial();
-
-/** Authorization runs before schema validation, so it validates its own parameter. */
-function getIdParam(request: FastifyRequest, name: 'bindingId' | 'compoundId'): string {
-  const id = scopeParamsSchema.safeParse(request.params).data?.[name];
-  if (!id) throw new ApiError('invalidRequest', 'Every ID in the path must be a UUID');
-  return id;
+function getBearerToken(request: FastifyRequest): string {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  if (!token) throw new ApiError('unauthenticated', 'Authorization has no bearer token');
+  return token;
 }
 
 async function authenticateCaller<Caller>(
   request: FastifyRequest,
   findCaller: (token: string) => Promise<Caller | undefined>,
 ): Promise<Caller> {
-  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const caller = token ? await findCaller(token) : undefined;
-  if (!caller) throw new ApiError('unauthenticated', 'Authorization has no valid bearer token');
+  const caller = await findCaller(getBearerToken(request));
+  if (!caller) throw new ApiError('unauthenticated', 'The bearer token is unknown or expired');
   return caller;
+}
+
+/** Authorization runs before schema validation, so it validates its own parameter. */
+function getActorScope(request: FastifyRequest, policy: ActorPolicy): ActorScope {
+  const isBindingPolicy =
+    policy === 'ownBinding' || policy === 'activeBinding' || policy === 'resident';
+  const { data: scope } = (isBindingPolicy ? bindingParamsSchema : compoundParamsSchema).safeParse(
+    request.params,
+  );
+  if (!scope) throw new ApiError('invalidRequest', 'Every ID in the path must be a UUID');
+  return scope;
 }
 
 function satisfiesPolicy(actor: Actor, policy: ActorPolicy): boolean {
@@ -117,22 +130,25 @@ function satisfiesPolicy(actor: Actor, policy: ActorPolicy): boolean {
   return [policy].flat().some((role) => hasStaffRole(actor.staffRoles, role));
 }
 
-async function requireActor(
+async function authorizeActor(
   request: FastifyRequest,
   authorizer: Authorizer,
   policy: ActorPolicy,
-): Promise<Actor> {
-  const { userId } = getSession(request);
-  const isBindingPolicy =
-    policy === 'ownBinding' || policy === 'activeBinding' || policy === 'resident';
-  const actor = isBindingPolicy
-    ? await authorizer.findActorByBinding(userId, getIdParam(request, 'bindingId'))
-    : await authorizer.findStaffActor(userId, getIdParam(request, 'compoundId'));
-  if (actor && satisfiesPolicy(actor, policy)) return actor;
-  throw new ApiError(
-    'forbidden',
-    `The caller does not satisfy the access policy ${String(policy)}`,
+): Promise<void> {
+  const caller = await authorizer.findSessionActor(
+    getBearerToken(request),
+    getActorScope(request, policy),
   );
+  if (!caller || !satisfiesPolicy(caller.actor, policy)) {
+    // An invalid session gets 401 instead of 403.
+    await authenticateCaller(request, authorizer.findSession);
+    throw new ApiError(
+      'forbidden',
+      `The caller does not satisfy the access policy ${String(policy)}`,
+    );
+  }
+  request.session = caller.session;
+  request.actor = caller.actor;
 }
 
 /** Denies by default: registering a route without `config.access` stops startup. */
@@ -151,9 +167,10 @@ export function registerAuthorization(http: FastifyInstance, authorizer: Authori
     if (policy === 'public') return;
     if (policy === 'gateUnit') {
       request.gateUnit = await authenticateCaller(request, authorizer.findGateUnit);
-      return;
+    } else if (policy === 'signedIn') {
+      request.session = await authenticateCaller(request, authorizer.findSession);
+    } else {
+      await authorizeActor(request, authorizer, policy);
     }
-    request.session = await authenticateCaller(request, authorizer.findSession);
-    if (policy !== 'signedIn') request.actor = await requireActor(request, authorizer, policy);
   });
 }

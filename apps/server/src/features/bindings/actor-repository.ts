@@ -1,14 +1,15 @@
 import { getSufficientRoles, type StaffRole } from '@homeward/contracts/bindings';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
-import type { Actor } from '../../http/authorization';
+import type { DB } from '../../database/schema.generated';
+import type { Actor, ActorScope } from '../../http/authorization';
 import type { BindingLifetime } from './rules';
 
-type ActorRow = Omit<Actor, 'status'> & BindingLifetime;
+export type ActorRow = Omit<Actor, 'status'> & BindingLifetime;
 
 const ACTOR_COLUMNS = [
-  'id as bindingId',
-  'userId',
+  'bindings.id as bindingId',
+  'bindings.userId',
   'compoundId',
   'residenceId',
   'role',
@@ -19,33 +20,24 @@ const ACTOR_COLUMNS = [
   'canInviteVisitors',
 ] as const;
 
+export function selectActors(
+  database: Database,
+  scope: ActorScope,
+): SelectQueryBuilder<DB, 'bindings', ActorRow> {
+  const actors = database
+    .selectFrom('bindings')
+    .select(ACTOR_COLUMNS)
+    .where('status', '<>', sql.lit('removed'));
+  if ('bindingId' in scope) return actors.where('bindings.id', '=', scope.bindingId);
+  return actors.where('compoundId', '=', scope.compoundId).where('role', '=', sql.lit('staff'));
+}
+
 export function findOwnBindingRow(
   database: Database,
   userId: string,
   bindingId: string,
 ): Promise<ActorRow | undefined> {
-  return database
-    .selectFrom('bindings')
-    .select(ACTOR_COLUMNS)
-    .where('id', '=', bindingId)
-    .where('userId', '=', userId)
-    .where('status', '<>', 'removed')
-    .executeTakeFirst();
-}
-
-export function findStaffBindingRow(
-  database: Database,
-  userId: string,
-  compoundId: string,
-): Promise<ActorRow | undefined> {
-  return database
-    .selectFrom('bindings')
-    .select(ACTOR_COLUMNS)
-    .where('compoundId', '=', compoundId)
-    .where('userId', '=', userId)
-    .where('role', '=', sql.lit('staff'))
-    .where('status', '<>', sql.lit('removed'))
-    .executeTakeFirst();
+  return selectActors(database, { bindingId }).where('userId', '=', userId).executeTakeFirst();
 }
 
 /** Returns the active staff who have one of `staffRoles`, admins included. */

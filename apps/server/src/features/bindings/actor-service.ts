@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import type { Actor } from '../../http/authorization';
-import { findOwnBindingRow, findStaffBindingRow } from './actor-repository';
+import { findOwnBindingRow } from './actor-repository';
 import { resolveBindingStatus } from './rules';
 
 export async function findActorByBinding(
@@ -9,14 +9,5 @@ export async function findActorByBinding(
   bindingId: string,
 ): Promise<Actor | undefined> {
   const binding = await findOwnBindingRow(database, userId, bindingId);
-  return binding && resolveBindingStatus(binding, clock.now());
-}
-
-export async function findStaffActor(
-  { database, clock }: Context<'database' | 'clock'>,
-  userId: string,
-  compoundId: string,
-): Promise<Actor | undefined> {
-  const binding = await findStaffBindingRow(database, userId, compoundId);
   return binding && resolveBindingStatus(binding, clock.now());
 }

@@ -3,6 +3,8 @@ import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../database/database';
 import { fetchPage } from '../../database/pagination';
 import type { Sessions } from '../../database/schema.generated';
+import type { ActorScope } from '../../http/authorization';
+import { type ActorRow, selectActors } from '../bindings/actor-repository';
 
 type SessionRow = Selectable<Sessions>;
 
@@ -20,6 +22,18 @@ export function findSessionByTokenHash(
   return database
     .selectFrom('sessions')
     .select(['id', 'userId', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+}
+
+export function findSessionBinding(
+  database: Database,
+  tokenHash: Buffer,
+  scope: ActorScope,
+): Promise<(ActorRow & { sessionId: string; lastUsedAt: Date }) | undefined> {
+  return selectActors(database, scope)
+    .innerJoin('sessions', 'sessions.userId', 'bindings.userId')
+    .select(['sessions.id as sessionId', 'lastUsedAt'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
 }

@@ -3,12 +3,14 @@ import type { Context } from '../../context';
 import { generateToken, hashToken } from '../../crypto/tokens';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
-import type { AuthenticatedSession } from '../../http/authorization';
+import type { Actor, ActorScope, AuthenticatedSession } from '../../http/authorization';
 import { publishDataChanged } from '../../realtime/realtime-bus';
 import { rotateQrKeys } from '../bindings/qr-key-repository';
+import { resolveBindingStatus } from '../bindings/rules';
 import {
   deleteSessionsUnusedSince,
   deleteUserSession,
+  findSessionBinding,
   findSessionByTokenHash,
   insertSession,
   updateLastUsedAt,
@@ -36,18 +38,38 @@ export async function createSession(
   return sessionToken;
 }
 
-export async function findSession(
+/** Records a use of the session, unless it has expired. */
+async function resumeSession(
   { database, clock }: Context<'database' | 'clock'>,
-  sessionToken: string,
+  session: { id: string; userId: string; lastUsedAt: Date },
 ): Promise<AuthenticatedSession | undefined> {
   const now = clock.now();
-  const session = await findSessionByTokenHash(database, hashToken(sessionToken));
-  if (!session || session.lastUsedAt <= subDays(now, MAX_IDLE_DAYS)) return undefined;
+  if (session.lastUsedAt <= subDays(now, MAX_IDLE_DAYS)) return undefined;
 
   if (session.lastUsedAt <= subHours(now, LAST_USED_RESOLUTION_HOURS)) {
     await updateLastUsedAt(database, session.id, now);
   }
   return { sessionId: session.id, userId: session.userId };
+}
+
+export async function findSession(
+  context: Context<'database' | 'clock'>,
+  sessionToken: string,
+): Promise<AuthenticatedSession | undefined> {
+  const session = await findSessionByTokenHash(context.database, hashToken(sessionToken));
+  return session && resumeSession(context, session);
+}
+
+export async function findSessionActor(
+  context: Context<'database' | 'clock'>,
+  sessionToken: string,
+  scope: ActorScope,
+): Promise<{ session: AuthenticatedSession; actor: Actor } | undefined> {
+  const row = await findSessionBinding(context.database, hashToken(sessionToken), scope);
+  if (!row) return undefined;
+  const { sessionId: id, lastUsedAt, ...binding } = row;
+  const session = await resumeSession(context, { id, lastUsedAt, userId: binding.userId });
+  return session && { session, actor: resolveBindingStatus(binding, context.clock.now()) };
 }
 
 /** Also rotates the user's QR keys, which the revoked phone could otherwise keep using offline. */

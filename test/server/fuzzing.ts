@@ -1,0 +1,124 @@
+import { createSession } from '@homeward/server/features/sessions/service';
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { seedIfEmpty } from '../../dev/seed';
+import { startSimulatedDoors } from '../../dev/simulated-doors';
+import { runSequentially } from '../repetition';
+import { createApiClient } from './api-client';
+import { buildSchemaArbitrary, mutateValue } from './arbitraries';
+import { requestGateUnitKey } from './credential-factories';
+import type { TestServer } from './test-server';
+
+const IDS_PER_TABLE = 4;
+
+/** Returns a few IDs from each table whose name contains the field's noun, as `passes` does for `passId`. */
+async function createIdLookup({ database }: TestServer) {
+  const tables = await database.introspection.getTables();
+  const idsByTable = await Promise.all(
+    tables
+      .filter(
+        ({ schema, columns }) =>
+          schema === 'public' &&
+          columns.some(({ name, dataType }) => name === 'id' && dataType === 'uuid'),
+      )
+      .map(async ({ name }) => {
+        const { rows } =
+          await sql`select id from ${sql.table(name)} order by id limit ${IDS_PER_TABLE}`.execute(
+            database,
+          );
+        return { name, ids: rows.map((row) => row.id) };
+      }),
+  );
+
+  return (fieldName: string) => {
+    const noun = /([A-Z]?[a-z]+?)y?(Ids?)?$/.exec(fieldName)[1].toLowerCase();
+    return idsByTable.filter(({ name }) => name.includes(noun)).flatMap(({ ids }) => ids);
+  };
+}
+
+/** The demo data, and requests that are valid for it except in at most one value. */
+export async function createFuzzTarget(server: TestServer) {
+  const { people } = await seedIfEmpty(server.context);
+  const doors = await startSimulatedDoors(server.context);
+  afterAll(() => Promise.all(doors.map((door) => door.simulator.stop())));
+  const { compoundId } = people.admin;
+
+  async function createCaller(role: 'owner' | 'admin' | 'tenant') {
+    const sessionToken = await createSession(server.context, people[role].userId, null);
+    return { ...people[role], sessionToken, ...createApiClient(server, sessionToken) };
+  }
+
+  async function createClientFor({ name, path }) {
+    if (name === 'DELETE /account') return createCaller('tenant');
+    if (!path.startsWith('/gate-unit'))
+      return createCaller(path.startsWith('/compounds/') ? 'admin' : 'owner');
+    return createApiClient(
+      server,
+      await requestGateUnitKey(
+        await createCaller('admin'),
+        `/compounds/${compoundId}`,
+        doors[0].id,
+      ),
+    );
+  }
+
+  async function buildRequestArbitrary({ name, path, operation }) {
+    const listIds = await createIdLookup(server);
+    // The owner's binding must outlast the other routes.
+    const isOwnerPath = path.startsWith('/bindings/') && name !== 'DELETE /bindings/{bindingId}';
+    const fixedIds = {
+      compoundId,
+      bindingId: (isOwnerPath ? people.owner : people.family).bindingId,
+      memberId: people.family.bindingId,
+    };
+
+    function getIdArbitrary(fieldName) {
+      const ids = fixedIds[fieldName] ? [fixedIds[fieldName]] : listIds(fieldName);
+      return ids.length > 0 ? fc.constantFrom(...ids) : fc.uuid({ version: 7 });
+    }
+
+    const parameters = operation.parameters ?? [];
+    const body = operation.requestBody?.content['application/json']?.schema;
+    const fields = [
+      ...parameters,
+      ...(body ? [{ name: 'body', schema: body, required: true }] : []),
+    ];
+    const validRequest = buildSchemaArbitrary(
+      {
+        type: 'object',
+        properties: Object.fromEntries(fields.map((field) => [field.name, field.schema])),
+        required: fields.filter((field) => field.required).map((field) => field.name),
+      },
+      getIdArbitrary,
+    );
+    const withBadBody = validRequest.chain((request) =>
+      mutateValue(request.body).map((badBody) => ({ ...request, body: badBody })),
+    );
+    return fc.oneof(
+      validRequest,
+      validRequest.chain(mutateValue),
+      ...(body ? [withBadBody, withBadBody] : []),
+    );
+  }
+
+  /** Resolves with the status of each response. */
+  async function sendRequests(route, requests) {
+    const client = await createClientFor(route);
+    return runSequentially(requests.length, async (index) => {
+      const { body, ...parameters } = Object(requests[index]);
+      const path = route.path.replace(/\{(\w+)\}/g, (_match, name) =>
+        encodeURIComponent(String(parameters[name]).toWellFormed()),
+      );
+      const query = Object.entries(parameters).filter(([name]) =>
+        route.operation.parameters?.some(
+          (parameter) => parameter.name === name && parameter.in === 'query',
+        ),
+      );
+      return (
+        await client[route.method](`${path}?${new URLSearchParams(query)}`, JSON.stringify(body))
+      ).status;
+    });
+  }
+
+  return { createCaller, buildRequestArbitrary, sendRequests };
+}

@@ -33,8 +33,16 @@ const stack = await startDevelopmentStack({
 await buildGateUnit();
 const controlPanel = await startControlPanel(stack, PORTS.controlPanel);
 
-// Vite has set NODE_ENV to production. Metro listens on the first address of `localhost`.
-const metroEnvironment = { NODE_ENV: 'development', NODE_OPTIONS: '--dns-result-order=ipv4first' };
+const metroEnvironment = {
+  // Vite has set it to production.
+  NODE_ENV: 'development',
+  NODE_OPTIONS: [
+    // Metro listens on the first address of `localhost`.
+    '--dns-result-order=ipv4first',
+    // Expo's development server calls Promise.withResolvers, which Node 20 lacks.
+    '--require=core-js/actual/promise/with-resolvers',
+  ].join(' '),
+};
 const bundlers = [
   runExpo(
     ['start', '--dev-client', '--port', String(PORTS.metro), options.lan ? '--lan' : '--localhost'],

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from '../dev/chromium';
 import { CAMERA_FILE_PATH } from './support/camera-file';
 
-const screenshotProject = { testDir: './screenshots' };
+const screenshotProject = { testDir: './screenshots', timeout: 180_000 };
 
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
@@ -43,6 +43,11 @@ export default defineConfig({
         viewport: { width: 360, height: 640 },
         deviceScaleFactor: 2,
       },
+    },
+    {
+      name: 'screenshots-route-coverage',
+      testDir: './route-coverage',
+      dependencies: ['screenshots-zh-light'],
     },
   ],
 });

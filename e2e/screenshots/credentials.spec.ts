@@ -1,7 +1,7 @@
 import { DEMO_CARD_NUMBERS } from '../../dev/seed/credentials';
 import { EMPTY_PAGE, test } from '../support/fixtures';
 import { openGateUnit, openUnpairedGateUnit } from '../support/gate-unit';
-import { saveScreenshot } from '../support/phone';
+import { saveScreenshot } from '../support/screenshots';
 
 async function getActivePass(backend) {
   const owner = await backend.connectAs('owner');

@@ -1,5 +1,5 @@
 import { EMPTY_PAGE, test } from '../support/fixtures';
-import { saveScreenshot } from '../support/phone';
+import { saveScreenshot } from '../support/screenshots';
 import { callFromGate, expectDecodedFrames } from '../support/video';
 
 test('calls', async ({ openPhone, backend, page }) => {

@@ -1,4 +1,9 @@
-import { type BrowserContext, expect, test as baseTest } from '@playwright/test';
+import {
+  type BrowserContext,
+  type ConsoleMessage,
+  expect,
+  test as baseTest,
+} from '@playwright/test';
 import type { DemoAccountName } from '../../dev/seed/demo-accounts';
 import { type Backend, startBackend } from './backend';
 import { createPhone } from './phone';
@@ -24,6 +29,16 @@ interface Fixtures {
 
 export const EMPTY_PAGE = { items: [], nextCursor: null };
 
+function isAppWarning(message: ConsoleMessage) {
+  return (
+    ['warning', 'error'].includes(message.type()) &&
+    // The browser's own reports of failed requests have no arguments.
+    message.args().length > 0 &&
+    // Paper asks for the native animation driver, which only a phone has.
+    !message.text().startsWith('Animated: `useNativeDriver`')
+  );
+}
+
 export const test = baseTest.extend<Fixtures>({
   isLargeText: [false, { option: true }],
   serverVariables: {},
@@ -40,7 +55,7 @@ export const test = baseTest.extend<Fixtures>({
 
   async openPhone({ browser, backend, locale, isLargeText }, runTest) {
     const contexts: BrowserContext[] = [];
-    const pageErrors: Error[] = [];
+    const pageErrors: unknown[] = [];
 
     await runTest(async (accountName, { path = '/', previewSettings } = {}) => {
       const storedValues = {
@@ -61,6 +76,9 @@ export const test = baseTest.extend<Fixtures>({
 
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
+      page.on('console', (message) => {
+        if (isAppWarning(message)) pageErrors.push(message.text());
+      });
       const phone = await createPhone(page, locale.startsWith('zh') ? 'zh' : 'en');
       await phone.openPath(path);
       return phone;

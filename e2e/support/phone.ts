@@ -1,25 +1,13 @@
 import { createRequire } from 'node:module';
-import path from 'node:path';
 import type { Language } from '@homeward/contracts/common';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { createInstance } from 'i18next';
-import { SCREENSHOT_DIRECTORY } from './screenshot-index';
+import { saveScreenshot } from './screenshots';
 
 // Playwright compiles the app's workspace as CommonJS.
 const require = createRequire(import.meta.url);
 const { CATALOG } = require('../../apps/mobile/src/i18n/catalog');
 const { selectLanguage } = require('../../apps/mobile/src/i18n/messages');
-
-const ANIMATION_DURATION_MS = 350;
-
-/** Writes `artifacts/screenshots/<name>.<variant>.png`. */
-export async function saveScreenshot(page: Page, name: string) {
-  const variant = test.info().project.name.replace('screenshots-', '');
-  await page.mouse.move(0, 0);
-  await page.evaluate(() => document.fonts.ready);
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.${variant}.png`) });
-}
 
 /** Drives the app by role and label. A `text` is a message key, or literal text that is no key. */
 export async function createPhone(page: Page, language: Language) {

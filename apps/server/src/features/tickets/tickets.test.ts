@@ -209,6 +209,17 @@ describe('the staff queue', () => {
     expect(items.map(({ id }) => id)).toEqual(tickets.map(({ id }) => id));
   });
 
+  it('lists the ticket of a resident under special care first', async () => {
+    const { body: olderTicket } = await submitTicket(await createResident(compound));
+    await staff.put(`${compound.path}/care-flags/${resident.bindingId}`, { note: '独居' });
+    await resident.put(`${resident.path}/care/consent`, { isGranted: true });
+    const careTicket = await createTicket();
+
+    const items = await fetchAllPages(staff, `${compound.path}/tickets`, 1);
+
+    expect(items.map(({ id }) => id)).toEqual([careTicket.id, olderTicket.id]);
+  });
+
   it.each([
     ['filter=unfinished', ['new', 'assigned']],
     ['filter=unassigned', ['new']],

@@ -1,0 +1,9 @@
+import serverConfig from '../../jest.config.js';
+
+export default {
+  ...serverConfig,
+  rootDir: '../..',
+  roots: ['<rootDir>/test/faults'],
+  testTimeout: 400_000,
+  verbose: true,
+};

@@ -3,14 +3,15 @@ import {
   decryptConnection,
   encryptConnection,
 } from '@homeward/server/features/doors/controller-service';
+import { createSimulator } from './simulators/create-simulator';
+import type { DoorSimulator } from './simulators/door-simulator';
 import { LOOPBACK_HOST } from './simulators/listen';
-import { RelaySimulator } from './simulators/relay-simulator';
 
 export interface SimulatedDoor {
   id: string;
   name: string;
   compoundName: string;
-  simulator: RelaySimulator;
+  simulator: DoorSimulator;
 }
 
 /** Starts a simulator for each door with a loopback address, and points the door at its port. */
@@ -32,8 +33,9 @@ export async function startSimulatedDoors(context: ServerContext): Promise<Simul
   );
 
   return Promise.all(
-    loopbackDoors.map(async ({ id, name, compoundName }) => {
-      const simulator = await RelaySimulator.start();
+    loopbackDoors.map(async (door) => {
+      const { id, name, compoundName } = door;
+      const simulator = await createSimulator(decryptConnection(context, door)).start();
       const encryptedConnection = encryptConnection(context, simulator.connection);
       await database
         .updateTable('doors')

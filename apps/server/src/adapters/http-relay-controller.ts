@@ -1,39 +1,42 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import type { DoorCommandResult, DoorConnection, DoorController } from '../ports/door-controller';
-import { sendDeviceRequest } from './device-http-client';
+import type { DriverConnection } from '@homeward/contracts/doors';
+import { DeviceError } from '../ports/device-error';
+import type { DoorController } from '../ports/door-controller';
+import { getCommandResult, sendDeviceRequest } from './device-http-client';
 
-function expandPathTemplate({ pathTemplate, credentials }: DoorConnection): string {
+type RelayConnection = DriverConnection<'httpRelay'>;
+
+function expandPathTemplate({ pathTemplate, credentials }: RelayConnection): string {
   return pathTemplate
     .replaceAll('{username}', encodeURIComponent(credentials?.username ?? ''))
     .replaceAll('{password}', encodeURIComponent(credentials?.password ?? ''));
 }
 
-function getCommandResult(statusCode = 0): DoorCommandResult {
-  if (statusCode === 401) return 'authenticationFailed';
-  return statusCode >= 200 && statusCode < 300 ? 'accepted' : 'rejected';
+async function triggerRelay(connection: RelayConnection, deadline: AbortSignal): Promise<void> {
+  const path = expandPathTemplate(connection);
+  const response = await sendDeviceRequest({ ...connection, path, deadline });
+  const { statusCode = 0 } = response.resume();
+  if (statusCode >= 200 && statusCode < 300) return;
+  throw new DeviceError(
+    statusCode === 401 ? 'authenticationFailed' : 'rejected',
+    `Relay returned HTTP status ${statusCode}`,
+  );
 }
 
 /** Drives any relay that opens on one HTTP GET, such as those of Akuvox, 2N and Shelly. */
-export function createHttpRelayController(): DoorController {
-  return {
-    async openDoor(connection, deadline) {
-      const { host, port, credentials } = connection;
-      const path = expandPathTemplate(connection);
-      const response = await sendDeviceRequest({ host, port, path, credentials, deadline });
-      return typeof response === 'string' ? response : getCommandResult(response.statusCode);
-    },
+export const httpRelayController: DoorController<RelayConnection> = {
+  openDoor: (connection, deadline) => getCommandResult(triggerRelay(connection, deadline)),
 
-    async checkHealth({ host, port }, deadline) {
-      const socket = connect({ host, port });
-      try {
-        await once(socket, 'connect', { signal: deadline });
-        return true;
-      } catch {
-        return false;
-      } finally {
-        socket.destroy();
-      }
-    },
-  };
-}
+  async checkHealth({ host, port }, deadline) {
+    const socket = connect({ host, port });
+    try {
+      await once(socket, 'connect', { signal: deadline });
+      return 'reachable';
+    } catch {
+      return 'unreachable';
+    } finally {
+      socket.destroy();
+    }
+  },
+};

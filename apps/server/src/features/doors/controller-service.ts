@@ -1,9 +1,6 @@
+import { type DeviceHealth, type DoorConnection, doorConnectionSchema } from '@homeward/contracts/doors';
 import type { Context } from '../../context';
-import {
-  type DoorCommandResult,
-  type DoorConnection,
-  doorConnectionSchema,
-} from '../../ports/door-controller';
+import type { DoorCommandResult } from '../../ports/door-controller';
 import { type ControlledDoor, recordAuthenticationResult } from './controller-repository';
 import { hasRejectedCredentials } from './rules';
 
@@ -23,6 +20,17 @@ export function decryptConnection(
   );
 }
 
+/** Counts consecutive authentication failures. Call it with the result of each device request. */
+export async function trackAuthentication(
+  { database }: Context<'database'>,
+  door: ControlledDoor,
+  result: DeviceHealth,
+): Promise<void> {
+  const hasFailed = result === 'authenticationFailed';
+  const hasRecovered = result === 'accepted' && door.authenticationFailureCount > 0;
+  if (hasFailed || hasRecovered) await recordAuthenticationResult(database, door.id, { hasFailed });
+}
+
 /** Sends one open command. The caller has already decided that the door may open. */
 export async function sendOpenCommand(
   context: Context<'database' | 'keyring' | 'doorController' | 'logger'>,
@@ -34,10 +42,6 @@ export async function sendOpenCommand(
   const result = await context.doorController.openDoor(decryptConnection(context, door), deadline);
   if (result !== 'accepted')
     context.logger.warn({ doorId: door.id, result }, 'Open command failed');
-
-  const hasFailed = result === 'authenticationFailed';
-  const hasRecovered = result === 'accepted' && door.authenticationFailureCount > 0;
-  if (hasFailed || hasRecovered)
-    await recordAuthenticationResult(context.database, door.id, { hasFailed });
+  await trackAuthentication(context, door, result);
   return result;
 }

@@ -1,3 +1,4 @@
+import type { DeviceHealth } from '@homeward/contracts/doors';
 import { subSeconds } from 'date-fns';
 import pMap from 'p-map';
 import type { Context } from '../../context';
@@ -11,10 +12,10 @@ import {
   listControlledDoors,
   setDoorOnline,
 } from './controller-repository';
-import { decryptConnection } from './controller-service';
+import { decryptConnection, trackAuthentication } from './controller-service';
 import { buildDoorsOffline } from './messages';
 import { listDoorUserIds } from './repository';
-import { hasRejectedCredentials } from './rules';
+import { hasRejectedCredentials, isHealthy } from './rules';
 
 export const HEALTH_CHECK_INTERVAL_MS = 10_000;
 const PROBE_TIMEOUT_MS = 2_000;
@@ -23,15 +24,21 @@ const OUTAGE_REPORT_DELAY_SECONDS = 60;
 
 type HealthContext = Context<'database' | 'clock' | 'realtimeBus' | 'keyring' | 'doorController'>;
 
-/** Probes twice before giving up, because an offline door denies every open request. */
-async function probeDoor(context: HealthContext, door: ControlledDoor): Promise<boolean> {
-  if (hasRejectedCredentials(door.authenticationFailureCount)) return false;
-  const connection = decryptConnection(context, door);
-  const { checkHealth } = context.doorController;
-  return (
-    (await checkHealth(connection, AbortSignal.timeout(PROBE_TIMEOUT_MS))) ||
-    checkHealth(connection, AbortSignal.timeout(PROBE_TIMEOUT_MS))
+async function probeDoor(context: HealthContext, door: ControlledDoor): Promise<DeviceHealth> {
+  if (hasRejectedCredentials(door.authenticationFailureCount)) return 'authenticationFailed';
+  const health = await context.doorController.checkHealth(
+    decryptConnection(context, door),
+    AbortSignal.timeout(PROBE_TIMEOUT_MS),
   );
+  await trackAuthentication(context, door, health);
+  return health;
+}
+
+/** Probes twice, because an offline door denies every request. A password is tried only once. */
+async function isDoorOnline(context: HealthContext, door: ControlledDoor): Promise<boolean> {
+  const health = await probeDoor(context, door);
+  if (health === 'authenticationFailed') return false;
+  return isHealthy(health) || isHealthy(await probeDoor(context, door));
 }
 
 function reportOutages(context: HealthContext): Promise<void> {
@@ -50,7 +57,7 @@ export async function checkDoorHealth(context: HealthContext): Promise<void> {
   const changedDoorIds: string[] = [];
 
   async function updateDoorStatus(door: ControlledDoor): Promise<void> {
-    const online = await probeDoor(context, door);
+    const online = await isDoorOnline(context, door);
     if (online === door.online) return;
     await setDoorOnline(database, door.id, { online, now: clock.now() });
     changedDoorIds.push(door.id);

@@ -1,7 +1,7 @@
 import type { DoorKind } from '@homeward/contracts/doors';
 import type { ServerContext } from '@homeward/server/context';
 import { createDoor } from '@homeward/server/features/doors/service';
-import { getRelayConnection } from '../simulators/relay-simulator';
+import { SIMULATED_CONNECTIONS, type SimulatedDevice } from '../simulators/connections';
 import { insertCompound, insertDefaultDoors, insertUnit, type UnitKey } from './records';
 
 const UNIT_NAMES = ['1', '2'];
@@ -11,8 +11,6 @@ const ROOM_NUMBERS = Array.from(
   { length: FLOOR_COUNT * ROOMS_PER_FLOOR },
   (_, index) => `${Math.floor(index / ROOMS_PER_FLOOR) + 1}0${(index % ROOMS_PER_FLOOR) + 1}`,
 );
-/** Each start replaces this port with that of the door's simulator. */
-const UNASSIGNED_PORT = 1;
 
 export interface DemoCompound {
   compoundId: string;
@@ -26,6 +24,8 @@ interface CompoundPlan {
   buildingNames: string[];
   gates: Record<string, DoorKind>;
   facilityDoorNames: string[];
+  /** Every other door has an HTTP relay. */
+  devicesByDoorName?: Record<string, SimulatedDevice>;
 }
 
 export const LAUREL_PLAN: CompoundPlan = {
@@ -46,10 +46,19 @@ export const RIVERSIDE_PLAN: CompoundPlan = {
     streetAddress: '演示市滨江区望江路 66 号',
     propertyPhoneNumber: '0571-0000 6600',
     requiresFace: true,
+    matchesSnapshots: true,
   },
   buildingNames: ['1', '2', '3'],
   gates: { 正门: 'gate', 车库入口: 'vehicleGate' },
   facilityDoorNames: [],
+  devicesByDoorName: {
+    正门: 'faceTerminal',
+    车库入口: 'hikvisionBarrier',
+    '1栋1单元门': 'weigeng',
+    '1栋2单元门': 'dahua',
+    '2栋1单元门': 'faceTerminal',
+    '2栋2单元门': 'hikvisionDoor',
+  },
 };
 
 function getRequired<Value>(values: Map<string, Value>, key: string): Value {
@@ -67,7 +76,7 @@ export async function seedCompound(
   const units = new Map<string, UnitKey>();
 
   async function addDoor(name: string, kind: DoorKind): Promise<string> {
-    const connection = getRelayConnection(UNASSIGNED_PORT);
+    const connection = SIMULATED_CONNECTIONS[plan.devicesByDoorName?.[name] ?? 'httpRelay'];
     const doorId = await createDoor(context, { compoundId, name, kind, connection });
     doorIds.set(name, doorId);
     return doorId;

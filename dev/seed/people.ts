@@ -3,13 +3,9 @@ import type { ServerContext } from '@homeward/server/context';
 import { updateUser, upsertUser } from '@homeward/server/features/accounts/repository';
 import { findActorByBinding } from '@homeward/server/features/bindings/actor-service';
 import { upsertResidence } from '@homeward/server/features/compounds/repository';
-import { addFacePhoto } from '@homeward/server/features/faces/service';
-import { storePhoto } from '@homeward/server/features/photos/service';
 import { requireFound } from '@homeward/server/http/api-error';
 import type { Actor } from '@homeward/server/http/authorization';
 import { addDays, format, subDays, subMinutes } from 'date-fns';
-import sharp from 'sharp';
-import { PORTRAIT_SVG } from '../pictures/portrait';
 import { type DemoCompound, LAUREL_PLAN } from './compounds';
 import { DEMO_ACCOUNTS } from './demo-accounts';
 import { generateIdAt, insertResident, insertStaff, type ResidentOptions } from './records';
@@ -52,7 +48,7 @@ async function getActor(context: ServerContext, userId: string, bindingId: strin
   return requireFound(await findActorByBinding(context, userId, bindingId), { bindingId });
 }
 
-async function addResident(
+export async function addResident(
   context: ServerContext,
   person: Person,
   room: Room,
@@ -117,7 +113,6 @@ async function addNeighbors(context: ServerContext, laurel: DemoCompound): Promi
 async function addInactiveBindings(
   context: ServerContext,
   laurel: DemoCompound,
-  riverside: DemoCompound,
 ): Promise<void> {
   function applyMinutesAgo(minuteCount: number): DemoResidentOptions {
     return { status: 'pending', createdAt: subMinutes(new Date(), minuteCount) };
@@ -152,19 +147,6 @@ async function addInactiveBindings(
     role: 'tenant',
     endDate: getDateInDays(-3),
   });
-
-  const { userId, bindingId } = await addResident(
-    context,
-    { displayName: '江疏月', phoneNumber: '13800000023' },
-    riverside.getRoom('1-2-901'),
-    applyMinutesAgo(30),
-  );
-  const photoId = await storePhoto(
-    context,
-    userId,
-    await sharp(Buffer.from(PORTRAIT_SVG)).jpeg().toBuffer(),
-  );
-  await addFacePhoto(context, userId, { bindingId, photoId, consenter: 'self' });
 }
 
 export async function seedPeople(
@@ -173,7 +155,7 @@ export async function seedPeople(
   riverside: DemoCompound,
 ): Promise<DemoPeople> {
   const neighbors = await addNeighbors(context, laurel);
-  await addInactiveBindings(context, laurel, riverside);
+  await addInactiveBindings(context, laurel);
 
   const home = laurel.getRoom('6-2-1203');
   const owner = await addResident(context, DEMO_ACCOUNTS.owner, home);

@@ -14,6 +14,10 @@ export const MESSAGES = {
     zh: '摄像头不可用，请刷卡或输入密码',
     en: 'No camera. Swipe a card or enter a password.',
   },
+  snapshotNotice: {
+    zh: '使用本机时会抓拍人脸用于安全比对，未匹配的不保存',
+    en: 'Using this panel takes a photo for a security face check. It is kept only if it matches.',
+  },
   propertyPhone: { zh: '物业电话', en: 'Property office' },
   usePassword: { zh: '密码开门', en: 'Password' },
   callResident: { zh: '呼叫住户', en: 'Call a resident' },

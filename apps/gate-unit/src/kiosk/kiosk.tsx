@@ -1,11 +1,13 @@
 import { MAX_QR_TEXT_LENGTH } from '@homeward/contracts/access';
 import type { GateSite } from '@homeward/contracts/gate-units';
 import { createScanFilter, parseToken } from '@homeward/contracts/qr-codes';
+import { mdiFaceRecognition } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
 import { CallScreen } from '../calls/call-screen';
 import { ResidenceCall } from '../calls/residence-call';
 import { useRealtimeClient } from '../calls/use-realtime-client';
 import { MESSAGES } from '../messages';
+import { Icon } from '../ui/icon';
 import { Label } from '../ui/label';
 import { StatusOverlay } from '../ui/status-overlay';
 import { PasswordEntry } from './password-entry';
@@ -14,6 +16,7 @@ import { type KioskMode, StartScreen } from './start-screen';
 import { useCamera } from './use-camera';
 import { useCardReader } from './use-card-reader';
 import { useScan } from './use-scan';
+import { useSnapshotMatching } from './use-snapshot-matching';
 import { Viewfinder } from './viewfinder';
 
 export function Kiosk({ site, isOffline }: { site: GateSite; isOffline: boolean }): ReactElement {
@@ -25,6 +28,8 @@ export function Kiosk({ site, isOffline }: { site: GateSite; isOffline: boolean 
     setMode('scanner');
   }
   const scan = useScan(showScanner);
+  // Only a person who uses the gate unit triggers a snapshot, never a passer-by.
+  useSnapshotMatching(camera, site.matchesSnapshots && (scan.isBusy || mode !== 'scanner'));
   const callProps = { camera, realtimeClient: useRealtimeClient(), onClose: showScanner };
   // A USB QR scanner types like a card reader.
   useCardReader((text) =>
@@ -55,6 +60,12 @@ export function Kiosk({ site, isOffline }: { site: GateSite; isOffline: boolean 
         <StartScreen onSelect={setMode}>
           <Viewfinder camera={camera} onDecode={handleDecode} />
         </StartScreen>
+      )}
+      {site.matchesSnapshots && (
+        <p role="note" className="notice">
+          <Icon path={mdiFaceRecognition} />
+          <Label text={MESSAGES.snapshotNotice} />
+        </p>
       )}
       <footer>
         {MESSAGES.propertyPhone.zh} {MESSAGES.propertyPhone.en}{' '}

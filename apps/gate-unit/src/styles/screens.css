@@ -11,6 +11,20 @@
   text-align: center;
 }
 
+.notice {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 0.7rem;
+  font-size: 0.95rem;
+  font-weight: 600;
+}
+
+.notice > .icon {
+  flex: none;
+  font-size: 1.3rem;
+}
+
 .site-header {
   display: flex;
   justify-content: space-between;

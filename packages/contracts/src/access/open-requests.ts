@@ -45,6 +45,14 @@ export const gateScanSchema = z.object({
 });
 export type Credential = z.infer<typeof gateScanSchema>['credential'];
 
+/** Only a face terminal can claim a face. Without `userNumber`, it did not recognize the person. */
+export interface FaceCredential {
+  kind: 'face';
+  userNumber: string | undefined;
+}
+
+export type TerminalCredential = Exclude<Credential, PasswordCredential> | FaceCredential;
+
 /** A guard's phone is not a card reader. */
 export const guardScanSchema = z.object({
   requestId: requestIdSchema,

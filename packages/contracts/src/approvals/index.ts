@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { bindingRoleSchema, memberPermissionsSchema } from '../bindings';
 import { calendarDateSchema, createParagraphSchema, idSchema, timestampSchema } from '../common';
 import { addressSchema } from '../compounds';
+import { blockListMatchSchema } from '../person-lists';
 
 export const MAX_REJECTION_REASON_LENGTH = 200;
 
@@ -16,6 +17,7 @@ export const applicationSchema = z.object({
   isPhoneNumberOnRoster: z.boolean(),
   residenceHasOwner: z.boolean(),
   hasFacePhoto: z.boolean(),
+  blockListMatch: blockListMatchSchema.nullable(),
   needsInPersonVerification: z.boolean(),
   createdAt: timestampSchema,
 });

@@ -42,6 +42,8 @@ export const bindingSchema = memberPermissionsSchema.extend({
   rejectionReason: z.string().nullable(),
   favoriteDoorId: idSchema.nullable(),
   hasFacePhoto: z.boolean(),
+  /** True when one of the binding's doors has a face terminal. */
+  hasFaceTerminal: z.boolean(),
   createdAt: timestampSchema,
   reviewedAt: timestampSchema.nullable(),
 });

@@ -37,6 +37,8 @@ export const gateSiteSchema = z.object({
   propertyPhoneNumber: z.string(),
   doorName: z.string(),
   isDoorOnline: z.boolean(),
+  /** While it is true, the gate unit shows a notice and sends snapshots. */
+  matchesSnapshots: z.boolean(),
   /** The units that have this door by default, or all of them if none does. */
   buildings: z.array(buildingSchema),
   /** The characters other than digits that the compound's room numbers contain. */

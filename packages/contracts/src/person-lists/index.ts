@@ -34,6 +34,7 @@ export type PersonEntry = z.input<typeof personEntrySchema>;
 export const personEntryDetailSchema = personEntrySchema.extend({
   phoneNumber: z.string().nullable(),
   cardLastFourCharacters: z.string().nullable(),
+  photoId: idSchema.nullable(),
   startDate: calendarDateSchema.nullable(),
   doors: z.array(z.object({ id: idSchema, name: z.string() })),
   /** The page with the QR code of an allowed person who has no card. */
@@ -43,18 +44,33 @@ export const personEntryDetailSchema = personEntrySchema.extend({
 });
 export type PersonEntryDetail = z.input<typeof personEntryDetailSchema>;
 
+/** The block-list entry whose photo a face resembles. */
+export const blockListMatchSchema = z.object({
+  entryId: idSchema,
+  photoId: idSchema,
+  name: z.string(),
+  note: z.string(),
+});
+export type BlockListMatch = z.infer<typeof blockListMatchSchema>;
+
 export const personFieldsSchema = z.object({
   name: personNameSchema,
   note: createParagraphSchema(MAX_PERSON_NOTE_LENGTH),
   phoneNumber: phoneNumberSchema.optional(),
   cardNumber: cardNumberSchema.optional(),
+  /** A photo neither opens nor locks a door. On the block list, a match alerts staff. */
+  photoId: idSchema.optional(),
 });
 
-/** A name alone matches nobody. */
-export const identifierCheck = z.refine<{ phoneNumber?: string; cardNumber?: string }>(
-  ({ phoneNumber, cardNumber }) => phoneNumber !== undefined || cardNumber !== undefined,
-  { ...reportAs('identifierRequired'), path: ['phoneNumber'] },
-);
+/** A name alone matches nobody. A form holds its photo differently, so it supplies `hasPhoto`. */
+export function createIdentifierCheck<Entry extends { phoneNumber?: string; cardNumber?: string }>(
+  hasPhoto: (entry: Entry) => boolean,
+): z.core.$ZodCheck<Entry> {
+  return z.refine<Entry>(
+    (entry) => entry.phoneNumber !== undefined || entry.cardNumber !== undefined || hasPhoto(entry),
+    { ...reportAs('identifierRequired'), path: ['phoneNumber'] },
+  );
+}
 
 export const dateOrderCheck = z.refine<{ startDate: string; endDate: string }>(
   ({ startDate, endDate }) => startDate <= endDate,
@@ -66,7 +82,7 @@ export const dateOrderCheck = z.refine<{ startDate: string; endDate: string }>(
 
 export const blockEntrySchema = personFieldsSchema
   .extend({ endDate: calendarDateSchema.optional() })
-  .check(identifierCheck);
+  .check(createIdentifierCheck(({ photoId }) => photoId !== undefined));
 export type BlockEntry = z.output<typeof blockEntrySchema>;
 
 export const allowanceSchema = z.object({
@@ -75,7 +91,7 @@ export const allowanceSchema = z.object({
   doorIds: requiredDoorIdsSchema,
 });
 
-/** In an update, an absent `cardNumber` keeps the current credential. */
+/** In an update, an absent `cardNumber` keeps the card, and an absent `photoId` deletes the photo. */
 export const allowEntrySchema = personFieldsSchema
   .extend(allowanceSchema.shape)
   .check(dateOrderCheck);

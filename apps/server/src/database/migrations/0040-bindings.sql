@@ -70,12 +70,3 @@ join bindings on bindings.id = granted.binding_id
 join binding_doors as grantor
   on grantor.binding_id = coalesce(bindings.owner_binding_id, bindings.id)
   and grantor.door_id = granted.door_id;
-
-create type face_consenter as enum ('self', 'guardian');
-
-create table face_photos (
-  binding_id uuid primary key references bindings,
-  photo_id uuid not null unique references photos,
-  consenter face_consenter not null,
-  consented_at timestamptz not null
-);

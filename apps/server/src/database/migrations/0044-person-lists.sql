@@ -10,6 +10,7 @@ create table person_entries (
   phone_number text,
   card_hash bytea,
   card_last_four_characters text,
+  photo_id uuid unique references photos,
   start_date date,
   starts_at timestamptz,
   end_date date,

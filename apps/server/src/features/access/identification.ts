@@ -1,8 +1,9 @@
-import type { Credential, OpenMethod, PasswordCredential } from '@homeward/contracts/access';
+import type { Credential, FaceCredential, OpenMethod, PasswordCredential } from '@homeward/contracts/access';
 import { parseToken, TOKEN_KINDS, type TokenSubject } from '@homeward/contracts/qr-codes';
 import type { Context } from '../../context';
 import { hashCardNumber } from '../cards/card-numbers';
 import type { ControlledDoor } from '../doors/controller-repository';
+import { findApprovedFace } from '../faces/repository';
 import { getHealthCode } from '../health-codes/service';
 import { verifyPassword } from '../passwords/attempt-service';
 import { isRotatingTokenValid, isStaticTokenValid } from '../qr-codes/tokens';
@@ -111,11 +112,24 @@ async function identifyByCard(
   };
 }
 
+async function identifyByFace(
+  context: IdentificationContext,
+  reader: Reader,
+  { userNumber }: FaceCredential,
+): Promise<Identification> {
+  const { database } = context;
+  const face = userNumber ? await findApprovedFace(database, userNumber) : undefined;
+  return {
+    method: 'face',
+    holder: face && (await findBindingHolder(database, getScope(context, reader), face.bindingId)),
+  };
+}
+
 /** Verifies a credential and finds its holder. `evaluateAccess` then decides. */
 export function identifyCredential(
   context: IdentificationContext,
   reader: Reader,
-  credential: Credential,
+  credential: Credential | FaceCredential,
 ): Promise<Identification> {
   switch (credential.kind) {
     case 'qr':
@@ -124,5 +138,7 @@ export function identifyCredential(
       return identifyByPassword(context, reader, credential);
     case 'card':
       return identifyByCard(context, reader, credential.cardNumber);
+    case 'face':
+      return identifyByFace(context, reader, credential);
   }
 }

@@ -1,17 +1,19 @@
 import type { DenialReason, OpenResult } from '@homeward/contracts/access';
-import { type Insertable, type Selectable, sql } from 'kysely';
+import { type InsertObject, type Selectable, sql } from 'kysely';
 import type { Database } from '../../database/database';
-import type { OpenEvents } from '../../database/schema.generated';
+import type { DB, OpenEvents } from '../../database/schema.generated';
 
 export interface RequestKey {
   requesterId: string;
   requestId: string;
 }
 
+type NewOpenEvent = InsertObject<DB, 'openEvents'>;
+
 /** Returns undefined when the requester has already used `requestId`. */
 export function insertOpenEvent(
   database: Database,
-  event: Insertable<OpenEvents>,
+  event: NewOpenEvent,
 ): Promise<{ id: string } | undefined> {
   return database
     .insertInto('openEvents')
@@ -19,6 +21,11 @@ export function insertOpenEvent(
     .onConflict((conflict) => conflict.columns(['requesterId', 'requestId']).doNothing())
     .returning('id')
     .executeTakeFirst();
+}
+
+/** Lists sort by ID, so an event that is reported late gets the ID of its own time. */
+export async function insertPastOpenEvent(database: Database, event: NewOpenEvent): Promise<void> {
+  await insertOpenEvent(database, { ...event, id: sql`generate_id(${event.occurredAt})` });
 }
 
 export async function updateOpenResult(

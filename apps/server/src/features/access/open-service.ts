@@ -11,6 +11,7 @@ import type { OpenDeadline } from './deadline';
 import {
   getEventOfRequest,
   insertOpenEvent,
+  insertPastOpenEvent,
   type RequestKey,
   timeOutPendingEvents,
   updateOpenResult,
@@ -25,6 +26,7 @@ type CommandOutcome = 'ok' | 'failed' | 'timeout';
 const COMMAND_OUTCOMES: Record<DoorCommandResult, CommandOutcome> = {
   accepted: 'ok',
   rejected: 'failed',
+  unsupported: 'failed',
   authenticationFailed: 'failed',
   unreachable: 'failed',
   timeout: 'timeout',
@@ -35,11 +37,18 @@ export type OpenContext = Context<'database' | 'clock' | 'keyring' | 'doorContro
 export type OpenOutcome =
   { result: CommandOutcome } | { result: 'denied'; denialReason: DenialReason };
 
-interface OpenAttempt extends AccessRequest, RequestKey {
+interface Attempt extends AccessRequest, RequestKey {
   door: ControlledDoor;
   method: OpenMethod;
-  deadline: OpenDeadline;
 }
+
+interface OpenAttempt extends Attempt {
+  deadline: OpenDeadline;
+  /** True for a face terminal, which opens its own lock when the response allows it. */
+  isOpenedByReader?: boolean;
+}
+
+type HolderColumns = Record<'bindingId' | 'passId' | 'hostBindingId' | 'personEntryId', string | null>;
 
 /** Answers a repeated request. Its first copy can still be in progress on another instance. */
 async function waitForFirstOutcome(
@@ -63,7 +72,7 @@ async function waitForFirstOutcome(
 
 function getHolderColumns(
   holder: Holder | undefined,
-): Record<'bindingId' | 'passId' | 'hostBindingId' | 'personEntryId', string | null> {
+): HolderColumns {
   return {
     bindingId: holder?.kind === 'binding' ? holder.id : null,
     passId: holder?.kind === 'visitorPass' ? holder.id : null,
@@ -72,18 +81,30 @@ function getHolderColumns(
   };
 }
 
+function getAttemptColumns({ door, holder, method, requesterId, requestId }: Attempt): HolderColumns & RequestKey & { compoundId: string; doorId: string; method: OpenMethod } {
+  const { id: doorId, compoundId } = door;
+  return { ...getHolderColumns(holder), compoundId, doorId, method, requesterId, requestId };
+}
+
+async function releaseLock(
+  context: OpenContext,
+  { door, deadline, isOpenedByReader }: OpenAttempt,
+): Promise<CommandOutcome> {
+  if (!deadline.isClientWaiting()) return 'failed';
+  if (isOpenedByReader) return 'ok';
+  return COMMAND_OUTCOMES[await sendOpenCommand(context, door, deadline.signal)];
+}
+
 /** Reserves a visitor's entry first, and returns it if the door certainly did not open. */
 async function admitHolder(
   context: OpenContext,
-  { door, holder, deadline }: OpenAttempt,
+  attempt: OpenAttempt,
 ): Promise<OpenOutcome> {
-  const { passId } = getHolderColumns(holder);
+  const { passId } = getHolderColumns(attempt.holder);
   if (passId && !(await reserveEntry(context.database, passId)))
     return { result: 'denied', denialReason: 'passLimitReached' };
 
-  const result = deadline.isClientWaiting()
-    ? COMMAND_OUTCOMES[await sendOpenCommand(context, door, deadline.signal)]
-    : 'failed';
+  const result = await releaseLock(context, attempt);
   if (passId && result === 'failed') await releaseEntry(context.database, passId);
   return { result };
 }
@@ -93,17 +114,11 @@ async function admitHolder(
  * request that inserted the event sends a command, and nothing sends it again.
  */
 export async function openDoor(context: OpenContext, attempt: OpenAttempt): Promise<OpenOutcome> {
-  const { door, holder } = attempt;
   const occurredAt = context.clock.now();
   const denialReason = evaluateAccess(attempt, occurredAt);
 
   const event = await insertOpenEvent(context.database, {
-    compoundId: door.compoundId,
-    doorId: door.id,
-    ...getHolderColumns(holder),
-    requesterId: attempt.requesterId,
-    requestId: attempt.requestId,
-    method: attempt.method,
+    ...getAttemptColumns(attempt),
     result: denialReason ? 'denied' : 'pending',
     denialReason,
     occurredAt,
@@ -114,6 +129,18 @@ export async function openDoor(context: OpenContext, attempt: OpenAttempt): Prom
   const outcome = await admitHolder(context, attempt);
   await updateOpenResult(context.database, event.id, outcome);
   return outcome;
+}
+
+/** Logs what a reader did while it could not reach the server. It opens nothing. */
+export function logOfflineAttempt(
+  { database }: Context<'database'>,
+  attempt: Attempt & { occurredAt: Date; hasOpened: boolean },
+): Promise<void> {
+  const outcome: OpenOutcome = attempt.hasOpened
+    ? { result: 'ok' }
+    : { result: 'denied', denialReason: 'doorOffline' };
+  const { occurredAt } = attempt;
+  return insertPastOpenEvent(database, { ...getAttemptColumns(attempt), ...outcome, occurredAt });
 }
 
 /** Closes the events of requests whose server instance died before it recorded a result. */

@@ -7,8 +7,10 @@ import { ROW_COUNT } from '../../database/expressions';
 import { fetchPage } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { BINDING_ADDRESS, BINDING_HAS_FACE_PHOTO } from '../bindings/columns';
+import { PENDING_FACE_EMBEDDING } from '../faces/columns';
+import type { UnmatchedRow } from '../person-lists/face-match-service';
 
-type ApplicationRow = z.output<typeof applicationSchema>;
+type ApplicationRow = UnmatchedRow<z.output<typeof applicationSchema>>;
 
 const ROSTER_RESIDENCE_ID = sql`(
   select id from residences
@@ -31,6 +33,7 @@ function selectApplications(
       'users.phoneNumber',
       BINDING_ADDRESS.as('address'),
       BINDING_HAS_FACE_PHOTO.as('hasFacePhoto'),
+      PENDING_FACE_EMBEDDING.as('encryptedEmbedding'),
       sql<boolean>`compounds.requires_face and not ${BINDING_HAS_FACE_PHOTO}`.as(
         'needsInPersonVerification',
       ),

@@ -7,6 +7,7 @@ import { requireFound } from '../../http/api-error';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
 import { NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
+import { addBlockListMatch, addBlockListMatches } from '../person-lists/face-match-service';
 import { countApplications, findApplication, listApplications } from './repository';
 import { approveApplication, rejectApplication, viewApplicantFacePhoto } from './service';
 
@@ -24,7 +25,10 @@ export function registerApprovalRoutes(api: Api, context: ServerContext): void {
         response: { 200: createPageSchema(applicationSchema) },
       },
     },
-    (request) => listApplications(context.database, request.params.compoundId, request.query),
+    async ({ params: { compoundId }, query }) => {
+      const applications = await listApplications(context.database, compoundId, query);
+      return addBlockListMatches(context, compoundId, applications);
+    },
   );
 
   api.get(
@@ -36,8 +40,10 @@ export function registerApprovalRoutes(api: Api, context: ServerContext): void {
   api.get(
     '/compounds/:compoundId/applications/:bindingId',
     { config, schema: { params, response: { 200: applicationSchema } } },
-    async (request) =>
-      requireFound(await findApplication(context.database, request.params), request.params),
+    async ({ params: key }) => {
+      const application = requireFound(await findApplication(context.database, key), key);
+      return addBlockListMatch(context, key.compoundId, application);
+    },
   );
 
   api.get(

@@ -19,7 +19,7 @@ import {
   requireLockedBinding,
 } from '../bindings/service';
 import { upsertResidence } from '../compounds/repository';
-import { deleteFacePhoto, readFacePhoto } from '../faces/service';
+import { approveFacePhoto, deleteFacePhoto, readFacePhoto } from '../faces/service';
 import { notifyUsers } from '../notifications/service';
 import { findApplication } from './repository';
 
@@ -49,6 +49,7 @@ export function approveApplication(
       reviewedAt: clock.now(),
     });
     await grantDefaultDoors(database, binding);
+    await approveFacePhoto(transaction, bindingId);
     if (binding.role === 'owner') await linkUnownedTenants(database, residenceId, bindingId);
 
     await notifyUsers(transaction, [binding.userId], buildBindingApproved(binding));

@@ -1,16 +1,16 @@
 import type { bindingApplicationSchema } from '@homeward/contracts/bindings';
 import type { z } from 'zod';
-import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/api-error';
 import { findCompoundOfUnit } from '../compounds/repository';
+import { checkEnrollmentPhoto, type RecognitionContext } from '../faces/recognition-service';
 import { addFacePhoto } from '../faces/service';
 import { notifyUsers } from '../notifications/service';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service';
 import { listStaffUserIds } from './actor-repository';
 import { buildApplicationSubmitted } from './messages';
 import { insertBinding, removeRejectedBindings } from './repository';
-import { type BindingContext, publishBindingChanged, requireLockedBinding } from './service';
+import { publishBindingChanged, requireLockedBinding } from './service';
 import { hoursToMilliseconds } from 'date-fns';
 
 const APPLICATION_LIMIT: RateLimit = {
@@ -22,7 +22,7 @@ const APPLICATION_LIMIT: RateLimit = {
 
 /** Creates a pending binding, which replaces the user's rejected ones in that compound. */
 export async function submitApplication(
-  context: BindingContext & Context<'keyring'>,
+  context: RecognitionContext,
   userId: string,
   { faceVerification, ...room }: z.output<typeof bindingApplicationSchema>,
 ): Promise<{ id: string }> {
@@ -34,6 +34,9 @@ export async function submitApplication(
       `Compound ${compound.id} requires faceVerification`,
     );
   }
+  const facePhoto =
+    compound.requiresFace && faceVerification?.method === 'photo' ? faceVerification : undefined;
+  if (facePhoto) await checkEnrollmentPhoto(context, userId, facePhoto.photoId);
 
   return runTransaction(context, async (transaction) => {
     const { database, clock } = transaction;
@@ -55,8 +58,8 @@ export async function submitApplication(
     }
 
     const bindingId = inserted.id;
-    if (compound.requiresFace && faceVerification?.method === 'photo') {
-      const { photoId, consenter } = faceVerification;
+    if (facePhoto) {
+      const { photoId, consenter } = facePhoto;
       await addFacePhoto(transaction, userId, { bindingId, photoId, consenter });
     }
 

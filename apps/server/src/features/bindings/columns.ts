@@ -26,5 +26,10 @@ export const BINDING_STAFF_NAME = sql<
 >`coalesce(users.display_name, bindings.member_name)`;
 
 export const BINDING_HAS_FACE_PHOTO = sql<boolean>`exists (
-  select from face_photos where face_photos.binding_id = bindings.id
+  select from face_photos where face_photos.binding_id = bindings.id and photo_id is not null
+)`;
+
+export const BINDING_HAS_FACE_TERMINAL = sql<boolean>`exists (
+  select from effective_binding_doors as granted join face_terminals using (door_id)
+  where granted.binding_id = bindings.id
 )`;

@@ -5,7 +5,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { z } from 'zod';
 import type { Database } from '../../database/database';
 import type { Bindings } from '../../database/schema.generated';
-import { BINDING_ADDRESS, BINDING_HAS_FACE_PHOTO } from './columns';
+import { BINDING_ADDRESS, BINDING_HAS_FACE_PHOTO, BINDING_HAS_FACE_TERMINAL } from './columns';
 import type { BindingLifetime } from './rules';
 
 type UserBindingRow = Omit<z.output<typeof bindingSchema>, 'status'> & BindingLifetime;
@@ -47,6 +47,7 @@ export function listUserBindings(database: Database, userId: string): Promise<Us
       'reviewedAt',
       BINDING_ADDRESS.as('address'),
       BINDING_HAS_FACE_PHOTO.as('hasFacePhoto'),
+      BINDING_HAS_FACE_TERMINAL.as('hasFaceTerminal'),
       jsonBuildObject({
         id: eb.ref('compounds.id'),
         name: eb.ref('compounds.name'),

@@ -19,6 +19,7 @@ import { listStaffUserIds } from '../bindings/actor-repository';
 import { findCompoundDetail, getCompoundProfile } from '../compounds/repository';
 import { findControlledDoor } from '../doors/controller-repository';
 import { requireCompoundDoors } from '../doors/service';
+import { getSnapshotMatching } from '../face-alerts/setting-repository';
 import { consumeRateLimit, type RateLimit, refundRateLimit } from '../rate-limits/service';
 import {
   deleteExpiredPairingCodes,
@@ -168,6 +169,7 @@ export async function getGateSite(
 
   return {
     ...compound,
+    ...(await getSnapshotMatching(database, compoundId)),
     compoundName: compound.name,
     doorName: door.name,
     isDoorOnline: door.online,

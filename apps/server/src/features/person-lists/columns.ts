@@ -1,10 +1,14 @@
 import { type RawBuilder, sql } from 'kysely';
 
+/** For a query that has the table `person_entries` in scope under the alias `block`. */
+export function isActiveBlock(now: Date): RawBuilder<boolean> {
+  return sql`block.list = 'block' and not block.is_removed
+    and (block.ends_at is null or block.ends_at > ${now})`;
+}
+
 function existsActiveBlock(condition: RawBuilder<unknown>, now: Date): RawBuilder<boolean> {
   return sql`exists (
-    select from person_entries as block
-    where ${condition} and block.list = 'block' and not block.is_removed
-      and (block.ends_at is null or block.ends_at > ${now})
+    select from person_entries as block where ${condition} and ${isActiveBlock(now)}
   )`;
 }
 

@@ -97,6 +97,7 @@ export function findEntryRow(
       'compoundId',
       'personEntries.phoneNumber',
       'cardLastFourCharacters',
+      'photoId',
       'startDate',
       'createdAt',
       'users.displayName as authorName',

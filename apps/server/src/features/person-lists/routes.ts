@@ -1,4 +1,4 @@
-import { createPageSchema } from '@homeward/contracts/common';
+import { createPageSchema, idSchema } from '@homeward/contracts/common';
 import { compoundParamsSchema } from '@homeward/contracts/compounds';
 import {
   allowEntrySchema,
@@ -11,7 +11,8 @@ import {
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
+import { viewEntryPhoto } from './photo-service';
 import { getEntry, listEntries } from './query-service';
 import { blockPerson, removeEntry, saveAllowEntry } from './service';
 
@@ -39,6 +40,17 @@ export function registerPersonListRoutes(api: Api, context: ServerContext): void
       schema: { params: personEntryParamsSchema, response: { 200: personEntryDetailSchema } },
     },
     ({ params }) => getEntry(context, params),
+  );
+
+  api.get(
+    '/compounds/:compoundId/person-entries/:entryId/photos/:photoId',
+    {
+      // Approvals shows the photo beside that of a resident who resembles it.
+      config: { access: ['guard', 'customerService'] },
+      schema: { params: personEntryParamsSchema.extend({ photoId: idSchema }) },
+    },
+    async (request, reply) =>
+      sendJpeg(reply, await viewEntryPhoto(context, getActor(request), request.params)),
   );
 
   api.delete(

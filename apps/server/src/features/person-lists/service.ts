@@ -12,6 +12,8 @@ import { listCardUses } from '../cards/repository';
 import { getEndsAt, getStartsAt } from '../compounds/calendar';
 import { getCompoundProfile } from '../compounds/repository';
 import { requireCompoundDoors } from '../doors/service';
+import { checkBlockListPhoto, type RecognitionContext } from '../faces/recognition-service';
+import { setEntryPhoto } from './photo-service';
 import { insertEntry, replaceEntryDoors, updateEntry } from './repository';
 
 type PersonListContext = Context<'database' | 'clock' | 'keyring' | 'realtimeBus'>;
@@ -43,12 +45,13 @@ async function recordChange(
 }
 
 /** A block by card also stores its holder's phone number, so that it covers the holder's other methods. */
-export function blockPerson(
-  context: PersonListContext,
+export async function blockPerson(
+  context: RecognitionContext,
   staff: Actor,
-  { cardNumber, ...entry }: BlockEntry,
+  { cardNumber, photoId, ...entry }: BlockEntry,
 ): Promise<{ id: string }> {
   const { compoundId } = staff;
+  if (photoId) await checkBlockListPhoto(context, staff.userId, photoId);
   const now = context.clock.now();
   const card = buildCardColumns(context, compoundId, cardNumber);
 
@@ -66,6 +69,7 @@ export function blockPerson(
       authorUserId: staff.userId,
       createdAt: now,
     });
+    await setEntryPhoto(transaction, staff, inserted.id, photoId ?? null);
     await recordChange(transaction, staff, 'personBlocked', inserted.id);
     return inserted;
   });
@@ -75,7 +79,7 @@ export function blockPerson(
 export function saveAllowEntry(
   context: PersonListContext,
   staff: Actor,
-  { cardNumber, doorIds, phoneNumber, ...entry }: AllowEntry,
+  { cardNumber, doorIds, phoneNumber, photoId, ...entry }: AllowEntry,
   entryId?: string,
 ): Promise<{ id: string }> {
   const { compoundId } = staff;
@@ -105,6 +109,7 @@ export function saveAllowEntry(
         });
 
     await replaceEntryDoors(database, { compoundId, entryId: saved.id }, doorIds);
+    await setEntryPhoto(transaction, staff, saved.id, photoId ?? null);
     await recordChange(
       transaction,
       staff,
@@ -123,6 +128,7 @@ export function removeEntry(
   const filter = { id: entryId, compoundId: staff.compoundId };
   return runTransaction(context, async (transaction) => {
     requireFound(await updateEntry(transaction.database, filter, { isRemoved: true }), filter);
+    await setEntryPhoto(transaction, staff, entryId, null);
     await recordChange(transaction, staff, 'personEntryRemoved', entryId);
   });
 }

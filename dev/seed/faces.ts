@@ -53,9 +53,15 @@ async function seedResidentFace({ context, riverside }: Demo, face: DemoFace): P
     context,
     face,
     riverside.getRoom(face.address),
-    face.stage === 'application' ? { status: 'pending', createdAt: subMinutes(new Date(), 30) } : {},
+    face.stage === 'application'
+      ? { status: 'pending', createdAt: subMinutes(new Date(), 30) }
+      : {},
   );
-  const photoId = await storePhoto(context, userId, await renderJpeg(drawPortrait(face.appearance)));
+  const photoId = await storePhoto(
+    context,
+    userId,
+    await renderJpeg(drawPortrait(face.appearance)),
+  );
   await checkEnrollmentPhoto(context, userId, photoId);
   await addFacePhoto(context, userId, { bindingId, photoId, consenter: 'self' });
   if (face.stage === 'approved') await approveFacePhoto(context, bindingId);

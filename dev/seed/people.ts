@@ -110,10 +110,7 @@ async function addNeighbors(context: ServerContext, laurel: DemoCompound): Promi
   return neighbors;
 }
 
-async function addInactiveBindings(
-  context: ServerContext,
-  laurel: DemoCompound,
-): Promise<void> {
+async function addInactiveBindings(context: ServerContext, laurel: DemoCompound): Promise<void> {
   function applyMinutesAgo(minuteCount: number): DemoResidentOptions {
     return { status: 'pending', createdAt: subMinutes(new Date(), minuteCount) };
   }

@@ -50,7 +50,10 @@ export class FaceTerminalSimulator extends HikvisionSimulator {
     const body = new FormData();
     body.append('event_log', JSON.stringify(event));
     body.append('Picture', new Blob(['picture'], { type: 'image/jpeg' }), 'picture.jpg');
-    const response = await fetch(`http://${LOOPBACK_HOST}:${port}${path}`, { method: 'POST', body });
+    const response = await fetch(`http://${LOOPBACK_HOST}:${port}${path}`, {
+      method: 'POST',
+      body,
+    });
 
     const decision = decisionSchema.safeParse(await response.json()).data?.RemoteCheck;
     if (decision?.checkResult === 'success') this.releaseLock();
@@ -70,7 +73,9 @@ export class FaceTerminalSimulator extends HikvisionSimulator {
         this.receiversXml = body.toString();
         return sendXmlStatus(response, 'ok');
       case 'GET /ISAPI/AccessControl/AcsCfg?format=json':
-        return sendJsonReply(response, { AcsCfg: { ...this.accessSettings, ...this.fixedSettings } });
+        return sendJsonReply(response, {
+          AcsCfg: { ...this.accessSettings, ...this.fixedSettings },
+        });
       case 'PUT /ISAPI/AccessControl/AcsCfg?format=json':
         return sendJsonReply(response, this.storeSettings(body));
       case 'POST /ISAPI/AccessControl/UserInfo/Record?format=json':

@@ -41,7 +41,7 @@ test('staff see the face photo that an applicant took', async ({ openPhone, back
   await resident.tapButton('bindings.application.submit');
   await admin.tapButton('New application');
 
-  await expect(admin.page.getByRole('img', { name: 'Face photo' })).toHaveJSProperty(
+  await expect(admin.page.getByRole('img', { name: 'Submitted photo' })).toHaveJSProperty(
     'naturalWidth',
     600,
   );

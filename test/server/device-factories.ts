@@ -11,7 +11,12 @@ export async function createDeviceDoor(compound: TestCompound, device: Simulated
   const { server, compoundId } = compound;
   const simulator = await startSimulator(device);
   const { connection } = simulator;
-  const id = await createDoor(server.context, { compoundId, name: '正门', kind: 'gate', connection });
+  const id = await createDoor(server.context, {
+    compoundId,
+    name: '正门',
+    kind: 'gate',
+    connection,
+  });
   await insertDefaultDoors(server.context, compound, [id]);
 
   server.addCleanup(async () => {

@@ -16,7 +16,10 @@ export async function getFaceEnrollment(resident) {
 
 export async function submitFacePhoto(resident, color?: string) {
   const photoId = await uploadPortrait(resident, color);
-  const response = await resident.put(`${resident.path}/face-photo`, { photoId, consenter: 'self' });
+  const response = await resident.put(`${resident.path}/face-photo`, {
+    photoId,
+    consenter: 'self',
+  });
   const { photos } = await getFaceEnrollment(resident);
   return { id: photos[0]?.id, photoId, response };
 }

@@ -13,7 +13,10 @@ function openDoor(overrides = {}, deadline = AbortSignal.timeout(1500)) {
 }
 
 function checkHealth(overrides = {}) {
-  return controller.checkHealth({ ...simulator.connection, ...overrides }, AbortSignal.timeout(1500));
+  return controller.checkHealth(
+    { ...simulator.connection, ...overrides },
+    AbortSignal.timeout(1500),
+  );
 }
 
 describe.each(Object.keys(SIMULATED_CONNECTIONS))('%s', (device) => {

@@ -12,7 +12,7 @@ const NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
 type WorkerPool = Piscina<Uint8Array, DetectedFace[]>;
 
 function createWorkerPool(): WorkerPool {
-  return new Piscina({
+  const workerPool: WorkerPool = new Piscina({
     filename: new URL('./face-api-worker-entry.js', import.meta.url).href,
     // The entry loads TypeScript itself, whichever loader the main thread uses.
     execArgv: [],
@@ -22,6 +22,9 @@ function createWorkerPool(): WorkerPool {
     idleTimeout: IDLE_TIMEOUT_MS,
     niceIncrement: NICE_INCREMENT,
   });
+  // A thread that fails between photos emits this event. Without a listener, it ends the process.
+  workerPool.on('error', (error: Error) => process.emitWarning(error));
+  return workerPool;
 }
 
 /** Runs the model in one worker thread, which starts on first use. */

@@ -10,6 +10,7 @@ import type { DetectedFace } from '../ports/face-recognizer';
 /** The detector misses some close faces at the first size, and distant ones at the second. */
 const DETECTOR_INPUT_SIZES = [416, 224];
 const CHANNEL_COUNT = 3;
+const HIGHLIGHT_QUANTILE = 0.9;
 
 interface RgbImage {
   pixels: Buffer;
@@ -59,13 +60,14 @@ function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
 }
 
-/** Samples the landmarks, so that the background does not count. */
+/** Samples the landmarks, so that the background does not count. Brows and eyes are always dark. */
 function measureBrightness({ pixels, width, height }: RgbImage, points: faceApi.Point[]): number {
   const channelValues = points
     .filter(({ x, y }) => x >= 0 && x < width && y >= 0 && y < height)
     .map(({ x, y }) => (Math.floor(y) * width + Math.floor(x)) * CHANNEL_COUNT)
     .flatMap((offset) => [...pixels.subarray(offset, offset + CHANNEL_COUNT)]);
-  return getMean(channelValues);
+  channelValues.sort((first, second) => first - second);
+  return channelValues[Math.floor(channelValues.length * HIGHLIGHT_QUANTILE)] ?? 0;
 }
 
 function getCenter(points: faceApi.Point[]): { x: number; y: number } {

@@ -175,7 +175,11 @@ async function hasFace(connection: IsapiConnection, userNumber: string): Promise
   const path = '/ISAPI/Intelligent/FDLib/FDSearch?format=json';
   const search = { ...FACE_LIBRARY, FPID: userNumber, searchResultPosition: 0, maxResults: 1 };
   const body = toJsonBody(search);
-  const reply = await sendIsapiRequest(connection, { method: 'POST', path, body }, matchCountSchema);
+  const reply = await sendIsapiRequest(
+    connection,
+    { method: 'POST', path, body },
+    matchCountSchema,
+  );
   return reply.totalMatches > 0;
 }
 

@@ -85,7 +85,12 @@ describe('parseEvent', () => {
   });
 
   it('returns a safe serial number and user number, whatever a field holds', () => {
-    const fieldNames = fc.constantFrom('serialNo', 'employeeNoString', 'IDCardInfo', 'subEventType');
+    const fieldNames = fc.constantFrom(
+      'serialNo',
+      'employeeNoString',
+      'IDCardInfo',
+      'subEventType',
+    );
     const values = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' }));
 
     fc.assert(

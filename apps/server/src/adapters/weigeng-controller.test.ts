@@ -47,7 +47,10 @@ describe('on the wire', () => {
   it('accepts the test vector of a status reply', async () => {
     const exchange = await answerRequest(weigengController.checkHealth, [STATUS_VECTOR]);
 
-    expect(exchange).toEqual({ request: parsePacket('17 20 00 00 78 37 2a 18'), result: 'accepted' });
+    expect(exchange).toEqual({
+      request: parsePacket('17 20 00 00 78 37 2a 18'),
+      result: 'accepted',
+    });
   });
 
   it('ignores a reply from another sender', async () => {

@@ -4,7 +4,7 @@ export interface DetectedFace {
   widthPixels: number;
   /** The face's width divided by the photo's shorter edge. */
   widthFraction: number;
-  /** The face's mean luminance, from 0 to 255. */
+  /** The level of the face's lightest parts, from 0 to 255. */
   brightness: number;
   /** The angle between the line through the eyes and the horizontal. */
   rollDegrees: number;

@@ -12,6 +12,8 @@ import { useFormat } from '../../i18n/use-format';
 import { ROLE_TONES, useDescribeBinding } from '../bindings/binding-labels';
 import { CardVerificationsLink } from '../cards/card-verifications';
 import { useCardVerificationCount } from '../cards/queries';
+import { FaceReviewsLink } from '../face-enrollments/review-list';
+import { BlockListBadge } from '../person-lists/block-list-warning';
 import { useApplications } from './queries';
 
 function ApplicationRow({ application }: { application: Application }): ReactElement {
@@ -29,6 +31,7 @@ function ApplicationRow({ application }: { application: Application }): ReactEle
       onPress={() => router.push(`/applications/${application.id}`)}
     >
       <BadgeRow>
+        {application.blockListMatch && <BlockListBadge />}
         {isPhoneNumberOnRoster && (
           <Badge tone="primary" icon="check" label={t('approvals.badges.rosterMatch')} />
         )}
@@ -51,7 +54,12 @@ export function ApplicationList(): ReactElement {
   return (
     <QueryList
       query={useApplications()}
-      header={useCardVerificationCount() > 0 && <CardVerificationsLink />}
+      header={
+        <>
+          {useCardVerificationCount() > 0 && <CardVerificationsLink />}
+          <FaceReviewsLink />
+        </>
+      }
       getSectionTitle={(application) => formatDay(application.createdAt)}
       renderItem={(application) => <ApplicationRow application={application} />}
       emptyState={

@@ -2,10 +2,8 @@ import type { Application } from '@homeward/contracts/approvals';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
-import { Card, Section } from '../../ui/card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
 import { QueryGate } from '../../ui/query-content';
@@ -20,26 +18,31 @@ import {
   TermsFields,
   toRequestedTerms,
 } from '../bindings/terms-fields';
-import { ServerPhoto } from '../photos/server-photo';
+import { FaceGallery } from '../faces/face-gallery';
+import { BlockListWarning } from '../person-lists/block-list-warning';
+import { useEntryPhotos } from '../person-lists/use-entry-photos';
 import { ApplicationChecks } from './application-checks';
 import { useApplication, useApproveApplication } from './queries';
 
-function ApplicantPhoto({ bindingId }: { bindingId: string }): ReactElement {
+function ApplicantPhoto({
+  application: { id, blockListMatch },
+}: {
+  application: Application;
+}): ReactElement {
   const { t } = useTranslation();
   const { compoundId } = useCompoundPath();
+  const photos = [
+    {
+      path: `/compounds/${compoundId}/applications/${id}/face-photo`,
+      label: t('faces.submittedPhoto'),
+    },
+    ...useEntryPhotos(blockListMatch),
+  ];
   return (
-    <Section title={t('faces.photo')}>
-      <Card>
-        <ServerPhoto
-          path={`/compounds/${compoundId}/applications/${bindingId}/face-photo`}
-          label={t('faces.photo')}
-          style={styles.photo}
-        />
-        <Text variant="caption" align="center">
-          {t('approvals.photoViewNotice')}
-        </Text>
-      </Card>
-    </Section>
+    <>
+      {blockListMatch && <BlockListWarning match={blockListMatch} />}
+      <FaceGallery photos={photos} />
+    </>
   );
 }
 
@@ -78,9 +81,9 @@ function ApprovalForm({ application }: { application: Application }): ReactEleme
       secondaryAction={rejectButton}
     >
       <MemberCard member={application} />
+      {application.hasFacePhoto && <ApplicantPhoto application={application} />}
       <ApplicationChecks application={application} />
       <TermsFields form={form} editableTerms={editableTerms} />
-      {application.hasFacePhoto && <ApplicantPhoto bindingId={application.id} />}
       <Text variant="caption" align="center">
         {t('approvals.submittedAt', { time: formatShortTime(application.createdAt) })}
       </Text>
@@ -97,5 +100,3 @@ export function ApplicationReviewScreen(): ReactElement {
     </QueryGate>
   );
 }
-
-const styles = StyleSheet.create({ photo: { width: 180, height: 240, alignSelf: 'center' } });

@@ -1,5 +1,4 @@
 import type { Binding } from '@homeward/contracts/bindings';
-import { useLocalSearchParams } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../ui/card';
@@ -8,11 +7,13 @@ import { QueryContent, RefusalScreen } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { SettingsButton } from '../../ui/settings-button';
+import { FaceEntryLink } from '../faces/face-entry-link';
 import { OwnFacePhotoCard } from '../faces/own-face-photo-card';
 import { BindingActions } from './binding-actions';
 import { BindingHeader } from './binding-header';
 import { BindingSummary } from './binding-summary';
 import { useBindings } from './queries';
+import { useRouteBinding } from './use-route-binding';
 
 function BindingContent({
   binding,
@@ -32,6 +33,7 @@ function BindingContent({
             />
           </RowGroup>
           {binding.hasFacePhoto && <OwnFacePhotoCard bindingId={binding.id} />}
+          <FaceEntryLink binding={binding} />
         </>
       )}
     </QueryContent>
@@ -55,8 +57,7 @@ export function BindingStatusScreen({
 
 export function BindingDetailScreen(): ReactElement {
   const { t } = useTranslation();
-  const { bindingId } = useLocalSearchParams();
-  const binding = useBindings().data?.find(({ id }) => id === bindingId);
+  const binding = useRouteBinding();
   if (!binding) return <RefusalScreen code="notFound" />;
 
   return (

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { usePreference } from '../../services/services';
 import { type Form, useForm } from '../../ui/form/use-form';
 import { faceFieldsSchema, type FaceFieldValues } from '../faces/face-verification-fields';
-import { useUploadPhoto } from '../photos/queries';
+import { useUploadFacePhoto } from '../faces/queries';
 import { useBindings, useSubmitApplication } from './queries';
 
 const applicationFormSchema = bindingApplicationSchema
@@ -37,7 +37,7 @@ function getInitialValues(
 
 export function useApplicationForm(compound: CompoundDetail): Form<ApplicationValues> {
   const [, selectBinding] = usePreference('selectedBindingId');
-  const uploadPhoto = useUploadPhoto();
+  const uploadFacePhoto = useUploadFacePhoto();
   const submitApplication = useSubmitApplication();
   const rejected = useBindings().data?.find(
     (binding) => binding.compound.id === compound.id && binding.status === 'rejected',
@@ -45,8 +45,7 @@ export function useApplicationForm(compound: CompoundDetail): Form<ApplicationVa
 
   async function prepareFaceVerification(values: FaceFieldValues): Promise<FaceVerification> {
     if (values.faceMethod === 'inPerson') return { method: 'inPerson' };
-    const photoId = await uploadPhoto.mutateAsync(values.facePhotoUri);
-    return { method: 'photo', photoId, consenter: values.isGuardian ? 'guardian' : 'self' };
+    return { method: 'photo', ...(await uploadFacePhoto(values)) };
   }
 
   return useForm({

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal } from 'react-native';
 import type { FaceCameraHandle } from '../../ports/face-camera';
 import { useServices } from '../../services/services';
 import { useIsAppActive } from '../../services/use-is-app-active';
@@ -12,7 +12,7 @@ import { PermissionGate } from '../../ui/permission-gate';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { BackHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
-import { createStyles, RADII } from '../../ui/theme';
+import { CaptureTips, FaceFrame } from './face-frame';
 
 interface FaceCaptureProps {
   onCapture: (photoUri: string) => void;
@@ -25,7 +25,6 @@ interface FaceCaptureProps {
 export function FaceCapture({ onCapture, onClose, alternative }: FaceCaptureProps): ReactElement {
   const { t } = useTranslation();
   const { FaceCamera } = useServices();
-  const styles = useStyles();
   const isAppActive = useIsAppActive();
   const hasPermission = usePermission('camera').status === 'granted';
   const cameraRef = useRef<FaceCameraHandle>(null);
@@ -75,40 +74,20 @@ export function FaceCapture({ onCapture, onClose, alternative }: FaceCaptureProp
             reason={t('faces.capture.permissionReason')}
             alternative={alternative}
           >
-            <View style={styles.ring}>
-              <View style={styles.viewfinder}>
-                <FaceCamera
-                  ref={cameraRef}
-                  isActive={isAppActive}
-                  onError={() => setHasFailed(true)}
-                />
-              </View>
-            </View>
-            <Text color="onSurfaceVariant" align="center">
+            <FaceFrame>
+              <FaceCamera
+                ref={cameraRef}
+                isActive={isAppActive}
+                onError={() => setHasFailed(true)}
+              />
+            </FaceFrame>
+            <Text variant="title" align="center">
               {t('faces.capture.guidance')}
             </Text>
+            <CaptureTips />
           </PermissionGate>
         </ScrollContent>
       </Screen>
     </Modal>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  ring: {
-    width: '80%',
-    maxWidth: 340,
-    marginVertical: 12,
-    padding: 6,
-    alignSelf: 'center',
-    borderWidth: 4,
-    borderColor: colors.primary,
-    borderRadius: RADII.pill,
-  },
-  viewfinder: {
-    aspectRatio: 3 / 4,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surfaceVariant,
-    overflow: 'hidden',
-  },
-}));

@@ -1,19 +1,18 @@
 import { reportAs } from '@homeward/contracts/common';
-import { Image } from 'expo-image';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
 import { Card, RowGroup, Section } from '../../ui/card';
 import { FieldError } from '../../ui/form/field-frame';
-import { CheckboxField } from '../../ui/form/toggle-fields';
 import type { FormFields } from '../../ui/form/use-form';
 import { IconBox } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { RadioRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { CapturedPhoto, usePhotoCleanup } from './captured-photo';
+import { ConsentCheckboxes } from './consent-checkboxes';
 import { FaceCapture } from './face-capture';
 
 const THUMBNAIL_SIZE = 88;
@@ -61,13 +60,7 @@ function FacePhotoCard({ form }: FaceFieldsProps): ReactElement {
     <Card>
       <Row wrap gap={16}>
         {photoField.value ? (
-          <Image
-            accessible
-            accessibilityLabel={t('faces.photo')}
-            source={photoField.value}
-            cachePolicy="none"
-            style={styles.thumbnail}
-          />
+          <CapturedPhoto uri={photoField.value} style={styles.thumbnail} />
         ) : (
           <IconBox name="face-recognition" size={THUMBNAIL_SIZE} />
         )}
@@ -81,10 +74,7 @@ function FacePhotoCard({ form }: FaceFieldsProps): ReactElement {
       </Row>
       <FieldError error={photoField.error} />
       <Text variant="caption">{t('faces.consent.explanation')}</Text>
-      <Column>
-        <CheckboxField field={form.fields.hasFaceConsent} label={t('faces.consent.agreement')} />
-        <CheckboxField field={form.fields.isGuardian} label={t('faces.consent.guardian')} />
-      </Column>
+      <ConsentCheckboxes form={form} />
       {isCameraOpen && (
         <FaceCapture
           onCapture={handleCapture}
@@ -98,15 +88,8 @@ function FacePhotoCard({ form }: FaceFieldsProps): ReactElement {
 
 export function FaceVerificationFields({ form }: FaceFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { localFiles } = useServices();
   const methodField = form.fields.faceMethod;
-  const photoUri = form.fields.facePhotoUri.value;
-
-  // The photo leaves the phone's cache when it is retaken and when the form closes.
-  useEffect(
-    () => (photoUri ? () => localFiles.deleteFile(photoUri) : undefined),
-    [localFiles, photoUri],
-  );
+  usePhotoCleanup(form.fields.facePhotoUri.value);
 
   return (
     <>

@@ -2,6 +2,7 @@ import type { Messages } from '../../i18n/messages';
 
 export const faceMessages = {
   photo: { zh: '人脸照片', en: 'Face photo' },
+  submittedPhoto: { zh: '本次提交', en: 'Submitted photo' },
   empty: {
     title: { zh: '没有保存人脸照片', en: 'No face photo stored' },
     message: {
@@ -24,8 +25,8 @@ export const faceMessages = {
   },
   consent: {
     explanation: {
-      zh: '人脸是敏感个人信息。照片加密保存，只用于本小区核验身份和门禁通行。您可以随时撤回，撤回后即删除，不影响其他开门方式。',
-      en: 'Your face is sensitive information. The photo is stored encrypted and used only for identity checks and entry in this compound. You can withdraw at any time: the photo is deleted, and other ways in keep working.',
+      zh: '人脸是敏感个人信息。照片加密保存，只用于本小区核验身份（含与限制通行名单比对）和刷脸开门，并会存入您可通行的门禁设备。您可以随时撤回，撤回后即删除，不影响其他开门方式。',
+      en: 'Your face is sensitive information. The photo is stored encrypted and used only in this compound: to verify you, which includes a block-list check, and on the face terminals at your doors. You can withdraw at any time: the photo is deleted, and other ways in keep working.',
     },
     agreement: {
       zh: '我同意本小区按上述用途使用这张人脸照片',
@@ -41,16 +42,21 @@ export const faceMessages = {
     retake: { zh: '重拍', en: 'Retake' },
     shutter: { zh: '拍照', en: 'Take photo' },
     guidance: {
-      zh: '正对镜头，摘下帽子和口罩，保持光线充足',
-      en: 'Face the camera in good light, with no hat or mask',
+      zh: '请把脸放进框内',
+      en: 'Fit your face in the frame',
+    },
+    tips: {
+      pose: { zh: '正对镜头', en: 'Look straight' },
+      light: { zh: '光线充足', en: 'Good light' },
+      uncovered: { zh: '摘下口罩', en: 'Mask off' },
     },
     permissionReason: {
       zh: '相机只用来拍摄这张人脸照片。',
       en: 'We use it only to take this face photo.',
     },
     failed: {
-      zh: '相机暂时无法使用，请重试，或改为现场核验。',
-      en: 'The camera isn’t working. Try again, or be verified in person.',
+      zh: '相机暂时无法使用，请重试。',
+      en: 'The camera isn’t working. Please try again.',
     },
   },
   withdrawal: {
@@ -58,8 +64,8 @@ export const faceMessages = {
     action: { zh: '撤回同意并删除', en: 'Withdraw and delete' },
     title: { zh: '删除人脸照片？', en: 'Delete your face photo?' },
     message: {
-      zh: '照片将被永久删除，其他开门方式不受影响。',
-      en: 'It is deleted for good. Your other ways in keep working.',
+      zh: '照片将从服务器和门禁设备中永久删除，其他开门方式不受影响。',
+      en: 'It is deleted for good, from the doors too. Your other ways in keep working.',
     },
     done: { zh: '人脸照片已删除', en: 'Face photo deleted' },
   },

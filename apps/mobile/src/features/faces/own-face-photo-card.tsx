@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,30 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { ServerPhoto } from '../photos/server-photo';
 import { useDeleteFacePhoto } from './queries';
+
+export function WithdrawalButton({
+  bindingId,
+  isCompact,
+}: {
+  bindingId: string;
+  isCompact?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmedButton
+      isCompact={isCompact}
+      label={t('faces.withdrawal.action')}
+      onConfirm={useDeleteFacePhoto(bindingId).mutateAsync}
+      successMessage={t('faces.withdrawal.done')}
+      confirmation={{
+        icon: 'face-recognition',
+        title: t('faces.withdrawal.title'),
+        message: t('faces.withdrawal.message'),
+        confirmLabel: t('faces.withdrawal.action'),
+      }}
+    />
+  );
+}
 
 export function OwnFacePhotoCard({
   bindingId,
@@ -21,24 +46,15 @@ export function OwnFacePhotoCard({
       <Card>
         <Row gap={16}>
           <ServerPhoto
+            // Another screen can replace the photo, so it loads again with each change of focus.
+            key={String(useIsFocused())}
             path={`/bindings/${bindingId}/face-photo`}
             label={t('faces.photo')}
             style={styles.photo}
           />
           <Column fill gap={8} align="flex-start">
             <Text variant="caption">{t('faces.withdrawal.status')}</Text>
-            <ConfirmedButton
-              isCompact
-              label={t('faces.withdrawal.action')}
-              onConfirm={useDeleteFacePhoto(bindingId).mutateAsync}
-              successMessage={t('faces.withdrawal.done')}
-              confirmation={{
-                icon: 'face-recognition',
-                title: t('faces.withdrawal.title'),
-                message: t('faces.withdrawal.message'),
-                confirmLabel: t('faces.withdrawal.action'),
-              }}
-            />
+            <WithdrawalButton isCompact bindingId={bindingId} />
           </Column>
         </Row>
       </Card>

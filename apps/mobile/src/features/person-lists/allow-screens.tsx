@@ -21,8 +21,11 @@ import { useToast } from '../../ui/toast';
 import { CardNumberField } from '../cards/card-number-field';
 import { DoorChoiceField } from '../doors/door-choice-field';
 import { useCompoundDoors } from '../doors/queries';
+import { PhotoField } from '../photos/photo-field';
+import { usePhotoUploads } from '../photos/use-photo-uploads';
 import { personFormSchema } from './person-form-schema';
 import { usePersonEntry, useSaveAllowEntry } from './queries';
+import { useEntryPhotos } from './use-entry-photos';
 
 const DEFAULT_MONTH_COUNT = 3;
 
@@ -32,6 +35,7 @@ function AllowForm({ doors, entry }: { doors: Door[]; entry?: PersonEntryDetail 
   const { t } = useTranslation();
   const showToast = useToast();
   const saveEntry = useSaveAllowEntry(entry?.id);
+  const uploads = usePhotoUploads();
   const [today] = useState(Date.now);
 
   const form = useForm({
@@ -41,12 +45,15 @@ function AllowForm({ doors, entry }: { doors: Door[]; entry?: PersonEntryDetail 
       note: entry?.note ?? '',
       phoneNumber: formatPhoneNumber(entry?.phoneNumber ?? ''),
       cardNumber: '',
+      photos: useEntryPhotos(entry && { entryId: entry.id, photoId: entry.photoId }),
       startDate: entry?.startDate ?? toCalendarDate(today),
       endDate: entry?.endDate ?? toCalendarDate(addMonths(today, DEFAULT_MONTH_COUNT)),
       doorIds: entry?.doors.map((door) => door.id) ?? [],
     },
-    async onSubmit(values) {
-      const { id } = await saveEntry.mutateAsync(values);
+    async onSubmit({ photos, ...values }) {
+      const { id } = await uploads.submitWithPhotos(photos, ([photoId]) =>
+        saveEntry.mutateAsync({ ...values, photoId }),
+      );
       showToast({ title: t('common.saved') });
       if (entry) navigateBack();
       else router.replace(`/people/${id}`);
@@ -67,6 +74,13 @@ function AllowForm({ doors, entry }: { doors: Door[]; entry?: PersonEntryDetail 
       <DateField field={fields.startDate} label={t('personLists.startDate')} />
       <DateField field={fields.endDate} label={t('personLists.endDate')} />
       <DoorChoiceField field={fields.doorIds} doors={doors} />
+      <PhotoField
+        field={fields.photos}
+        uploads={uploads}
+        maxCount={1}
+        label={t('personLists.optionalPhoto')}
+        hint={t('personLists.photoHints.allow')}
+      />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { formatPhoneNumber } from '@homeward/contracts/accounts';
 import { calendarDateSchema } from '@homeward/contracts/common';
-import { identifierCheck, MAX_PERSON_NOTE_LENGTH } from '@homeward/contracts/person-lists';
+import { createIdentifierCheck, MAX_PERSON_NOTE_LENGTH } from '@homeward/contracts/person-lists';
 import type { Resident } from '@homeward/contracts/residents';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -18,13 +18,16 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { CardNumberField } from '../cards/card-number-field';
+import { PhotoField } from '../photos/photo-field';
+import { usePhotoUploads } from '../photos/use-photo-uploads';
 import { ResidentSearch } from '../residents/resident-list';
+import { PhotoOnlyBanner } from './block-list-warning';
 import { personFormSchema } from './person-form-schema';
 import { useBlockPerson } from './queries';
 
 const blockFormSchema = personFormSchema
   .extend({ endDate: allowEmpty(calendarDateSchema) })
-  .check(identifierCheck);
+  .check(createIdentifierCheck(({ photos }) => photos.length > 0));
 
 function openBlockForm({ displayName, phoneNumber }: Resident): void {
   router.replace({
@@ -55,6 +58,7 @@ export function BlockFormScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const blockPerson = useBlockPerson();
+  const uploads = usePhotoUploads();
   const { name = '', phoneNumber = '' } = useLocalSearchParams<{
     name?: string;
     phoneNumber?: string;
@@ -62,14 +66,18 @@ export function BlockFormScreen(): ReactElement {
 
   const form = useForm({
     schema: blockFormSchema,
-    initialValues: { name, phoneNumber, cardNumber: '', note: '', endDate: '' },
-    async onSubmit(entry) {
-      const { id } = await blockPerson.mutateAsync(entry);
+    initialValues: { name, phoneNumber, cardNumber: '', note: '', endDate: '', photos: [] },
+    async onSubmit({ photos, ...entry }) {
+      const { id } = await uploads.submitWithPhotos(photos, ([photoId]) =>
+        blockPerson.mutateAsync({ ...entry, photoId }),
+      );
       showToast({ title: t('common.saved') });
       router.replace(`/people/${id}`);
     },
   });
-  const { fields } = form;
+  const { fields, values } = form;
+  const hasOnlyPhoto =
+    values.photos.length > 0 && !values.phoneNumber.trim() && !values.cardNumber.trim();
 
   return (
     <FormScreen
@@ -86,6 +94,14 @@ export function BlockFormScreen(): ReactElement {
       <TextField field={fields.name} label={t('personLists.name')} />
       <PhoneNumberField field={fields.phoneNumber} hint={t('personLists.identifierHint')} />
       <CardNumberField field={fields.cardNumber} label={t('personLists.optionalCard')} />
+      <PhotoField
+        field={fields.photos}
+        uploads={uploads}
+        maxCount={1}
+        label={t('personLists.optionalPhoto')}
+        hint={t('personLists.photoHints.block')}
+      />
+      {hasOnlyPhoto && <PhotoOnlyBanner />}
       <TextField
         multiline
         field={fields.note}

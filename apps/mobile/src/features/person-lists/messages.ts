@@ -24,12 +24,39 @@ export const personListMessages = {
   notes: { allow: { zh: '来访事由', en: 'Purpose' }, block: { zh: '原因', en: 'Reason' } },
   name: { zh: '姓名', en: 'Name' },
   pickResident: { zh: '从住户中选择', en: 'Choose a resident' },
-  notResident: { zh: '不是住户，填写手机号或卡号', en: 'Not a resident? Enter a number or card' },
+  notResident: { zh: '不是住户，手动填写', en: 'Not a resident? Enter their details' },
   identifierHint: {
-    zh: '手机号和卡号至少填一项，只有姓名无法识别。',
-    en: 'Give a phone number, a card or both. A name alone matches nobody.',
+    zh: '手机号、卡号和照片至少提供一项，只有姓名无法识别。',
+    en: 'Give a phone number, a card or a photo. A name alone matches nobody.',
   },
   optionalCard: { zh: '门禁卡或身份证号（选填）', en: 'Fob or ID card number (optional)' },
+  photo: { zh: '名单照片', en: 'On the list' },
+  optionalPhoto: { zh: '照片（选填）', en: 'Photo (optional)' },
+  photoHints: {
+    allow: {
+      zh: '方便门卫认人，不能用来刷脸。请先征得本人同意。',
+      en: 'It helps guards recognize the person, and opens no door. Ask them first.',
+    },
+    block: {
+      zh: '请用单人照，用于在审核和门口抓拍时比对。',
+      en: 'One face only. It is compared with new face photos and gate snapshots.',
+    },
+  },
+  photoOnly: {
+    title: { zh: '只有照片时，只能提醒门卫', en: 'A photo alone can only alert the guards' },
+    message: {
+      zh: '要限制开门，还需要手机号或卡号。',
+      en: 'Locking doors for this person takes a phone number or a card.',
+    },
+  },
+  match: {
+    badge: { zh: '疑似黑名单', en: 'Block-list resemblance' },
+    title: { zh: '与黑名单中的“{{name}}”相似', en: 'Resembles “{{name}}” on the block list' },
+    message: {
+      zh: '系统可能认错，请对比照片。名单原因：{{note}}',
+      en: 'This can be wrong, so compare the photos. Listed for: {{note}}',
+    },
+  },
   optionalPhoneHint: { zh: '选填', en: 'Optional' },
   qrCodeHint: {
     zh: '不填则生成二维码通行证，可以发给对方。',

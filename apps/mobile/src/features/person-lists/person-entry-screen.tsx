@@ -14,13 +14,17 @@ import { QueryContent } from '../../ui/query-content';
 import { ButtonRow, Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
+import { FaceGallery } from '../faces/face-gallery';
 import { SharePassButton } from '../visitor-passes/share-pass-button';
+import { PhotoOnlyBanner } from './block-list-warning';
 import { usePersonEntry, useRemovePersonEntry } from './queries';
+import { useEntryPhotos } from './use-entry-photos';
 
 function EntryDetails({ entry }: { entry: PersonEntryDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate, formatDay, formatList } = useFormat();
   const { list, phoneNumber, cardLastFourCharacters: characters, startDate, endDate } = entry;
+  const photos = useEntryPhotos({ entryId: entry.id, photoId: entry.photoId });
 
   return (
     <>
@@ -29,6 +33,8 @@ function EntryDetails({ entry }: { entry: PersonEntryDetail }): ReactElement {
         description={t(`personLists.lists.${list}`)}
         action={entry.isExpired && <Badge tone="hero" label={t('personLists.expired')} />}
       />
+      {list === 'block' && phoneNumber === null && characters === null && <PhotoOnlyBanner />}
+      {photos.length > 0 && <FaceGallery photos={photos} />}
       <RowGroup>
         {phoneNumber !== null && (
           <DetailRow label={t('common.phoneNumber')} value={formatPhoneNumber(phoneNumber)} />

@@ -1,4 +1,9 @@
-import type { Credential, FaceCredential, OpenMethod, PasswordCredential } from '@homeward/contracts/access';
+import type {
+  Credential,
+  FaceCredential,
+  OpenMethod,
+  PasswordCredential,
+} from '@homeward/contracts/access';
 import { parseToken, TOKEN_KINDS, type TokenSubject } from '@homeward/contracts/qr-codes';
 import type { Context } from '../../context';
 import { hashCardNumber } from '../cards/card-numbers';

@@ -48,7 +48,10 @@ interface OpenAttempt extends Attempt {
   isOpenedByReader?: boolean;
 }
 
-type HolderColumns = Record<'bindingId' | 'passId' | 'hostBindingId' | 'personEntryId', string | null>;
+type HolderColumns = Record<
+  'bindingId' | 'passId' | 'hostBindingId' | 'personEntryId',
+  string | null
+>;
 
 /** Answers a repeated request. Its first copy can still be in progress on another instance. */
 async function waitForFirstOutcome(
@@ -70,9 +73,7 @@ async function waitForFirstOutcome(
   return { result: 'timeout' };
 }
 
-function getHolderColumns(
-  holder: Holder | undefined,
-): HolderColumns {
+function getHolderColumns(holder: Holder | undefined): HolderColumns {
   return {
     bindingId: holder?.kind === 'binding' ? holder.id : null,
     passId: holder?.kind === 'visitorPass' ? holder.id : null,
@@ -81,7 +82,14 @@ function getHolderColumns(
   };
 }
 
-function getAttemptColumns({ door, holder, method, requesterId, requestId }: Attempt): HolderColumns & RequestKey & { compoundId: string; doorId: string; method: OpenMethod } {
+function getAttemptColumns({
+  door,
+  holder,
+  method,
+  requesterId,
+  requestId,
+}: Attempt): HolderColumns &
+  RequestKey & { compoundId: string; doorId: string; method: OpenMethod } {
   const { id: doorId, compoundId } = door;
   return { ...getHolderColumns(holder), compoundId, doorId, method, requesterId, requestId };
 }
@@ -96,10 +104,7 @@ async function releaseLock(
 }
 
 /** Reserves a visitor's entry first, and returns it if the door certainly did not open. */
-async function admitHolder(
-  context: OpenContext,
-  attempt: OpenAttempt,
-): Promise<OpenOutcome> {
+async function admitHolder(context: OpenContext, attempt: OpenAttempt): Promise<OpenOutcome> {
   const { passId } = getHolderColumns(attempt.holder);
   if (passId && !(await reserveEntry(context.database, passId)))
     return { result: 'denied', denialReason: 'passLimitReached' };

@@ -1,4 +1,8 @@
-import { type DeviceHealth, type DoorConnection, doorConnectionSchema } from '@homeward/contracts/doors';
+import {
+  type DeviceHealth,
+  type DoorConnection,
+  doorConnectionSchema,
+} from '@homeward/contracts/doors';
 import type { Context } from '../../context';
 import type { DoorCommandResult } from '../../ports/door-controller';
 import { type ControlledDoor, recordAuthenticationResult } from './controller-repository';

@@ -107,7 +107,9 @@ it('hides the alert and both pictures from a resident', async () => {
   const alertPath = await raiseAlert();
   const resident = await createResident(compound);
 
-  const responses = await Promise.all([alertPath, `${alertPath}/snapshot`, entryPhotoPath].map(resident.get));
+  const responses = await Promise.all(
+    [alertPath, `${alertPath}/snapshot`, entryPhotoPath].map(resident.get),
+  );
 
   expect(responses.map(({ status }) => status)).toEqual([403, 403, 403]);
 });
@@ -122,7 +124,11 @@ it('keeps the first verdict', async () => {
 });
 
 it.each([
-  ['the snapshot of a dismissed alert', 1, (path) => guard.post(`${path}/review`, { verdict: 'dismissed' })],
+  [
+    'the snapshot of a dismissed alert',
+    1,
+    (path) => guard.post(`${path}/review`, { verdict: 'dismissed' }),
+  ],
   ['the snapshot after 30 days', 1, () => server.clock.advanceBy({ days: 31 })],
   ['both pictures of a removed entry', 2, () => guard.delete(entryPath)],
 ])('deletes %s', async (_description, expectedCount, applyCause) => {
@@ -138,7 +144,9 @@ it.each([
   await deleteObsoleteAlerts(server.context);
 
   const photos = server.database.selectFrom('photos').select('id');
-  const remainingPhotos = await photos.where('id', 'in', [snapshotPhotoId, match.photoId]).execute();
+  const remainingPhotos = await photos
+    .where('id', 'in', [snapshotPhotoId, match.photoId])
+    .execute();
   expect(remainingPhotos).toHaveLength(2 - expectedCount);
 });
 
@@ -151,7 +159,9 @@ describe('a person-list photo', () => {
   });
 
   it('needs a face on the block list', async () => {
-    const response = await blockPerson(compound, guard, { photoId: await uploadPortrait(guard, 'gray') });
+    const response = await blockPerson(compound, guard, {
+      photoId: await uploadPortrait(guard, 'gray'),
+    });
 
     expect(response.body.code).toBe('faceNotFound');
   });
@@ -159,7 +169,13 @@ describe('a person-list photo', () => {
   it('survives an update of its allow-list entry', async () => {
     const photoId = await uploadPortrait(guard);
     const period = { startDate: '2060-01-01', endDate: '2060-02-01' };
-    const entry = { ...period, name: '测试护工', note: '照护', doorIds: [compound.door.id], photoId };
+    const entry = {
+      ...period,
+      name: '测试护工',
+      note: '照护',
+      doorIds: [compound.door.id],
+      photoId,
+    };
     const { id } = (await guard.post(`${compound.path}/allow-list`, entry)).body;
 
     const update = await admin.put(`${compound.path}/allow-list/${id}`, entry);

@@ -30,7 +30,10 @@ const SNAPSHOT_LIMIT: RateLimit = {
 
 type Sighting = Record<'compoundId' | 'doorId' | 'entryId', string>;
 
-function isRepeatedSighting({ database, clock }: AlertContext, sighting: Sighting): Promise<boolean> {
+function isRepeatedSighting(
+  { database, clock }: AlertContext,
+  sighting: Sighting,
+): Promise<boolean> {
   return hasAlertSince(database, sighting, subMinutes(clock.now(), ALERT_INTERVAL_MINUTES));
 }
 
@@ -49,7 +52,11 @@ async function raiseAlert(
     if (await isRepeatedSighting(transaction, sighting)) return;
 
     await markPhotoAttached(database, snapshotPhotoId);
-    const key = await insertAlert(database, { ...sighting, snapshotPhotoId, createdAt: clock.now() });
+    const key = await insertAlert(database, {
+      ...sighting,
+      snapshotPhotoId,
+      createdAt: clock.now(),
+    });
     const alert = await findAlert(database, key);
     if (!alert) return;
 

@@ -139,7 +139,10 @@ it('audits a view by staff', async () => {
 });
 
 it("gives an owner none of a family member's face data", async () => {
-  const member = await createResident(compound, { role: 'family', ownerBindingId: owner.bindingId });
+  const member = await createResident(compound, {
+    role: 'family',
+    ownerBindingId: owner.bindingId,
+  });
   const { id } = await submitFacePhoto(member);
   const paths = [
     `${member.path}/face-photo`,
@@ -177,6 +180,9 @@ describe.each([
     const list = await admin.get(`${compound.path}/${listName}`);
     const detail = await admin.get(`${compound.path}/${listName}/${id}`);
 
-    expect([...list.body.items, detail.body]).toMatchObject([{ blockListMatch }, { blockListMatch }]);
+    expect([...list.body.items, detail.body]).toMatchObject([
+      { blockListMatch },
+      { blockListMatch },
+    ]);
   });
 });

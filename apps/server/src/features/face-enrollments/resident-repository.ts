@@ -14,7 +14,9 @@ export function listFaceDoors(
     .innerJoin('doors', 'doors.id', 'granted.doorId')
     .innerJoin('faceTerminals', 'faceTerminals.doorId', 'doors.id')
     .leftJoin('facePhotos', (join) =>
-      join.onRef('facePhotos.bindingId', '=', 'bindings.id').on('facePhotos.status', '=', 'approved'),
+      join
+        .onRef('facePhotos.bindingId', '=', 'bindings.id')
+        .on('facePhotos.status', '=', 'approved'),
     )
     .leftJoin('terminalFaces', (join) =>
       join

@@ -12,7 +12,10 @@ export function registerResidentEnrollmentRoutes(api: Api, context: ServerContex
 
   api.get(
     '/bindings/:bindingId/face-enrollment',
-    { config: { access: 'ownBinding' }, schema: { params, response: { 200: faceEnrollmentSchema } } },
+    {
+      config: { access: 'ownBinding' },
+      schema: { params, response: { 200: faceEnrollmentSchema } },
+    },
     (request) => getFaceEnrollment(context, request.params.bindingId),
   );
 

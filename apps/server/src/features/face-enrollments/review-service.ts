@@ -48,7 +48,10 @@ export async function viewFacePhoto(
   facePhotoId: string,
 ): Promise<Buffer> {
   const key = { compoundId: reviewer.compoundId, facePhotoId };
-  const { bindingId, photoId } = requireFound(await findStoredFacePhoto(context.database, key), key);
+  const { bindingId, photoId } = requireFound(
+    await findStoredFacePhoto(context.database, key),
+    key,
+  );
   await recordAuditEntry(context, reviewer, { action: 'facePhotoViewed', subjectId: bindingId });
   return readPhoto(context, photoId);
 }

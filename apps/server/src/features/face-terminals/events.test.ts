@@ -46,7 +46,9 @@ function buildQrEvent({ token }, details = {}) {
 }
 
 async function buildFobEvent() {
-  await admin.post(`${compound.path}/residents/${owner.bindingId}/cards`, { cardNumber: FOB_NUMBER });
+  await admin.post(`${compound.path}/residents/${owner.bindingId}/cards`, {
+    cardNumber: FOB_NUMBER,
+  });
   return terminal.buildEvent('AccessControllerEvent', { subEventType: 9, cardNo: FOB_NUMBER });
 }
 
@@ -109,7 +111,9 @@ describe('a stored offline event', () => {
 
     await runConcurrently(2, () => terminal.sendEvent(event));
 
-    expect(await listOpenEvents()).toMatchObject([{ result: 'ok', occurredAt: occurredAt.toISOString() }]);
+    expect(await listOpenEvents()).toMatchObject([
+      { result: 'ok', occurredAt: occurredAt.toISOString() },
+    ]);
   });
 });
 
@@ -135,7 +139,10 @@ it.each([
 });
 
 it('refuses an event with a wrong secret', async () => {
-  const response = await server.anonymous.post(`${getEventPath()}0`, terminal.buildFaceEvent(userNumber));
+  const response = await server.anonymous.post(
+    `${getEventPath()}0`,
+    terminal.buildFaceEvent(userNumber),
+  );
 
   expect(response.status).toBe(401);
 });

@@ -1,7 +1,11 @@
 import { blockPerson } from '@homeward/test/server/credential-factories';
 import { createDeviceDoor, syncTerminals } from '@homeward/test/server/device-factories';
 import { createCompound, createResident, createStaff } from '@homeward/test/server/factories';
-import { enrollFace, getFaceEnrollment, submitFacePhoto } from '@homeward/test/server/face-factories';
+import {
+  enrollFace,
+  getFaceEnrollment,
+  submitFacePhoto,
+} from '@homeward/test/server/face-factories';
 import { startTestServer } from '@homeward/test/server/test-server';
 
 const server = await startTestServer();
@@ -68,7 +72,11 @@ describe.each([
   ['account deletion', () => tenant.delete('/account')],
   [
     'losing the door',
-    () => admin.put(`${compound.path}/residents/${tenant.bindingId}`, { doorIds: [], endDate: '2060-01-08' }),
+    () =>
+      admin.put(`${compound.path}/residents/${tenant.bindingId}`, {
+        doorIds: [],
+        endDate: '2060-01-08',
+      }),
   ],
 ])('after %s', (_cause, endAccess) => {
   let userNumber;

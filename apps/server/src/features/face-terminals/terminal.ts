@@ -12,7 +12,10 @@ export interface Terminal {
 }
 
 /** Returns undefined when the door's controller is not a face terminal. */
-export function toTerminal(context: Context<'keyring'>, door: ControlledDoor): Terminal | undefined {
+export function toTerminal(
+  context: Context<'keyring'>,
+  door: ControlledDoor,
+): Terminal | undefined {
   const connection = decryptConnection(context, door);
   const isTerminal = connection.driver === 'hikvision' && connection.deviceKind === 'faceTerminal';
   return isTerminal ? { door, connection } : undefined;

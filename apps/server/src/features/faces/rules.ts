@@ -5,7 +5,7 @@ import type { DetectedFace } from '../../ports/face-recognizer';
 const MAX_MATCH_DISTANCE = 0.5;
 const MIN_FACE_WIDTH_PIXELS = 120;
 const MIN_FACE_WIDTH_FRACTION = 0.22;
-const MIN_BRIGHTNESS = 40;
+const MIN_BRIGHTNESS = 50;
 const MAX_ROLL_DEGREES = 20;
 
 export function getFaceCountProblem(faces: DetectedFace[]): FacePhotoProblem | null {

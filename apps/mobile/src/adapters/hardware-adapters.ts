@@ -1,0 +1,5 @@
+import type { HardwareDependencies } from '../ports/hardware-dependencies';
+
+export function createHardwareAdapters(): HardwareDependencies {
+  return {};
+}

@@ -1,0 +1,1 @@
+export { FaceAlertScreen as default } from '../../../../features/face-alerts/alert-screen';

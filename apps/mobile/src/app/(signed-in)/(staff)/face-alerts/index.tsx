@@ -1,0 +1,1 @@
+export { FaceAlertListScreen as default } from '../../../../features/face-alerts/alert-list';

@@ -1,0 +1,1 @@
+export { FaceReviewScreen as default } from '../../../../features/face-enrollments/review-screen';

@@ -1,0 +1,1 @@
+export { FaceReviewListScreen as default } from '../../../../features/face-enrollments/review-list';

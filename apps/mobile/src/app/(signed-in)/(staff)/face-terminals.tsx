@@ -1,0 +1,1 @@
+export { TerminalListScreen as default } from '../../../features/face-terminals/terminal-list-screen';

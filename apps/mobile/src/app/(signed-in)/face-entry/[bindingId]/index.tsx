@@ -1,0 +1,1 @@
+export { FaceEntryScreen as default } from '../../../../features/face-enrollments/face-entry-screen';

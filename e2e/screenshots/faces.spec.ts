@@ -50,7 +50,7 @@ test('face enrollment', async ({ openPhone, backend }) => {
 });
 
 test('face reviews, alerts and terminals', async ({ openPhone, backend }) => {
-  backend.getDoor('2栋1单元门').simulator.fixedSettings = { remoteCheckDoorEnabled: false };
+  backend.getDoor('正门').simulator.fixedSettings = { remoteCheckDoorEnabled: false };
   await syncTerminalsNow(backend);
   const phone = await openPhone('admin');
   await selectFaceCompound(phone);

@@ -16,7 +16,7 @@ export const MESSAGES = {
   },
   snapshotNotice: {
     zh: '使用本机时会抓拍人脸用于安全比对，未匹配的不保存',
-    en: 'Using this panel takes a photo for a security face check. It is kept only if it matches.',
+    en: 'This panel runs a security face check. It keeps only photos that match.',
   },
   propertyPhone: { zh: '物业电话', en: 'Property office' },
   usePassword: { zh: '密码开门', en: 'Password' },

@@ -12,7 +12,7 @@ export const faceEnrollmentMessages = {
     off: {
       title: { zh: '看一眼，门就开', en: 'Walk up, and you’re in' },
       message: {
-        zh: '拎着东西、抱着孩子也能进门。自愿开通，随时可以关闭。',
+        zh: '拎着东西、抱着孩子也能进门。\n自愿开通，随时可以关闭。',
         en: 'Handy when your arms are full. It’s optional, and you can turn it off at any time.',
       },
     },
@@ -88,7 +88,7 @@ export const faceEnrollmentMessages = {
     storage: {
       title: { zh: '保存到您撤回或搬离', en: 'Kept until you withdraw or leave' },
       message: {
-        zh: '在服务器加密保存，并存入您可通行的门禁设备',
+        zh: '加密保存，并存入您可通行的门禁设备',
         en: 'Encrypted on the server, with a copy on the terminal at each of your doors',
       },
     },

@@ -30,11 +30,15 @@ function BindingFacePhoto({ binding }: { binding: Binding }): ReactElement {
 function FacePhotos({ bindings }: { bindings: Binding[] }): ReactElement {
   const { t } = useTranslation();
   const hasPhotos = bindings.some((binding) => binding.hasFacePhoto);
+  const listedBindings = bindings.filter(
+    (binding) => binding.hasFacePhoto || canUseFaceEntry(binding),
+  );
 
   return (
     <>
       {!hasPhotos && (
         <StateView
+          isCompact={listedBindings.length > 0}
           icon="face-recognition"
           title={t('faces.empty.title')}
           message={t('faces.empty.message')}
@@ -46,11 +50,9 @@ function FacePhotos({ bindings }: { bindings: Binding[] }): ReactElement {
           />
         </StateView>
       )}
-      {bindings
-        .filter((binding) => binding.hasFacePhoto || canUseFaceEntry(binding))
-        .map((binding) => (
-          <BindingFacePhoto key={binding.id} binding={binding} />
-        ))}
+      {listedBindings.map((binding) => (
+        <BindingFacePhoto key={binding.id} binding={binding} />
+      ))}
       {hasPhotos && (
         <Banner tone="info" icon="shield-lock-outline" message={t('faces.consent.explanation')} />
       )}

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { anyId } from '../../database/expressions';
 
 /** What the server needs to reach a door's controller. */
 export interface ControlledDoor {
@@ -78,12 +79,12 @@ export function claimUnreportedOutages(
 
 export async function recordAuthenticationResult(
   database: Database,
-  doorId: string,
+  doorIds: string[],
   { hasFailed }: { hasFailed: boolean },
 ): Promise<void> {
   await database
     .updateTable('doors')
     .set({ authenticationFailureCount: hasFailed ? sql`authentication_failure_count + 1` : 0 })
-    .where('id', '=', doorId)
+    .where('id', '=', anyId(doorIds))
     .execute();
 }

@@ -5,7 +5,11 @@ import {
 } from '@homeward/contracts/doors';
 import type { Context } from '../../context';
 import type { DoorCommandResult } from '../../ports/door-controller';
-import { type ControlledDoor, recordAuthenticationResult } from './controller-repository';
+import {
+  type ControlledDoor,
+  listControlledDoors,
+  recordAuthenticationResult,
+} from './controller-repository';
 import { hasRejectedCredentials } from './rules';
 
 export function encryptConnection(
@@ -24,15 +28,27 @@ export function decryptConnection(
   );
 }
 
-/** Counts consecutive authentication failures. Call it with the result of each device request. */
+/** Equal for the doors of one multi-door controller. It contains the password, so never log it. */
+export function getDeviceKey(context: Context<'keyring'>, door: ControlledDoor): string {
+  const device = { ...decryptConnection(context, door), channel: null, pathTemplate: null };
+  return JSON.stringify([door.compoundId, device]);
+}
+
+/** Counts a device's consecutive authentication failures, on every door that it drives. */
 export async function trackAuthentication(
-  { database }: Context<'database'>,
+  context: Context<'database' | 'keyring'>,
   door: ControlledDoor,
   result: DeviceHealth,
 ): Promise<void> {
   const hasFailed = result === 'authenticationFailed';
   const hasRecovered = result === 'accepted' && door.authenticationFailureCount > 0;
-  if (hasFailed || hasRecovered) await recordAuthenticationResult(database, door.id, { hasFailed });
+  if (!hasFailed && !hasRecovered) return;
+
+  const deviceKey = getDeviceKey(context, door);
+  const doorIds = (await listControlledDoors(context.database))
+    .filter((otherDoor) => getDeviceKey(context, otherDoor) === deviceKey)
+    .map(({ id }) => id);
+  await recordAuthenticationResult(context.database, doorIds, { hasFailed });
 }
 
 /** Sends one open command. The caller has already decided that the door may open. */

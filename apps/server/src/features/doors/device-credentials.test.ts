@@ -5,6 +5,7 @@ import { createCompound, createStaff, tapDoor } from '@homeward/test/server/fact
 import { startTestServer } from '@homeward/test/server/test-server';
 import { createLogger } from '../../logger';
 import { checkDoorHealth } from './health-service';
+import { createDoor } from './service';
 
 const logLines = [];
 const logger = createLogger('debug', { write: (line) => logLines.push(line) });
@@ -31,6 +32,18 @@ describe.each(['faceTerminal', 'dahua'])('a %s that rejects the password', (devi
 
   it('receives it twice in total', async () => {
     await runSequentially(4, contactDevice);
+
+    expect(door.simulator.authenticationFailureCount).toBe(2);
+  });
+
+  it('receives it twice in total when it drives four doors', async () => {
+    const { compoundId } = compound;
+    await runSequentially(3, (index) => {
+      const connection = { ...door.simulator.connection, channel: index + 2 };
+      return createDoor(server.context, { compoundId, name: '侧门', kind: 'door', connection });
+    });
+
+    await runSequentially(4, () => checkDoorHealth(server.context));
 
     expect(door.simulator.authenticationFailureCount).toBe(2);
   });

@@ -12,7 +12,7 @@ import {
   listControlledDoors,
   setDoorOnline,
 } from './controller-repository';
-import { decryptConnection, trackAuthentication } from './controller-service';
+import { decryptConnection, getDeviceKey, trackAuthentication } from './controller-service';
 import { buildDoorsOffline } from './messages';
 import { listDoorUserIds } from './repository';
 import { hasRejectedCredentials, isHealthy } from './rules';
@@ -25,7 +25,6 @@ const OUTAGE_REPORT_DELAY_SECONDS = 60;
 type HealthContext = Context<'database' | 'clock' | 'realtimeBus' | 'keyring' | 'doorController'>;
 
 async function probeDoor(context: HealthContext, door: ControlledDoor): Promise<DeviceHealth> {
-  if (hasRejectedCredentials(door.authenticationFailureCount)) return 'authenticationFailed';
   const health = await context.doorController.checkHealth(
     decryptConnection(context, door),
     AbortSignal.timeout(PROBE_TIMEOUT_MS),
@@ -55,9 +54,19 @@ function reportOutages(context: HealthContext): Promise<void> {
 export async function checkDoorHealth(context: HealthContext): Promise<void> {
   const { database, clock } = context;
   const changedDoorIds: string[] = [];
+  const probesByDeviceKey = new Map<string, Promise<boolean>>();
+
+  /** The doors of one device share a probe, so that it receives a wrong password once. */
+  async function probeOnce(door: ControlledDoor): Promise<boolean> {
+    if (hasRejectedCredentials(door.authenticationFailureCount)) return false;
+    const deviceKey = getDeviceKey(context, door);
+    const probe = probesByDeviceKey.get(deviceKey) ?? isDoorOnline(context, door);
+    probesByDeviceKey.set(deviceKey, probe);
+    return probe;
+  }
 
   async function updateDoorStatus(door: ControlledDoor): Promise<void> {
-    const online = await isDoorOnline(context, door);
+    const online = await probeOnce(door);
     if (online === door.online) return;
     await setDoorOnline(database, door.id, { online, now: clock.now() });
     changedDoorIds.push(door.id);

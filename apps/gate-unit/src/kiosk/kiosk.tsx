@@ -61,7 +61,7 @@ export function Kiosk({ site, isOffline }: { site: GateSite; isOffline: boolean 
           <Viewfinder camera={camera} onDecode={handleDecode} />
         </StartScreen>
       )}
-      {site.matchesSnapshots && (
+      {site.matchesSnapshots && mode === 'scanner' && (
         <p role="note" className="notice">
           <Icon path={mdiFaceRecognition} />
           <Label text={MESSAGES.snapshotNotice} />

@@ -37,8 +37,8 @@ export const approvalMessages = {
     inPersonHint: { zh: '请当面核对身份证件后再通过', en: 'Check their ID before you approve' },
   },
   photoViewNotice: {
-    zh: '每次查看人脸照片都会记入操作日志。',
-    en: 'Each view of a face photo is recorded in the audit log.',
+    zh: '每次查看都会记入操作日志。',
+    en: 'Each view is recorded in the audit log.',
   },
   approve: { zh: '通过', en: 'Approve' },
   approved: { zh: '已通过，住户会收到通知', en: 'Approved. The resident has been told.' },

@@ -26,6 +26,7 @@ function AlertDetails({ alert }: { alert: FaceAlert }): ReactElement {
   const snapshot = {
     path: `/compounds/${useCompoundPath().compoundId}/face-alerts/${alert.id}/snapshot`,
     label: t('faceAlerts.snapshot'),
+    isWide: true,
   };
 
   return (

@@ -13,7 +13,7 @@ export const faceEnrollmentMessages = {
       title: { zh: '看一眼，门就开', en: 'Walk up, and you’re in' },
       message: {
         zh: '拎着东西、抱着孩子也能进门。\n自愿开通，随时可以关闭。',
-        en: 'Handy when your arms are full. It’s optional, and you can turn it off at any time.',
+        en: 'Handy when your arms are full. It’s optional, and easy to turn off.',
       },
     },
     unsupported: {
@@ -25,7 +25,7 @@ export const faceEnrollmentMessages = {
     },
     pending: {
       title: { zh: '等待物业审核', en: 'Waiting for approval' },
-      message: { zh: '审核结果会第一时间通知您。', en: 'We’ll tell you as soon as staff decide.' },
+      message: { zh: '有结果会通知您。', en: 'We’ll tell you as soon as staff decide.' },
     },
     replacing: {
       title: { zh: '新照片审核中', en: 'New photo in review' },
@@ -35,12 +35,12 @@ export const faceEnrollmentMessages = {
       },
     },
     sending: {
-      title: { zh: '正在同步到门禁', en: 'Sending to your doors' },
+      title: { zh: '正在同步', en: 'Sending to your doors' },
       message: { zh: '审核已通过，请稍候。', en: 'Your photo is approved. Nearly there.' },
     },
     enrolled: {
-      title: { zh: '刷脸开门已开通', en: 'Face entry is on' },
-      message: { zh: '走到门前，正对屏幕即可。', en: 'Just look at the screen beside the door.' },
+      title: { zh: '刷脸已开通', en: 'Face entry is on' },
+      message: { zh: '在门前正对屏幕即可。', en: 'Just look at the screen beside the door.' },
     },
     refused: {
       title: { zh: '请更换照片', en: 'Please replace your photo' },

@@ -2,6 +2,7 @@ import type { Messages } from '../../i18n/messages';
 
 export const faceMessages = {
   photo: { zh: '人脸照片', en: 'Face photo' },
+  enlarge: { zh: '放大查看：{{label}}', en: 'Enlarge: {{label}}' },
   submittedPhoto: { zh: '本次提交', en: 'Submitted photo' },
   empty: {
     title: { zh: '没有保存人脸照片', en: 'No face photo stored' },

@@ -5,11 +5,13 @@ import type { TerminalSetup } from '../../ports/face-terminal';
 import { publishDataChanged } from '../../realtime/realtime-bus';
 import { readPhoto } from '../photos/service';
 import {
+  countFaces,
   deleteSentFaces,
   listMissingFaces,
   listSentFaces,
   listSurplusUserNumbers,
   type MissingFace,
+  type SyncScope,
   upsertSentFace,
 } from './face-repository';
 import { getAuditState, updateTerminal } from './repository';
@@ -80,6 +82,22 @@ async function enrollFace(
   publishDataChanged(context, [userId], ['faceEnrollments']);
 }
 
+async function enrollMissingFaces(
+  context: SyncContext,
+  terminal: Terminal,
+  scope: SyncScope,
+): Promise<void> {
+  // Most runs have nothing to send, and for a unit's door counting is much cheaper than listing.
+  const { pendingAdditionCount } = await countFaces(context.database, scope);
+  if (pendingAdditionCount === 0) return;
+
+  const deadline = AbortSignal.timeout(MAX_ENROLLMENT_DURATION_MS);
+  for (const face of await listMissingFaces(context.database, scope, MAX_ENROLLMENTS_PER_RUN)) {
+    if (deadline.aborted) return;
+    await enrollFace(context, terminal, face);
+  }
+}
+
 /** A terminal that could open without asking the server loses the faces that it was sent. */
 export async function reconcileTerminal(
   context: SyncContext,
@@ -99,11 +117,6 @@ export async function reconcileTerminal(
 
   await removeFaces(context, terminal, await listSurplusUserNumbers(database, scope));
   if (await isAuditDue(context, terminal)) await auditUsers(context, terminal);
-
-  const deadline = AbortSignal.timeout(MAX_ENROLLMENT_DURATION_MS);
-  for (const face of await listMissingFaces(database, scope, MAX_ENROLLMENTS_PER_RUN)) {
-    if (deadline.aborted) break;
-    await enrollFace(context, terminal, face);
-  }
+  await enrollMissingFaces(context, terminal, scope);
   return setup;
 }

@@ -1,13 +1,11 @@
 import { MAX_QR_TEXT_LENGTH } from '@homeward/contracts/access';
 import type { GateSite } from '@homeward/contracts/gate-units';
 import { createScanFilter, parseToken } from '@homeward/contracts/qr-codes';
-import { mdiFaceRecognition } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
 import { CallScreen } from '../calls/call-screen';
 import { ResidenceCall } from '../calls/residence-call';
 import { useRealtimeClient } from '../calls/use-realtime-client';
 import { MESSAGES } from '../messages';
-import { Icon } from '../ui/icon';
 import { Label } from '../ui/label';
 import { StatusOverlay } from '../ui/status-overlay';
 import { PasswordEntry } from './password-entry';
@@ -58,14 +56,12 @@ export function Kiosk({ site, isOffline }: { site: GateSite; isOffline: boolean 
       {mode === 'guardCall' && <CallScreen callee={MESSAGES.guards} request={{}} {...callProps} />}
       {mode === 'scanner' && (
         <StartScreen onSelect={setMode}>
-          <Viewfinder camera={camera} onDecode={handleDecode} />
+          <Viewfinder
+            camera={camera}
+            matchesSnapshots={site.matchesSnapshots}
+            onDecode={handleDecode}
+          />
         </StartScreen>
-      )}
-      {site.matchesSnapshots && mode === 'scanner' && (
-        <p role="note" className="notice">
-          <Icon path={mdiFaceRecognition} />
-          <Label text={MESSAGES.snapshotNotice} />
-        </p>
       )}
       <footer>
         {MESSAGES.propertyPhone.zh} {MESSAGES.propertyPhone.en}{' '}

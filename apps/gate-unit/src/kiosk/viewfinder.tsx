@@ -1,4 +1,4 @@
-import { mdiCameraOffOutline } from '@mdi/js';
+import { mdiCameraOffOutline, mdiFaceRecognition } from '@mdi/js';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useDependencies } from '../dependencies';
 import { MESSAGES } from '../messages';
@@ -10,11 +10,12 @@ const DECODE_INTERVAL_MS = 150;
 interface ViewfinderProps {
   /** Null when no camera is available. */
   camera: MediaStream | null | undefined;
+  matchesSnapshots: boolean;
   /** Called for each frame in which a code is visible. */
   onDecode: (text: string) => void;
 }
 
-export function Viewfinder({ camera, onDecode }: ViewfinderProps): ReactElement {
+export function Viewfinder({ camera, matchesSnapshots, onDecode }: ViewfinderProps): ReactElement {
   const { decodeQrCodes } = useDependencies();
   const videoRef = useRef<HTMLVideoElement>(null);
   const handleDecode = useEffectEvent(onDecode);
@@ -47,6 +48,12 @@ export function Viewfinder({ camera, onDecode }: ViewfinderProps): ReactElement 
       <h2>
         <Label text={camera === null ? MESSAGES.noCamera : MESSAGES.scanPrompt} />
       </h2>
+      {matchesSnapshots && (
+        <p role="note" className="notice">
+          <Icon path={mdiFaceRecognition} />
+          <Label text={MESSAGES.snapshotNotice} />
+        </p>
+      )}
     </section>
   );
 }

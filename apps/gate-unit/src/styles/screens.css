@@ -11,7 +11,11 @@
   text-align: center;
 }
 
-.notice {
+.viewfinder > .notice {
+  position: absolute;
+  inset: auto 0 0;
+  padding: 0.4rem 1rem;
+  background: rgb(6 20 16 / 78%);
   display: flex;
   align-items: center;
   justify-content: center;

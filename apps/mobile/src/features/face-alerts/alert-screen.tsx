@@ -42,6 +42,9 @@ function AlertDetails({ alert }: { alert: FaceAlert }): ReactElement {
           <DetailRow label={t('faceAlerts.reviewer')} value={reviewerName} />
         )}
       </RowGroup>
+      {verdict === null && (
+        <Banner tone="info" icon="information-outline" message={t('faceAlerts.caution')} />
+      )}
       {verdict === 'dismissed' ? (
         <Banner
           isAlert
@@ -51,9 +54,6 @@ function AlertDetails({ alert }: { alert: FaceAlert }): ReactElement {
         />
       ) : (
         <FaceGallery photos={[snapshot, ...entryPhotos]} />
-      )}
-      {verdict === null && (
-        <Banner tone="info" icon="information-outline" message={t('faceAlerts.caution')} />
       )}
       <Section title={t('personLists.lists.block')}>
         <RowGroup>

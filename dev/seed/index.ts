@@ -4,6 +4,7 @@ import { seedAlarms } from './alarms';
 import { LAUREL_PLAN, RIVERSIDE_PLAN, seedCompound } from './compounds';
 import { seedCredentials } from './credentials';
 import type { Demo } from './demo';
+import { seedFaces } from './faces';
 import { seedMaps } from './maps';
 import { seedNotices } from './notices';
 import { seedOpenEvents } from './open-events';
@@ -28,6 +29,7 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedNotices,
   seedPhones,
   seedPosts,
+seedFaces,
 ];
 
 /** Adds the demo data to a database that has no compound. Otherwise it returns undefined. */

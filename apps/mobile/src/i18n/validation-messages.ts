@@ -57,4 +57,8 @@ export const validationMessages: Record<ValidationCode, Localized> = {
     zh: '请输入电话号码，如 0571-8800 1234 或 95598',
     en: 'Enter a number such as 0571-8800 1234 or 95598',
   },
+faceEntryConsentRequired: {
+    zh: '勾选同意后才能开通刷脸开门',
+    en: 'Face entry needs your consent',
+  },
 };

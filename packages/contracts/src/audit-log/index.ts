@@ -22,4 +22,4 @@ export type AuditAction =
   | 'cameraRemoved'
   | 'cameraViewed'
   | 'careFlagSaved'
-  | 'careFlagRemoved';
+  | 'careFlagRemoved' | 'facePhotoApproved' | 'facePhotoRejected' | 'faceAlertReviewed' | 'snapshotMatchingChanged';

@@ -57,6 +57,13 @@ export const ERROR_STATUS_CODES = {
   eventEnded: 409,
   capacityBelowAttendeeCount: 409,
   lastAdminAccount: 409,
+faceNotFound: 400,
+  multipleFaces: 400,
+  faceTooSmall: 400,
+  faceTooDark: 400,
+  faceTilted: 400,
+  faceCheckUnavailable: 503,
+  faceAlertAlreadyReviewed: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;

@@ -25,6 +25,7 @@ export const validationCodeSchema = z.enum([
   'timeInPast',
   'invalidCapacity',
   'invalidDialableNumber',
+'faceEntryConsentRequired',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

@@ -32,7 +32,7 @@ export type Topic =
   | 'phones'
   | 'posts'
   | 'notifications'
-  | 'notificationPreferences';
+  | 'notificationPreferences' | 'faceEnrollments' | 'faceTerminals' | 'faceAlerts';
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticate'), sessionToken: z.string() }),

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useFaceAlertCount } from '../face-alerts/queries';
+import { useFailingTerminalCount } from '../face-terminals/queries';
 import { useOpenWelfareChecks } from '../special-care/staff-queries';
 import { type ConsoleTool, useAllowedEntries } from './entries';
 
@@ -48,5 +50,21 @@ export function useConsoleTools(): ConsoleTool[] {
       path: '/staff-phones',
       requiredRole: 'customerService',
     },
-  ]);
+{
+      group: 'security',
+      label: t('faceAlerts.title'),
+      icon: 'account-alert-outline',
+      path: '/face-alerts',
+      requiredRole: 'guard',
+      badgeCount: useFaceAlertCount(),
+    },
+    {
+      group: 'security',
+      label: t('faceTerminals.title'),
+      icon: 'face-recognition',
+      path: '/face-terminals',
+      requiredRole: null,
+      badgeCount: useFailingTerminalCount(),
+    },
+]);
 }

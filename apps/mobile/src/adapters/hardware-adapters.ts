@@ -1,5 +1,0 @@
-import type { HardwareDependencies } from '../ports/hardware-dependencies';
-
-export function createHardwareAdapters(): HardwareDependencies {
-  return {};
-}

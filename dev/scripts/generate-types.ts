@@ -22,6 +22,7 @@ const COLUMN_TYPES = {
   'alarms.position': 'import("@homeward/contracts/maps").Position | null',
   'bindings.staff_roles': 'Generated<import("@homeward/contracts/bindings").StaffRole[]>',
   'buildings.coordinates': `${COORDINATES_TYPE} | null`,
+  'compounds.bank_account': 'import("@homeward/contracts/payments").BankAccount | null',
   // pg encodes an array as a PostgreSQL array, so a JSON array is written as a string.
   'compounds.fence': `ColumnType<${COORDINATES_TYPE}[] | null, string | null, string | null>`,
   'compounds.map_tiles': 'import("@homeward/contracts/maps").MapTiles | null',

@@ -7,7 +7,9 @@ import type { Clock } from './ports/clock';
 import type { DoorController } from './ports/door-controller';
 import type { EmailSender } from './ports/email-sender';
 import type { FileStorage } from './ports/file-storage';
+import type { PaymentGateway } from './ports/payment-gateway';
 import type { RealtimeBus } from './realtime/realtime-bus';
+import type { SpreadsheetWorker } from './spreadsheets/spreadsheet-worker';
 
 /** What an entry point hands to `createServer`. */
 export interface ServerDependencies {
@@ -19,6 +21,8 @@ export interface ServerDependencies {
   doorController: DoorController;
   emailSender: EmailSender;
   fileStorage: FileStorage;
+  paymentGateway: PaymentGateway;
+  spreadsheetWorker: SpreadsheetWorker;
 }
 
 export interface ServerContext extends ServerDependencies {

@@ -1,3 +1,4 @@
+import { BankTransferGateway } from './adapters/bank-transfer-gateway';
 import { createHttpRelayController } from './adapters/http-relay-controller';
 import { createLocalFileStorage } from './adapters/local-file-storage';
 import { createMediaMtxCameraGateway } from './adapters/mediamtx-camera-gateway';
@@ -6,6 +7,7 @@ import { systemClock } from './adapters/system-clock';
 import type { Config } from './config';
 import type { ServerDependencies } from './context';
 import { createLogger } from './logger';
+import { SpreadsheetWorker } from './spreadsheets/spreadsheet-worker';
 
 export function createProductionDependencies(config: Config): ServerDependencies {
   return {
@@ -16,5 +18,7 @@ export function createProductionDependencies(config: Config): ServerDependencies
     doorController: createHttpRelayController(),
     emailSender: createSmtpEmailSender(config),
     fileStorage: createLocalFileStorage(config.fileStorageDirectory),
+    paymentGateway: new BankTransferGateway(),
+    spreadsheetWorker: new SpreadsheetWorker(),
   };
 }

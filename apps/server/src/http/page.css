@@ -112,6 +112,46 @@ h2 {
   line-height: 1.2;
 }
 
+.wrapping {
+  flex-wrap: wrap;
+}
+
+.amount {
+  font-size: 34px;
+  font-variant-numeric: tabular-nums;
+}
+
+.reference {
+  padding: 8px 16px;
+  border-radius: 14px;
+  background: var(--primary-container);
+  color: var(--primary);
+  font-size: 26px;
+  font-weight: 700;
+  font-variant-numeric: tabular-nums;
+  letter-spacing: 1px;
+  -webkit-user-select: all;
+  user-select: all;
+}
+
+.footnote {
+  padding: 0 8px;
+}
+
+.large-text {
+  font-size: 20px;
+}
+
+.large-text h2 {
+  font-size: 24px;
+}
+
+.large-text .caption,
+.large-text .badge,
+.large-text .hero p {
+  font-size: 18px;
+}
+
 .qr-code {
   width: 240px;
   padding: 6px;
@@ -137,6 +177,10 @@ h2 {
 dl {
   padding: 6px 20px;
   border-top: 2px dashed var(--outline);
+}
+
+.hero + dl {
+  border-top: 0;
 }
 
 dl div {

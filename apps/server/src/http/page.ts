@@ -38,16 +38,26 @@ export function renderDetails(details: [label: string, value: string][]): Html {
   </dl>`;
 }
 
+/** The whole content of a page that has only a status to show. */
+export function renderNotice({ title, message }: { title: string; message: string }): Html {
+  return html`<article class="card centered spacious">
+    <h1>${title}</h1>
+    <p class="caption">${message}</p>
+  </article>`;
+}
+
 export interface Page {
   language: Language;
   title: string;
   content: Html;
+  /** Matches the app's large-text mode. */
+  isLargeText?: boolean;
 }
 
 /** Sends a page that needs no script and makes no other request. */
 export async function sendPage(
   reply: FastifyReply,
-  { language, title, content }: Page,
+  { language, title, content, isLargeText }: Page,
 ): Promise<FastifyReply> {
   const document = await html`<!doctype html>
     <html lang="${language}">
@@ -59,7 +69,7 @@ export async function sendPage(
         <link rel="icon" href="data:," />
         ${raw(`<style>${STYLE_SHEET}</style>`)}
       </head>
-      <body>
+      <body class="${isLargeText ? 'large-text' : ''}">
         <main>${content}</main>
       </body>
     </html>`;

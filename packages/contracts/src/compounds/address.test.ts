@@ -26,6 +26,7 @@ it.each([
   '6幢 2单元 1203',
   '０６－０２－１２０３',
   '6#2-1203',
+  '6—2–1203',
 ])('parses address %s', (text) => {
   expect(parseAddress(text)).toEqual({ buildingName: '6', unitName: '2', roomNumber: '1203' });
 });

@@ -26,18 +26,25 @@ export const roomNumberSchema = z
   .overwrite(normalizeRoomNumber)
   .regex(/^[0-9A-Z\u4e00-\u9fff][0-9A-Z\u4e00-\u9fff-]{0,11}$/, reportAs('invalidRoomNumber'));
 
+/** Gives each address one spelling: `06号楼`, `２单元` and `1203室` become `6`, `2` and `1203`. */
+export function normalizeAddress({ buildingName, unitName, roomNumber }: Address): Address {
+  return {
+    buildingName: removeLeadingZeros(
+      toCompactUpperCase(buildingName).replace(/(栋|幢|号楼|座|#)$/, ''),
+    ),
+    unitName: removeLeadingZeros(toCompactUpperCase(unitName).replace(/单元$/, '')),
+    roomNumber: normalizeRoomNumber(roomNumber),
+  };
+}
+
 const ADDRESS_PATTERN = /^(.+?)(?:(?:栋|幢|号楼|座|#)-?|-)(.+?)(?:单元-?|-)(.+)$/;
 
 /** Parses `6-2-1203` or `6栋2单元1203室`. Returns null for any other form. */
 export function parseAddress(text: string): Address | null {
   const [, buildingName, unitName, roomNumber] =
-    ADDRESS_PATTERN.exec(toCompactUpperCase(text)) ?? [];
+    ADDRESS_PATTERN.exec(toCompactUpperCase(text).replace(/[‐–—−]+/g, '-')) ?? [];
   if (!buildingName || !unitName || !roomNumber) return null;
-  return {
-    buildingName: removeLeadingZeros(buildingName),
-    unitName: removeLeadingZeros(unitName),
-    roomNumber: normalizeRoomNumber(roomNumber),
-  };
+  return normalizeAddress({ buildingName, unitName, roomNumber });
 }
 
 /** A name such as `6` or `A2` needs a label. A name such as `兰苑` or `东单元` is complete. */

@@ -18,6 +18,7 @@ import {
   getOwnBinding,
   tapDoor,
 } from '@homeward/test/server/factories';
+import { connectOffice } from '@homeward/test/server/money-factories';
 import { connectApp } from '@homeward/test/server/realtime-client';
 import { startTestServer } from '@homeward/test/server/test-server';
 import { addFacePhoto } from '../faces/service';
@@ -63,6 +64,23 @@ describe('an owner who has used every feature', () => {
       owner.put(`${owner.path}/notices/${(await publishNotice(compound, admin)).body.id}/read`),
     async (owner) =>
       owner.put(`${owner.path}/posts/${(await publishPost(compound, admin)).body.id}/attendance`),
+    async (owner) => {
+      const office = connectOffice(compound, admin, owner);
+      await createResident(compound, { role: 'family', canPay: true });
+      const bill = await office.issueBill({ item: `${NAME}的车位费` });
+      await office.payAtCounter(bill);
+      const [{ id }] = (await office.getBill(bill)).receipts;
+      return office.postAsAdmin(`/receipts/${id}/refund`, {
+        reason: `退给${NAME}`,
+        shouldVoidBill: true,
+      });
+    },
+    async (owner) => {
+      const office = connectOffice(compound, admin, owner);
+      return office.placeOrder(await office.createProduct(), {
+        note: `${NAME} ${owner.phoneNumber}`,
+      });
+    },
   ];
 
   async function uploadPortrait(user) {
@@ -129,6 +147,21 @@ it.each([
   expect((await admin.get(`${compound.path}/tickets`)).body.items).toMatchObject([
     { text: expectedText, author: null },
   ]);
+});
+
+it("keeps a paid order's bill and receipt, without the buyer's address", async () => {
+  const office = connectOffice(compound, admin, await createResident(compound));
+  await office.placeOrder(await office.createProduct());
+  const [bill] = (await office.getAsAdmin('/bills')).items;
+  await office.payAtCounter(bill, { amountMinor: bill.amountMinor });
+
+  await office.owner.delete('/account');
+
+  expect(await office.getBill(bill)).toMatchObject({
+    status: 'paid',
+    address: null,
+    receipts: [{ receiptNumber: 1 }],
+  });
 });
 
 it('suspends the linked members', async () => {

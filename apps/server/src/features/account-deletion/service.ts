@@ -6,9 +6,11 @@ import { buildIdentityPattern, type ErasedAccount } from '../accounts/erased-acc
 import { deleteUser, lockAccount } from '../accounts/repository';
 import { anonymizeUserAlarms } from '../alarms/erasure';
 import { eraseBindings, requireOtherAdmins } from '../bindings/erasure-service';
+import { anonymizeBills } from '../ledger/erasure';
 import { eraseNotifications } from '../notifications/service';
 import { eraseUnattachedPhotos } from '../photos/service';
 import { revokeSession } from '../sessions/service';
+import { anonymizeOrders } from '../shop/order-service';
 import { eraseUserSpecialCare } from '../special-care/erasure';
 import { anonymizeTickets } from '../tickets/erasure-service';
 import { listOwnedIds } from './repository';
@@ -31,6 +33,8 @@ const ERASE_FUNCTIONS: EraseFunction[] = [
   anonymizeOpenEvents,
   anonymizeTickets,
   anonymizeUserAlarms,
+  anonymizeOrders,
+  anonymizeBills,
   eraseUserSpecialCare,
   eraseUnattachedPhotos,
   eraseNotifications,

@@ -1,0 +1,37 @@
+import { idSchema } from '@homeward/contracts/common';
+import { InvalidArgumentError, Option } from 'commander';
+import { loadConfig } from '../../config';
+import type { ServerContext } from '../../context';
+import { createLogger } from '../../logger';
+
+function parseCompoundId(text: string): string {
+  const compoundId = idSchema.safeParse(text).data;
+  if (!compoundId) throw new InvalidArgumentError('It must be a UUID.');
+  return compoundId;
+}
+
+export function createCompoundOption(): Option {
+  return new Option('--compound-id <id>', 'the ID of the compound')
+    .argParser(parseCompoundId)
+    .makeOptionMandatory();
+}
+
+/** Calls `operation` with the production context. It listens on no port, and logs to stderr. */
+export async function runWithServerContext(
+  operation: (context: ServerContext) => Promise<void>,
+): Promise<void> {
+  const config = loadConfig();
+  // Loaded on demand, so that the commands that need no database start quickly.
+  const { createProductionDependencies } = await import('../../production-dependencies');
+  const { createServer } = await import('../../server');
+  const server = await createServer({
+    ...createProductionDependencies(config),
+    logger: createLogger('warn', process.stderr),
+  });
+
+  try {
+    await operation(server.context);
+  } finally {
+    await server.close();
+  }
+}

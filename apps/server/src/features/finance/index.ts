@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerFinanceRoutes } from './routes';
+
+export const financeFeature: Feature = { registerRoutes: registerFinanceRoutes };

@@ -1,0 +1,14 @@
+import type { ImportKind } from '@homeward/contracts/imports';
+import type { TableFormat } from '../table-format';
+import { billFormat, type BillValues } from './bills';
+import { type StatementCredit, statementFormat } from './statement';
+
+export interface ValuesByKind {
+  bills: BillValues;
+  statement: StatementCredit;
+}
+
+export const TABLE_FORMATS: { [Kind in ImportKind]: TableFormat<string, ValuesByKind[Kind]> } = {
+  bills: billFormat,
+  statement: statementFormat,
+};

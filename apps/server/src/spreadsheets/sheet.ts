@@ -1,0 +1,27 @@
+export interface SheetRow {
+  /** As a spreadsheet program shows it, from 1. */
+  rowNumber: number;
+  cells: string[];
+}
+
+/** A worksheet, or a text file split at one of the possible delimiters. */
+export interface Sheet {
+  /** The rows among which the header is expected. */
+  firstRows: SheetRow[];
+  readAllRows: () => SheetRow[];
+}
+
+export const HEADER_SEARCH_ROW_COUNT = 100;
+
+/** Removes padding, invisible characters and the `="…"` or `'` with which exports mark text. */
+export function cleanCell(text: string): string {
+  return text
+    .replace(/[\p{Cf}\p{Cs}]/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
+}
+
+export function hasContent({ cells }: SheetRow): boolean {
+  return cells.some((cell) => cell !== '');
+}

@@ -21,7 +21,12 @@ export function LargeTiles(): ReactElement {
       tone: 'info',
       onPress: () => router.push('/repairs'),
     },
-    { label: t('maps.title'), icon: 'map', tone: 'info', onPress: () => router.push('/map') },
+    {
+      label: t('bills.largeTile'),
+      icon: 'receipt-text',
+      tone: 'info',
+      onPress: () => router.push('/bills'),
+    },
     {
       label: t('home.more'),
       icon: 'view-grid',

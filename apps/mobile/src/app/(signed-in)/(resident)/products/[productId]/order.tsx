@@ -1,0 +1,1 @@
+export { OrderFormScreen as default } from '../../../../../features/shop/order-form-screen';

@@ -1,0 +1,1 @@
+export { BillPickerScreen as default } from '../../../../../features/reconciliation/bill-picker-screen';

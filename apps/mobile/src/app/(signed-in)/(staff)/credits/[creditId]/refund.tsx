@@ -1,0 +1,1 @@
+export { CreditRefundScreen as default } from '../../../../../features/reconciliation/credit-refund-screen';

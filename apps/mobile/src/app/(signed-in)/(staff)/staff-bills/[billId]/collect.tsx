@@ -1,0 +1,1 @@
+export { CounterPaymentScreen as default } from '../../../../../features/finance/bill-action-screens';

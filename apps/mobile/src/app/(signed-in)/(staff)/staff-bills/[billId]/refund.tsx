@@ -1,0 +1,1 @@
+export { ReceiptRefundScreen as default } from '../../../../../features/finance/bill-action-screens';

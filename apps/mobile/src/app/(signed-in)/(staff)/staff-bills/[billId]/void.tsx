@@ -1,0 +1,1 @@
+export { VoidBillScreen as default } from '../../../../../features/finance/bill-action-screens';

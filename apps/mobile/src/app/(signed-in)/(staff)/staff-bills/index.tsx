@@ -1,0 +1,1 @@
+export { StaffBillListScreen as default } from '../../../../features/finance/staff-bill-list-screen';

@@ -1,0 +1,1 @@
+export { IssueBillsScreen as default } from '../../../../features/finance/issue-screens';

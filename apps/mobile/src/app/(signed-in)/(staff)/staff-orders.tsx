@@ -1,0 +1,1 @@
+export { StaffOrderListScreen as default } from '../../../features/shop/staff-order-list-screen';

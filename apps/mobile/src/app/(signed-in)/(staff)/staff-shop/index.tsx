@@ -1,0 +1,1 @@
+export { StaffShopScreen as default } from '../../../../features/shop/staff-shop-screen';

@@ -1,0 +1,1 @@
+export { EditVendorScreen as default } from '../../../../../features/shop/vendor-form-screens';

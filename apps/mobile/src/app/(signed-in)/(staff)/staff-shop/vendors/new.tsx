@@ -1,0 +1,1 @@
+export { NewVendorScreen as default } from '../../../../../features/shop/vendor-form-screens';

@@ -1,0 +1,7 @@
+import type { Clipboard } from './clipboard';
+import type { Documents } from './documents';
+
+export interface MoneyDependencies {
+  clipboard: Clipboard;
+  documents: Documents;
+}

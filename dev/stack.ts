@@ -1,10 +1,14 @@
+import { getCompoundProfile } from '@homeward/server/features/compounds/repository';
 import type { Api } from '@homeward/server/http/http-server';
 import { createProductionDependencies } from '@homeward/server/production-dependencies';
 import { createServer, type Server } from '@homeward/server/server';
 import { loadDevelopmentConfig } from './config';
 import { createFakeCameraGateway, serveCameraClips } from './fakes/fake-camera-gateway';
+import { combineGateways, FakePaymentGateway } from './fakes/fake-payment-gateway';
 import { seedIfEmpty } from './seed';
+import { RIVERSIDE_PLAN } from './seed/compounds';
 import { type SimulatedDoor, startSimulatedDoors } from './simulated-doors';
+import { PaymentTerminalSimulator } from './simulators/payment-terminal';
 import { type SmtpInbox, startSmtpInbox } from './simulators/smtp-inbox';
 
 export interface DevelopmentStack {
@@ -12,6 +16,7 @@ export interface DevelopmentStack {
   apiUrl: string;
   inbox: SmtpInbox;
   doors: SimulatedDoor[];
+  paymentTerminal: PaymentTerminalSimulator;
   stop: () => Promise<void>;
 }
 
@@ -35,6 +40,20 @@ export function allowPreviewOrigin(http: Api): void {
   });
 }
 
+/** The preview shows checkout in a frame. A phone's WebView is no frame, so production forbids them. */
+function allowCheckoutInFrame(http: Api): void {
+  http.addHook('onSend', (request, reply, _payload, done) => {
+    if (request.url.startsWith('/checkout/')) {
+      reply.raw.removeHeader('x-frame-options');
+      void reply.header(
+        'content-security-policy',
+        'frame-ancestors http://localhost:* http://127.0.0.1:*',
+      );
+    }
+    done();
+  });
+}
+
 /** The real server with the demo data, a local SMTP server and simulated door controllers. */
 export async function startDevelopmentStack(
   variables: Parameters<typeof loadDevelopmentConfig>[0],
@@ -42,12 +61,21 @@ export async function startDevelopmentStack(
   const inbox = await startSmtpInbox();
   const config = loadDevelopmentConfig({ SMTP_URL: inbox.url, ...variables });
   const dependencies = createProductionDependencies(config);
+  const fakeGateway = new FakePaymentGateway();
+
+  async function usesFakeGateway(compoundId: string): Promise<boolean> {
+    const { name } = await getCompoundProfile(server.context.database, compoundId);
+    return name === RIVERSIDE_PLAN.compound.name;
+  }
+
   const server = await createServer({
     ...dependencies,
     cameraGateway: dependencies.cameraGateway ?? createFakeCameraGateway(config.publicUrl),
+    paymentGateway: combineGateways(dependencies.paymentGateway, fakeGateway, usesFakeGateway),
   });
   serveCameraClips(server.http);
   allowPreviewOrigin(server.http);
+  allowCheckoutInFrame(server.http);
 
   await seedIfEmpty(server.context);
   const doors = await startSimulatedDoors(server.context);
@@ -59,6 +87,7 @@ export async function startDevelopmentStack(
     apiUrl,
     inbox,
     doors,
+    paymentTerminal: new PaymentTerminalSimulator(server, fakeGateway),
     async stop() {
       await server.close();
       await Promise.all([inbox.stop(), ...doors.map((door) => door.simulator.stop())]);

@@ -8,6 +8,7 @@ import { LOOPBACK_HOST } from '../simulators/listen';
 import { doorBehaviorSchema } from '../simulators/relay-simulator';
 import type { DevelopmentStack } from '../stack';
 import { registerGateUnitRoutes } from './gate-unit-routes';
+import { registerPaymentRoutes } from './payment-routes';
 
 const doorUpdateSchema = z.object({ id: z.string(), behavior: doorBehaviorSchema });
 
@@ -20,6 +21,7 @@ export async function startControlPanel(
   await http.register(staticFiles, { root: fileURLToPath(new URL('./public', import.meta.url)) });
 
   await registerGateUnitRoutes(http, stack);
+  registerPaymentRoutes(http, stack);
 
   http.get('/api/accounts', () => ({ items: Object.values(DEMO_ACCOUNTS) }));
   http.get('/api/emails', () => ({ items: stack.inbox.emails }));

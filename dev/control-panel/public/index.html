@@ -28,6 +28,13 @@
           <option value="noSignal">No signal</option>
         </select>
       </label>
+      <label>
+        Fake payment gateway
+        <select id="payment-gateway">
+          <option value="reachable">Reachable</option>
+          <option value="unreachable">Unreachable</option>
+        </select>
+      </label>
     </header>
     <main>
       <section class="phone">
@@ -51,6 +58,12 @@
         <section>
           <h2>Doors</h2>
           <ul id="doors"></ul>
+        </section>
+        <section>
+          <h2>
+            Payments · <a href="demo-statement.csv" download>bank statement for these transfers</a>
+          </h2>
+          <ul id="payments" data-empty-text="Processing payments appear here."></ul>
         </section>
         <section>
           <h2>Demo accounts</h2>

@@ -63,6 +63,16 @@ function createCredentialRow({ name, text }) {
   return row;
 }
 
+function createPaymentRow({ paymentRef, amount, item, compoundName, acceptsTransfer }) {
+  const gatewayName = acceptsTransfer ? 'bank transfer' : 'fake gateway';
+  const row = createRow(`${amount} ${item}`, `${compoundName} · ${gatewayName} · ${paymentRef}`);
+  row.append(
+    createButton('Settle', () => sendUpdate('payments', { paymentRef, status: 'paid' })),
+    createButton('Fail', () => sendUpdate('payments', { paymentRef, status: 'failed' })),
+  );
+  return row;
+}
+
 /** Puts the most recently opened door first. */
 function prepareDoors(doors) {
   return doors
@@ -97,6 +107,10 @@ document.getElementById('permission-answer').addEventListener('change', ({ targe
 document.getElementById('location').addEventListener('change', ({ target }) => {
   updatePreviewSettings({ location: target.value });
 });
+document.getElementById('payment-gateway').addEventListener('change', ({ target }) => {
+  sendUpdate('payment-gateway', { isReachable: target.value === 'reachable' });
+});
+pollList('payments', createPaymentRow);
 pollList('emails', (email) => createRow(email.subject, `${email.to} · ${email.text}`));
 pollList('credentials', createCredentialRow);
 pollList('doors', createDoorRow, prepareDoors);

@@ -1,5 +1,5 @@
 /** Small enough that the work on one batch holds the event loop for a few milliseconds. */
-export const BATCH_SIZE = 1_000;
+const BATCH_SIZE = 1_000;
 
 export function splitIntoBatches<Item>(items: Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>

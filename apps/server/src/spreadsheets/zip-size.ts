@@ -1,10 +1,13 @@
 import { inflateRawSync } from 'node:zlib';
+import { z } from 'zod';
 
 // Byte offsets within the records of the ZIP format.
 const END_RECORD = { signature: 'PK\x05\x06', entryCount: 8, directoryOffset: 16 };
 const DIRECTORY_ENTRY = { size: 24, variableLengths: [28, 30, 32], headerOffset: 42, length: 46 };
 const LOCAL_HEADER = { method: 8, variableLengths: [26, 28], length: 30 };
 const DEFLATE_METHOD = 8;
+
+const outputLimitErrorSchema = z.object({ code: z.literal('ERR_BUFFER_TOO_LARGE') });
 
 function getRecordEnd(
   archive: Buffer,
@@ -22,7 +25,7 @@ function measureInflatedSize(data: Buffer, maxByteCount: number): number {
   try {
     return inflateRawSync(data, { maxOutputLength: maxByteCount + 1 }).length;
   } catch (error) {
-    if (error instanceof RangeError) return Infinity;
+    if (outputLimitErrorSchema.safeParse(error).success) return Infinity;
     throw error;
   }
 }

@@ -4,7 +4,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ConfirmedButton } from '../../ui/confirmation';
 import { ListRow } from '../../ui/list-row';

@@ -70,7 +70,6 @@ function UnpaidBills({ header, onShowOtherTab }: TabProps): ReactElement {
             </RowGroup>
           ) : (
             <StateView
-              isCompact
               icon="receipt-text-check-outline"
               title={t('bills.empty.unpaidTitle')}
               message={t('bills.empty.unpaidMessage')}
@@ -94,7 +93,6 @@ function PaidBills({ header, onShowOtherTab }: TabProps): ReactElement {
       renderItem={(bill) => <OwnBillRow bill={bill} />}
       emptyState={
         <StateView
-          isCompact
           icon="receipt-text-outline"
           title={t('bills.empty.paidTitle')}
           message={t('bills.empty.paidMessage')}

@@ -69,7 +69,9 @@ function IssueForm({ buildings }: { buildings: Building[] }): ReactElement {
       title={t('finance.issue.title')}
       form={form}
       submitLabel={
-        preview ? t('finance.issue.submit', { count: preview.billCount }) : t('finance.issue.title')
+        preview
+          ? `${t('finance.issue.submit', { count: preview.billCount })} · ${formatMoney(preview.totalMinor)}`
+          : t('finance.issue.title')
       }
     >
       <RowGroup>

@@ -6,8 +6,8 @@ export const importMessages = {
   chooseAnother: { zh: '重选文件', en: 'Change file' },
   template: { zh: '获取模板', en: 'Get the template' },
   templateHint: {
-    zh: '支持 XLSX、XLS 和 CSV，最多 50,000 行',
-    en: 'XLSX, XLS or CSV, with up to 50,000 rows',
+    zh: '支持 Excel 和 CSV，最多 5 万行',
+    en: 'Excel or CSV, with up to 50,000 rows',
   },
   apply: { zh: '确认导入', en: 'Import' },
   working: {

@@ -94,7 +94,7 @@ export const shopMessages = {
     approved: { zh: '审核通过', en: 'Approved' },
     notApproved: { zh: '待审核', en: 'Not approved' },
     approvalHint: {
-      zh: '请先核验营业执照。关闭后，它的商品全部下架。',
+      zh: '请先核验商家的营业执照。关闭后，住户将看不到它的任何商品。',
       en: 'Check its business license first. Turning this off hides all its products.',
     },
     emptyTitle: { zh: '还没有商家', en: 'No vendors yet' },

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { DEVELOPMENT_VARIABLES } from './config';
+import { getFreePort } from './free-port';
 import { LOOPBACK_HOST } from './simulators/listen';
 
 const HEALTH_POLL_INTERVAL_MS = 100;
@@ -23,7 +23,7 @@ async function isHealthy(url: string): Promise<boolean> {
 export async function startProductionProcess(
   variables: Record<string, string>,
 ): Promise<ProductionProcess> {
-  const port = variables.PORT ?? String(await getPort({ host: LOOPBACK_HOST }));
+  const port = variables.PORT ?? String(await getFreePort());
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const logLevel = process.env.LOG_LEVEL ?? 'silent';
   const subprocess = execa(process.execPath, ['--import', 'tsx', ENTRY_PATH], {

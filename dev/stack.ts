@@ -3,6 +3,7 @@ import type { Api } from '@homeward/server/http/http-server';
 import { createProductionDependencies } from '@homeward/server/production-dependencies';
 import { createServer, type Server } from '@homeward/server/server';
 import { loadDevelopmentConfig } from './config';
+import { createFakeFaceRecognizer } from './fakes/fake-face-recognizer';
 import { createFakeCameraGateway, serveCameraClips } from './fakes/fake-camera-gateway';
 import { combineGateways, FakePaymentGateway } from './fakes/fake-payment-gateway';
 import { seedIfEmpty } from './seed';
@@ -70,6 +71,7 @@ export async function startDevelopmentStack(
 
   const server = await createServer({
     ...dependencies,
+    faceRecognizer: createFakeFaceRecognizer(),
     cameraGateway: dependencies.cameraGateway ?? createFakeCameraGateway(config.publicUrl),
     paymentGateway: combineGateways(dependencies.paymentGateway, fakeGateway, usesFakeGateway),
   });

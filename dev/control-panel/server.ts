@@ -5,8 +5,9 @@ import { fastify, type FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { DEMO_ACCOUNTS } from '../seed/demo-accounts';
 import { LOOPBACK_HOST } from '../simulators/listen';
-import { doorBehaviorSchema } from '../simulators/relay-simulator';
+import { doorBehaviorSchema } from '../simulators/door-simulator';
 import type { DevelopmentStack } from '../stack';
+import { registerFaceTerminalRoutes } from './face-terminal-routes';
 import { registerGateUnitRoutes } from './gate-unit-routes';
 import { registerPaymentRoutes } from './payment-routes';
 
@@ -20,6 +21,7 @@ export async function startControlPanel(
   const http = fastify({ forceCloseConnections: true });
   await http.register(staticFiles, { root: fileURLToPath(new URL('./public', import.meta.url)) });
 
+  registerFaceTerminalRoutes(http, stack);
   await registerGateUnitRoutes(http, stack);
   registerPaymentRoutes(http, stack);
 

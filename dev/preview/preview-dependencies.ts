@@ -5,6 +5,7 @@ import {
   browserNetwork,
   createBrowserStorage,
 } from './browser-adapters';
+import { browserDocuments } from './browser-documents';
 import { browserCallMedia, BrowserCallVideo, BrowserStreamPlayer } from './browser-video';
 import { FakeFaceCamera } from './fake-face-camera';
 import { fakeLocationProvider } from './fake-location-provider';
@@ -40,5 +41,7 @@ export function createPreviewDependencies(): AppDependencies {
     wakeLock: { keepScreenAwake: () => () => undefined },
     WebView: FakeWebView,
     photoPicker: fakePhotoPicker,
+    clipboard: { copyText: (text) => Promise.resolve(void window.prompt('Clipboard', text)) },
+    documents: browserDocuments,
   };
 }

@@ -1,6 +1,7 @@
 import type { ServerContext } from '@homeward/server/context';
 import { runTransaction } from '@homeward/server/database/transaction';
 import { seedAlarms } from './alarms';
+import { seedBills } from './bills';
 import { LAUREL_PLAN, RIVERSIDE_PLAN, seedCompound } from './compounds';
 import { seedCredentials } from './credentials';
 import type { Demo } from './demo';
@@ -11,6 +12,8 @@ import { seedOpenEvents } from './open-events';
 import { seedPeople } from './people';
 import { seedPhones } from './phones';
 import { seedPosts } from './posts';
+import { seedReviewQueue } from './review-queue';
+import { seedShop } from './shop';
 import { seedSpecialCare } from './special-care';
 import { seedTickets } from './tickets';
 import { seedCalls, seedCameras } from './video';
@@ -29,7 +32,10 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedNotices,
   seedPhones,
   seedPosts,
-seedFaces,
+  seedFaces,
+  seedBills,
+  seedReviewQueue,
+  seedShop,
 ];
 
 /** Adds the demo data to a database that has no compound. Otherwise it returns undefined. */

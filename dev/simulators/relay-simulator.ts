@@ -3,8 +3,6 @@ import type { DriverConnection } from '@homeward/contracts/doors';
 import { SIMULATED_CONNECTIONS } from './connections';
 import { HttpSimulator } from './http-simulator';
 
-export { type DoorBehavior, doorBehaviorSchema } from './door-simulator';
-
 export class RelaySimulator extends HttpSimulator<DriverConnection<'httpRelay'>> {
   static start(): Promise<RelaySimulator> {
     return new RelaySimulator(SIMULATED_CONNECTIONS.httpRelay).start();

@@ -1,5 +1,6 @@
+import { getFreePort } from '../../dev/free-port';
 import { test as baseTest } from '../support/fixtures';
-import { getFreePort, skipWithoutPrograms, startProgram } from '../support/programs';
+import { skipWithoutPrograms, startProgram } from '../support/programs';
 import { callFromGate, expectDecodedFrames } from '../support/video';
 
 const TURN_SECRET = 'secret-of-the-integration-test';

@@ -2,8 +2,9 @@ import { writeFile } from 'node:fs/promises';
 import { openCameraView } from '@homeward/server/features/cameras/viewing-service';
 import { expect } from '@playwright/test';
 import { subMinutes } from 'date-fns';
+import { getFreePort } from '../../dev/free-port';
 import { test as baseTest } from '../support/fixtures';
-import { getFreePort, skipWithoutPrograms, startProgram } from '../support/programs';
+import { skipWithoutPrograms, startProgram } from '../support/programs';
 import { expectDecodedFrames } from '../support/video';
 
 const TEST_PATTERN_ARGUMENTS =

@@ -6,7 +6,7 @@ import { checkDoorHealth } from '@homeward/server/features/doors/health-service'
 import { createSession } from '@homeward/server/features/sessions/service';
 import { createTemporaryDatabase } from '../../dev/database';
 import { DEMO_ACCOUNTS, type DemoAccountName } from '../../dev/seed/demo-accounts';
-import type { DoorBehavior } from '../../dev/simulators/relay-simulator';
+import type { DoorBehavior } from '../../dev/simulators/door-simulator';
 import { startDevelopmentStack } from '../../dev/stack';
 import { createApiClient } from '../../test/server/api-client';
 import { waitUntil } from '../../test/wait-until';

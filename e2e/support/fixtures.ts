@@ -4,10 +4,10 @@ import {
   expect,
   test as baseTest,
 } from '@playwright/test';
+import { getFreePort } from '../../dev/free-port';
 import type { DemoAccountName } from '../../dev/seed/demo-accounts';
 import { type Backend, startBackend } from './backend';
 import { createPhone } from './phone';
-import { getFreePort } from './programs';
 
 interface PhoneOptions {
   path?: string;

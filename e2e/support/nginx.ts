@@ -1,7 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { userInfo } from 'node:os';
 import path from 'node:path';
-import { getFreePort, startProgram } from './programs';
+import { getFreePort } from '../../dev/free-port';
+import { startProgram } from './programs';
 
 const TEMPORARY_PATH_KINDS = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'];
 

@@ -1,7 +1,7 @@
 import { connect } from 'node:net';
 import { test } from '@playwright/test';
 import { execa } from 'execa';
-import getPort from 'get-port';
+
 import which from 'which';
 import { waitUntil } from '../../test/wait-until';
 
@@ -11,10 +11,6 @@ export function skipWithoutPrograms(...programNames: string[]) {
   const missingNames = programNames.filter((name) => !which.sync(name, { nothrow: true }));
   if (missingNames.length > 0) console.warn(`Skipped: ${missingNames.join(', ')} is not on PATH`);
   test.skip(missingNames.length > 0);
-}
-
-export function getFreePort() {
-  return getPort({ host: '127.0.0.1' });
 }
 
 function isListening(port: number) {

@@ -1,8 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
+import { getFreePort } from '../../dev/free-port';
 import { waitUntil } from '../../test/wait-until';
-import { getFreePort, startProgram } from './programs';
+import { startProgram } from './programs';
 
 const CREDENTIALS = { accessKeyId: 'test-access-key', secretAccessKey: 'test-secret-key' };
 const INTERNAL_PORT_FLAGS = [

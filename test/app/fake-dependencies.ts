@@ -71,5 +71,14 @@ export function createFakeDependencies() {
       takePhoto: jest.fn(async () => ['file:///cache/camera.jpg']),
       pickFromLibrary: jest.fn(async () => ['file:///cache/library.jpg']),
     },
+    clipboard: { copyText: jest.fn(async () => undefined) },
+    documents: {
+      pickDocument: jest.fn(async () => ({
+        uri: 'file:///cache/a.csv',
+        name: 'a.csv',
+        byteCount: 1,
+      })),
+      shareDocument: jest.fn(async () => undefined),
+    },
   };
 }

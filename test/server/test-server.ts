@@ -6,6 +6,7 @@ import { createProductionDependencies } from '@homeward/server/production-depend
 import { createServer } from '@homeward/server/server';
 import { loadDevelopmentConfig } from '../../dev/config';
 import { createTemporaryDatabase } from '../../dev/database';
+import { createFakeFaceRecognizer } from '../../dev/fakes/fake-face-recognizer';
 import { createApiClient } from './api-client';
 import { FakeClock, FakeEmailSender } from './fakes';
 import { runDueJobs } from './jobs';
@@ -31,6 +32,7 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
     ...createProductionDependencies(config),
     clock,
     emailSender,
+    faceRecognizer: createFakeFaceRecognizer(),
     ...overrides,
   };
   const cleanups: (() => unknown)[] = [];

@@ -1,8 +1,10 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { AppConfig } from './config';
 import type { CallMedia, CallVideoProps } from './ports/call-media';
+import type { Clipboard } from './ports/clipboard';
 import type { Device } from './ports/device';
 import type { Display } from './ports/display';
+import type { Documents } from './ports/documents';
 import type { FaceCameraProps } from './ports/face-camera';
 import type { Haptics } from './ports/haptics';
 import type { KeyValueStorage } from './ports/key-value-storage';
@@ -46,4 +48,6 @@ export interface AppDependencies {
   wakeLock: WakeLock;
   WebView: ComponentType<WebViewProps>;
   photoPicker: PhotoPicker;
+  clipboard: Clipboard;
+  documents: Documents;
 }

@@ -4,10 +4,13 @@ const baseUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
   .overwrite((url) => url.replace(/\/$/, ''));
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
 /** Each group configures one optional service, which needs all of its variables. */
 const VARIABLE_GROUPS = [
   ['TURN_URLS', 'TURN_SECRET'],
   ['MEDIAMTX_API_URL', 'MEDIAMTX_HLS_URL'],
+  ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
 ];
 
 function checkVariableGroups(variables: Record<string, unknown>, context: z.RefinementCtx): void {
@@ -33,14 +36,27 @@ const environmentSchema = z.object({
   TURN_RELAY_ONLY: z.stringbool().default(false),
   MEDIAMTX_API_URL: baseUrlSchema.optional(),
   MEDIAMTX_HLS_URL: baseUrlSchema.optional(),
+  S3_BUCKET_URL: baseUrlSchema.optional(),
+  S3_ACCESS_KEY_ID: z.string().min(1).optional(),
+  S3_SECRET_ACCESS_KEY: z.string().min(1).optional(),
+  S3_REGION: z.string().default('us-east-1'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(20),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   TRUSTED_PROXIES: z.string().default('loopback'),
   FILE_STORAGE_DIRECTORY: z.string().default('.data/files'),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
+
+export interface S3Config {
+  bucketUrl: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
 
 export interface Config {
   databaseUrl: string;
@@ -52,6 +68,8 @@ export interface Config {
   smsGatewayDomain: string | undefined;
   turn: { urls: string[]; secret: string; isRelayOnly: boolean } | undefined;
   mediaMtx: { apiUrl: string; hlsUrl: string } | undefined;
+  s3: S3Config | undefined;
+  metricsAddress: { host: string; port: number } | undefined;
   host: string;
   port: number;
   trustedProxies: string;
@@ -74,6 +92,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
   }
 
   const { TURN_URLS, TURN_SECRET, MEDIAMTX_API_URL, MEDIAMTX_HLS_URL } = variables;
+  const { S3_BUCKET_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, METRICS_PORT } = variables;
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -94,6 +113,16 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
       MEDIAMTX_API_URL && MEDIAMTX_HLS_URL
         ? { apiUrl: MEDIAMTX_API_URL, hlsUrl: MEDIAMTX_HLS_URL }
         : undefined,
+    s3:
+      S3_BUCKET_URL && S3_ACCESS_KEY_ID && S3_SECRET_ACCESS_KEY
+        ? {
+            bucketUrl: S3_BUCKET_URL,
+            region: variables.S3_REGION,
+            accessKeyId: S3_ACCESS_KEY_ID,
+            secretAccessKey: S3_SECRET_ACCESS_KEY,
+          }
+        : undefined,
+    metricsAddress: METRICS_PORT ? { host: variables.METRICS_HOST, port: METRICS_PORT } : undefined,
     host: variables.HOST,
     port: variables.PORT,
     trustedProxies: variables.TRUSTED_PROXIES,

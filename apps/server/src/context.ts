@@ -6,6 +6,8 @@ import type { CameraGateway } from './ports/camera-gateway';
 import type { Clock } from './ports/clock';
 import type { DoorController } from './ports/door-controller';
 import type { EmailSender } from './ports/email-sender';
+import type { FaceRecognizer } from './ports/face-recognizer';
+import type { FaceTerminal } from './ports/face-terminal';
 import type { FileStorage } from './ports/file-storage';
 import type { PaymentGateway } from './ports/payment-gateway';
 import type { RealtimeBus } from './realtime/realtime-bus';
@@ -20,6 +22,8 @@ export interface ServerDependencies {
   cameraGateway: CameraGateway | undefined;
   doorController: DoorController;
   emailSender: EmailSender;
+  faceRecognizer: FaceRecognizer;
+  faceTerminal: FaceTerminal;
   fileStorage: FileStorage;
   paymentGateway: PaymentGateway;
   spreadsheetWorker: SpreadsheetWorker;

@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { loadConfig } from './config';
+import { startMetricsServer } from './metrics/metrics-server';
 import { createProductionDependencies } from './production-dependencies';
 import { createServer } from './server';
 
@@ -14,5 +15,7 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
   await server.close();
 });
 
+const { metricsAddress } = dependencies.config;
+if (metricsAddress) await startMetricsServer(server, metricsAddress);
 await server.listen();
 await server.startWorkers();

@@ -60,6 +60,10 @@
           <ul id="doors"></ul>
         </section>
         <section>
+          <h2>Face terminals</h2>
+          <ul id="faces" data-empty-text="Approved faces appear here."></ul>
+        </section>
+        <section>
           <h2>
             Payments · <a href="demo-statement.csv" download>bank statement for these transfers</a>
           </h2>

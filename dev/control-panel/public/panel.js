@@ -63,6 +63,12 @@ function createCredentialRow({ name, text }) {
   return row;
 }
 
+function createFaceRow({ id, name, description }) {
+  const row = createRow(name, description);
+  row.append(createButton('Show face', () => sendUpdate('faces', { id })));
+  return row;
+}
+
 function createPaymentRow({ paymentRef, amount, item, compoundName, acceptsTransfer }) {
   const gatewayName = acceptsTransfer ? 'bank transfer' : 'fake gateway';
   const row = createRow(`${amount} ${item}`, `${compoundName} · ${gatewayName} · ${paymentRef}`);
@@ -113,6 +119,7 @@ document.getElementById('payment-gateway').addEventListener('change', ({ target 
 pollList('payments', createPaymentRow);
 pollList('emails', (email) => createRow(email.subject, `${email.to} · ${email.text}`));
 pollList('credentials', createCredentialRow);
+pollList('faces', createFaceRow);
 pollList('doors', createDoorRow, prepareDoors);
 pollList('accounts', (account) =>
   createRow(account.phoneNumber, `${account.displayName} · ${account.description}`),

@@ -3,8 +3,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { AppConfig } from '../config';
 import type { AppDependencies } from '../dependencies';
 import { nativeCallMedia, NativeCallVideo } from './call-media';
+import { nativeClipboard } from './clipboard';
 import { createNativeDevice } from './device';
 import { createNativeDisplay } from './display';
+import { nativeDocuments } from './documents';
 import { NativeFaceCamera } from './face-camera';
 import { nativeHaptics } from './haptics';
 import { nativeLocalFiles } from './local-files';
@@ -24,9 +26,11 @@ import { NativeWebView } from './web-view';
 export function createNativeDependencies(config: AppConfig): AppDependencies {
   return {
     callMedia: nativeCallMedia,
+    clipboard: nativeClipboard,
     config,
     device: createNativeDevice(),
     display: createNativeDisplay(),
+    documents: nativeDocuments,
     haptics: nativeHaptics,
     localFiles: nativeLocalFiles,
     locationProvider: nativeLocationProvider,

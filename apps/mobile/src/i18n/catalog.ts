@@ -3,6 +3,7 @@ import { accountDeletionMessages } from '../features/account-deletion/messages';
 import { accountMessages } from '../features/accounts/messages';
 import { alarmMessages } from '../features/alarms/messages';
 import { approvalMessages } from '../features/approvals/messages';
+import { billMessages } from '../features/bills/messages';
 import { bindingMessages } from '../features/bindings/messages';
 import { callMessages } from '../features/calls/messages';
 import { cameraMessages } from '../features/cameras/messages';
@@ -15,10 +16,12 @@ import { faceAlertMessages } from '../features/face-alerts/messages';
 import { faceEnrollmentMessages } from '../features/face-enrollments/messages';
 import { faceTerminalMessages } from '../features/face-terminals/messages';
 import { faceMessages } from '../features/faces/messages';
+import { financeMessages } from '../features/finance/messages';
 import { gateUnitMessages } from '../features/gate-units/messages';
 import { healthCodeMessages } from '../features/health-codes/messages';
 import { homeMessages } from '../features/home/messages';
 import { householdMessages } from '../features/household/messages';
+import { importMessages } from '../features/imports/messages';
 import { mapMessages } from '../features/maps/messages';
 import { navigationMessages } from '../features/navigation/messages';
 import { noticeMessages } from '../features/notices/messages';
@@ -31,10 +34,12 @@ import { postMessages } from '../features/posts/messages';
 import { privacyMessages } from '../features/privacy/messages';
 import { publishingMessages } from '../features/publishing/messages';
 import { qrCodeMessages } from '../features/qr-codes/messages';
+import { reconciliationMessages } from '../features/reconciliation/messages';
 import { residentMessages } from '../features/residents/messages';
 import { scanningMessages } from '../features/scanning/messages';
 import { sessionMessages } from '../features/sessions/messages';
 import { settingsMessages } from '../features/settings/messages';
+import { shopMessages } from '../features/shop/messages';
 import { specialCareMessages } from '../features/special-care/messages';
 import { ticketMessages } from '../features/tickets/messages';
 import { verificationCodeMessages } from '../features/verification-codes/messages';
@@ -45,50 +50,55 @@ import type { Translations } from './messages';
 import { validationMessages } from './validation-messages';
 
 export const CATALOG = {
-access: accessMessages,
-accountDeletion: accountDeletionMessages,
-accounts: accountMessages,
-alarms: alarmMessages,
-approvals: approvalMessages,
-bindings: bindingMessages,
-calls: callMessages,
-cameras: cameraMessages,
-cards: cardMessages,
-common: commonMessages,
-compounds: compoundMessages,
-console: consoleMessages,
-doors: doorMessages,
-emergencyContacts: emergencyContactMessages,
-errors: errorMessages,
-faceAlerts: faceAlertMessages,
-faceEnrollments: faceEnrollmentMessages,
-faces: faceMessages,
-faceTerminals: faceTerminalMessages,
-gateUnits: gateUnitMessages,
-healthCodes: healthCodeMessages,
-home: homeMessages,
-household: householdMessages,
-maps: mapMessages,
-navigation: navigationMessages,
-notices: noticeMessages,
-notifications: notificationMessages,
-passwords: passwordMessages,
-personLists: personListMessages,
-phones: phoneMessages,
-photos: photoMessages,
-posts: postMessages,
-privacy: privacyMessages,
-publishing: publishingMessages,
-qrCodes: qrCodeMessages,
-residents: residentMessages,
-scanning: scanningMessages,
-sessions: sessionMessages,
-settings: settingsMessages,
-specialCare: specialCareMessages,
-tickets: ticketMessages,
-validation: validationMessages,
-verificationCodes: verificationCodeMessages,
-visitors: visitorMessages,
+  access: accessMessages,
+  accountDeletion: accountDeletionMessages,
+  accounts: accountMessages,
+  alarms: alarmMessages,
+  approvals: approvalMessages,
+  bills: billMessages,
+  bindings: bindingMessages,
+  calls: callMessages,
+  cameras: cameraMessages,
+  cards: cardMessages,
+  common: commonMessages,
+  compounds: compoundMessages,
+  console: consoleMessages,
+  doors: doorMessages,
+  emergencyContacts: emergencyContactMessages,
+  errors: errorMessages,
+  faceAlerts: faceAlertMessages,
+  faceEnrollments: faceEnrollmentMessages,
+  faces: faceMessages,
+  faceTerminals: faceTerminalMessages,
+  finance: financeMessages,
+  gateUnits: gateUnitMessages,
+  healthCodes: healthCodeMessages,
+  home: homeMessages,
+  household: householdMessages,
+  imports: importMessages,
+  maps: mapMessages,
+  navigation: navigationMessages,
+  notices: noticeMessages,
+  notifications: notificationMessages,
+  passwords: passwordMessages,
+  personLists: personListMessages,
+  phones: phoneMessages,
+  photos: photoMessages,
+  posts: postMessages,
+  privacy: privacyMessages,
+  publishing: publishingMessages,
+  qrCodes: qrCodeMessages,
+  reconciliation: reconciliationMessages,
+  residents: residentMessages,
+  scanning: scanningMessages,
+  sessions: sessionMessages,
+  settings: settingsMessages,
+  shop: shopMessages,
+  specialCare: specialCareMessages,
+  tickets: ticketMessages,
+  validation: validationMessages,
+  verificationCodes: verificationCodeMessages,
+  visitors: visitorMessages,
 };
 
 declare module 'i18next' {

@@ -166,7 +166,7 @@ export const errorMessages: Record<ClientErrorCode, Localized> = {
     zh: '您是小区唯一的管理员。请先添加另一位管理员，再注销账号。',
     en: 'You’re a compound’s only admin. Add another admin before you delete your account.',
   },
-faceNotFound: {
+  faceNotFound: {
     zh: '照片里没有找到人脸，请在光线充足处露出五官再拍一张。',
     en: 'We found no face in the photo. Try one in good light, with the whole face uncovered.',
   },
@@ -193,5 +193,57 @@ faceNotFound: {
   faceAlertAlreadyReviewed: {
     zh: '同事已经核对过这条预警。',
     en: 'A colleague has already reviewed this alert.',
+  },
+  bankAccountMissing: {
+    zh: '物业还没有设置收款账户，请到物业前台缴费。',
+    en: 'The property office has no bank account set up yet. Please pay at the office.',
+  },
+  paymentGatewayUnavailable: {
+    zh: '支付服务暂时连不上，没有扣款，请稍后重试。',
+    en: 'We can’t reach the payment service. You weren’t charged. Try again in a moment.',
+  },
+  billClosed: { zh: '这笔账单已经缴清或作废。', en: 'This bill is already paid or void.' },
+  billPartlyPaid: {
+    zh: '这笔账单还有已收的款项，需要物业先退款。',
+    en: 'Part of this bill is paid. The office must refund that first.',
+  },
+  amountExceedsDue: {
+    zh: '金额超过了待缴金额，可能刚有款项到账。',
+    en: 'That’s more than is due. A payment may have just arrived.',
+  },
+  feeOutOfRange: {
+    zh: '算出的金额过大或过小，请检查单价和房屋面积。',
+    en: 'A fee comes out too large or too small. Check the rate and the floor areas.',
+  },
+  residenceUnknown: {
+    zh: '没有找到对应的房屋，请检查楼栋和房号。',
+    en: 'No home matches. Check the building and room.',
+  },
+  nothingToIssue: {
+    zh: '所选房屋已有这笔账单或缺少面积，没有可发的账单。',
+    en: 'Nothing to issue: these homes already have this bill, or lack a floor area.',
+  },
+  alreadyRefunded: { zh: '这张收据已经退过款了。', en: 'This receipt was already refunded.' },
+  creditChanged: {
+    zh: '这笔款项刚被处理过，请返回查看最新状态。',
+    en: 'This payment was just handled. Go back to see where it stands.',
+  },
+  spreadsheetTooLarge: {
+    zh: '文件太大，请拆成不超过 20 MB、50,000 行的文件。',
+    en: 'That file is too large. Split it into files of up to 20 MB and 50,000 rows.',
+  },
+  exportTooLarge: {
+    zh: '超过 50,000 行，请缩短日期范围。',
+    en: 'That’s over 50,000 rows. Choose a shorter period.',
+  },
+  productUnavailable: { zh: '这件商品已下架。', en: 'This product is no longer on sale.' },
+  outOfStock: { zh: '库存不够了，请减少数量或改天再来。', en: 'There aren’t that many left.' },
+  priceChanged: {
+    zh: '价格刚有调整，请核对后重新提交。',
+    en: 'The price just changed. Check it and order again.',
+  },
+  orderStatusChanged: {
+    zh: '订单状态已变化，请查看最新状态。',
+    en: 'This order has changed. Check where it stands.',
   },
 };

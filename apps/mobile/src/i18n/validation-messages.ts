@@ -34,8 +34,8 @@ export const validationMessages: Record<ValidationCode, Localized> = {
   endBeforeStart: { zh: '结束时间要晚于开始时间', en: 'The end must come after the start' },
   passTooLong: { zh: '通行证最长 48 小时', en: 'A pass can last up to 48 hours' },
   identifierRequired: {
-    zh: '请填写手机号或卡号，只有姓名无法识别',
-    en: 'Enter a phone number or a card. A name alone matches nobody.',
+    zh: '请提供手机号、卡号或照片，只有姓名无法识别',
+    en: 'Give a phone number, a card or a photo. A name alone matches nobody.',
   },
   invalidStreamUrl: {
     zh: '请输入以 rtsp:// 开头、使用 IP 的地址',
@@ -57,8 +57,15 @@ export const validationMessages: Record<ValidationCode, Localized> = {
     zh: '请输入电话号码，如 0571-8800 1234 或 95598',
     en: 'Enter a number such as 0571-8800 1234 or 95598',
   },
-faceEntryConsentRequired: {
+  faceEntryConsentRequired: {
     zh: '勾选同意后才能开通刷脸开门',
     en: 'Face entry needs your consent',
   },
+  invalidAmount: {
+    zh: '请输入大于 0 的金额，最多两位小数',
+    en: 'Enter an amount above 0, with up to two decimals',
+  },
+  amountTooLarge: { zh: '金额太大了，请核对', en: 'That amount is too large' },
+  amountAboveDue: { zh: '不能超过待缴金额', en: 'That’s more than is due' },
+  invalidStock: { zh: '请输入 0 到 99999 之间的整数', en: 'Enter a whole number from 0 to 99,999' },
 };

@@ -1,17 +1,11 @@
 import { AwsClient } from 'aws4fetch';
+import type { S3Config } from '../config';
 import type { FileStorage } from '../ports/file-storage';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const RETRY_COUNT = 2;
 
-export interface S3Options {
-  bucketUrl: string;
-  region: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-}
-
-export function createS3FileStorage({ bucketUrl, ...credentials }: S3Options): FileStorage {
+export function createS3FileStorage({ bucketUrl, ...credentials }: S3Config): FileStorage {
   const client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
 
   async function sendRequest(method: string, fileId: string, body?: Buffer): Promise<Buffer> {

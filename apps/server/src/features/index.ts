@@ -7,6 +7,7 @@ import { accountDeletionFeature } from './account-deletion';
 import { accountsFeature } from './accounts';
 import { alarmsFeature } from './alarms';
 import { approvalsFeature } from './approvals';
+import { billsFeature } from './bills';
 import { bindingsFeature } from './bindings';
 import { callsFeature } from './calls';
 import { camerasFeature } from './cameras';
@@ -18,25 +19,31 @@ import { faceAlertsFeature } from './face-alerts';
 import { faceEnrollmentsFeature } from './face-enrollments';
 import { faceTerminalsFeature } from './face-terminals';
 import { facesFeature } from './faces';
+import { financeFeature } from './finance';
 import { gateUnitsFeature } from './gate-units';
 import { findGateUnitByKeyHash } from './gate-units/repository';
 import { healthCodesFeature } from './health-codes';
 import { householdFeature } from './household';
+import { importsFeature } from './imports';
+import { ledgerFeature } from './ledger';
 import { mapsFeature } from './maps';
 import { noticesFeature } from './notices';
 import { notificationsFeature } from './notifications';
 import { passPagesFeature } from './pass-pages';
 import { passwordsFeature } from './passwords';
+import { paymentsFeature } from './payments';
 import { personListsFeature } from './person-lists';
 import { phonesFeature } from './phones';
 import { photosFeature } from './photos';
 import { postsFeature } from './posts';
 import { qrCodesFeature } from './qr-codes';
 import { rateLimitsFeature } from './rate-limits';
+import { reconciliationFeature } from './reconciliation';
 import { residentsFeature } from './residents';
 import { retentionFeature } from './retention';
 import { sessionsFeature } from './sessions';
 import { findSession, findSessionActor } from './sessions/service';
+import { shopFeature } from './shop';
 import { specialCareFeature } from './special-care';
 import { submissionsFeature } from './submissions';
 import { ticketsFeature } from './tickets';
@@ -44,44 +51,51 @@ import { verificationCodesFeature } from './verification-codes';
 import { visitorPassesFeature } from './visitor-passes';
 
 export const FEATURES: Feature[] = [
-accessFeature,
-accountDeletionFeature,
-accountsFeature,
-alarmsFeature,
-approvalsFeature,
-bindingsFeature,
-callsFeature,
-camerasFeature,
-cardsFeature,
-compoundsFeature,
-doorsFeature,
-emergencyContactsFeature,
-faceAlertsFeature,
-faceEnrollmentsFeature,
-facesFeature,
-faceTerminalsFeature,
-gateUnitsFeature,
-healthCodesFeature,
-householdFeature,
-mapsFeature,
-noticesFeature,
-notificationsFeature,
-passPagesFeature,
-passwordsFeature,
-personListsFeature,
-phonesFeature,
-photosFeature,
-postsFeature,
-qrCodesFeature,
-rateLimitsFeature,
-residentsFeature,
-retentionFeature,
-sessionsFeature,
-specialCareFeature,
-submissionsFeature,
-ticketsFeature,
-verificationCodesFeature,
-visitorPassesFeature,
+  accessFeature,
+  accountDeletionFeature,
+  accountsFeature,
+  alarmsFeature,
+  approvalsFeature,
+  billsFeature,
+  bindingsFeature,
+  callsFeature,
+  camerasFeature,
+  cardsFeature,
+  compoundsFeature,
+  doorsFeature,
+  emergencyContactsFeature,
+  faceAlertsFeature,
+  faceEnrollmentsFeature,
+  facesFeature,
+  faceTerminalsFeature,
+  financeFeature,
+  gateUnitsFeature,
+  healthCodesFeature,
+  householdFeature,
+  importsFeature,
+  ledgerFeature,
+  mapsFeature,
+  noticesFeature,
+  notificationsFeature,
+  passPagesFeature,
+  passwordsFeature,
+  paymentsFeature,
+  personListsFeature,
+  phonesFeature,
+  photosFeature,
+  postsFeature,
+  qrCodesFeature,
+  rateLimitsFeature,
+  reconciliationFeature,
+  residentsFeature,
+  retentionFeature,
+  sessionsFeature,
+  shopFeature,
+  specialCareFeature,
+  submissionsFeature,
+  ticketsFeature,
+  verificationCodesFeature,
+  visitorPassesFeature,
 ];
 
 export function createAuthorizer(context: Context<'database' | 'clock'>): Authorizer {

@@ -25,7 +25,11 @@ export const validationCodeSchema = z.enum([
   'timeInPast',
   'invalidCapacity',
   'invalidDialableNumber',
-'faceEntryConsentRequired',
+  'faceEntryConsentRequired',
+  'invalidAmount',
+  'amountTooLarge',
+  'amountAboveDue',
+  'invalidStock',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

@@ -15,11 +15,14 @@ export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 
 const CATEGORIES_BY_TYPE: Partial<Record<string, NotificationCategory>> = {
   alarmRaised: 'alarms',
+  faceAlertRaised: 'alarms',
   careRequested: 'care',
   lateCheckIn: 'care',
   incomingCall: 'calls',
   missedCall: 'calls',
   cardReviewed: 'access',
+  facePhotoReviewed: 'access',
+  faceTerminalMisconfigured: 'access',
   doorsOffline: 'access',
   passwordEntrySuspended: 'access',
   visitorEntered: 'access',
@@ -39,6 +42,7 @@ const CATEGORIES_BY_TYPE: Partial<Record<string, NotificationCategory>> = {
   eventChanged: 'events',
   eventCancelled: 'events',
   applicationSubmitted: 'bindings',
+  facePhotoSubmitted: 'bindings',
   bindingApproved: 'bindings',
   bindingRejected: 'bindings',
   bindingSuspended: 'bindings',

@@ -32,7 +32,12 @@ export type Topic =
   | 'phones'
   | 'posts'
   | 'notifications'
-  | 'notificationPreferences' | 'faceEnrollments' | 'faceTerminals' | 'faceAlerts';
+  | 'notificationPreferences'
+  | 'faceEnrollments'
+  | 'faceTerminals'
+  | 'faceAlerts'
+  | 'bills'
+  | 'shop';
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticate'), sessionToken: z.string() }),

@@ -8,6 +8,8 @@ import { SwitchRow } from '../../ui/form/toggle-fields';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
 import { SkeletonRows } from '../../ui/skeleton';
+import { useBinding } from '../bindings/binding-selection';
+import { FaceEntryLink } from '../faces/face-entry-link';
 import { OwnHealthCodeCard } from '../health-codes/health-code-cards';
 import { CARD_ICONS, CardRow } from './card-row';
 import { useOwnCards, useRemoveOwnCard, useSetCardAllowed } from './queries';
@@ -37,6 +39,7 @@ function OwnCard({ card }: { card: AccessCard }): ReactElement {
 
 export function CardsPanel(): ReactElement {
   const { t } = useTranslation();
+  const binding = useBinding();
   return (
     <QueryContent query={useOwnCards()} skeleton={<SkeletonRows rowCount={2} />}>
       {(cards) => (
@@ -56,6 +59,7 @@ export function CardsPanel(): ReactElement {
           {cards.map((card) => (
             <OwnCard key={card.id} card={card} />
           ))}
+          <FaceEntryLink binding={binding} />
         </>
       )}
     </QueryContent>

@@ -5,8 +5,11 @@ import { ApplicationList } from '../approvals/application-list';
 import { useApplicationCount } from '../approvals/queries';
 import { CameraWall } from '../cameras/camera-wall';
 import { useCardVerificationCount } from '../cards/queries';
+import { useFaceReviewCount } from '../face-enrollments/staff-queries';
+import { FinanceSection } from '../finance/finance-section';
 import { PersonLists } from '../person-lists/person-lists';
 import { PublishSection } from '../publishing/publish-section';
+import { useWaitingCreditCount } from '../reconciliation/queries';
 import { ResidentList } from '../residents/resident-list';
 import { useUnfinishedTicketCount } from '../tickets/staff-queries';
 import { TicketQueue } from '../tickets/ticket-queue';
@@ -28,7 +31,7 @@ export function useConsoleSections(): ConsoleSection[] {
       label: t('console.sections.approvals'),
       requiredRole: 'customerService',
       Content: ApplicationList,
-      pendingCount: useApplicationCount() + useCardVerificationCount(),
+      pendingCount: useApplicationCount() + useCardVerificationCount() + useFaceReviewCount(),
     },
     {
       name: 'tickets',
@@ -42,6 +45,13 @@ export function useConsoleSections(): ConsoleSection[] {
       label: t('publishing.publish'),
       requiredRole: 'customerService',
       Content: PublishSection,
+    },
+    {
+      name: 'finance',
+      label: t('finance.title'),
+      requiredRole: 'finance',
+      Content: FinanceSection,
+      pendingCount: useWaitingCreditCount(),
     },
     {
       name: 'residents',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFaceAlertCount } from '../face-alerts/queries';
 import { useFailingTerminalCount } from '../face-terminals/queries';
+import { useUndeliveredOrderCount } from '../shop/staff-queries';
 import { useOpenWelfareChecks } from '../special-care/staff-queries';
 import { type ConsoleTool, useAllowedEntries } from './entries';
 
@@ -50,7 +51,7 @@ export function useConsoleTools(): ConsoleTool[] {
       path: '/staff-phones',
       requiredRole: 'customerService',
     },
-{
+    {
       group: 'security',
       label: t('faceAlerts.title'),
       icon: 'account-alert-outline',
@@ -66,5 +67,34 @@ export function useConsoleTools(): ConsoleTool[] {
       requiredRole: null,
       badgeCount: useFailingTerminalCount(),
     },
-]);
+    {
+      group: 'finance',
+      label: t('finance.import.title'),
+      icon: 'file-table-outline',
+      path: '/staff-bills/import',
+      requiredRole: 'finance',
+    },
+    {
+      group: 'finance',
+      label: t('finance.export.title'),
+      icon: 'file-export-outline',
+      path: '/finance-export',
+      requiredRole: 'finance',
+    },
+    {
+      group: 'finance',
+      label: t('shop.staff.title'),
+      icon: 'storefront-outline',
+      path: '/staff-shop',
+      requiredRole: 'customerService',
+    },
+    {
+      group: 'finance',
+      label: t('shop.staff.orders'),
+      icon: 'truck-delivery-outline',
+      path: '/staff-orders',
+      requiredRole: 'customerService',
+      badgeCount: useUndeliveredOrderCount(),
+    },
+  ]);
 }

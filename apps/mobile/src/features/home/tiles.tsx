@@ -6,6 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { type Tile, TileGrid } from '../../ui/tile-grid';
+import { useBillSummary } from '../bills/queries';
 import { isApplication } from '../bindings/binding-summary';
 import { useUnreadNoticeCount } from '../notices/queries';
 
@@ -30,6 +31,13 @@ export function HomeTiles(): ReactElement {
       icon: 'message-text-outline',
       tone: 'info',
       path: '/complaints',
+    },
+    {
+      label: t('bills.title'),
+      icon: 'receipt-text-outline',
+      tone: 'info',
+      path: '/bills',
+      badgeCount: useBillSummary().data?.billCount,
     },
     {
       label: t('notices.title'),

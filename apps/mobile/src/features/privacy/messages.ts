@@ -25,8 +25,15 @@ export const privacyMessages = {
     face: {
       title: { zh: '人脸信息', en: 'Your face' },
       body: {
-        zh: '人脸照片只在您单独同意后收集（未满 14 周岁需监护人同意），加密保存，物业每次查看都会留下记录。您可以不提供，也可以随时撤回，撤回后照片即被删除。',
-        en: 'We take a face photo only with your separate consent, or a guardian’s for a child under 14. It is stored encrypted, and each time staff view it is logged. You can decline, or withdraw at any time, and the photo is then deleted.',
+        zh: '人脸照片只在您单独同意后收集（未满 14 周岁需监护人同意），加密保存，物业每次查看都会留下记录。照片会与本小区黑名单比对，审核通过后下发到您可通行的人脸门禁机。您可以不提供，也可以随时撤回，撤回后照片即从服务器和门禁机删除。小区开启抓拍比对时，门口机会显示提示，疑似黑名单人员的抓拍保存 30 天。',
+        en: 'We take a face photo only with your separate consent, or a guardian’s for a child under 14. It is stored encrypted, and each time staff view it is logged. It is compared with the compound’s block list and, once approved, copied to the face terminals at your doors. You can decline, or withdraw at any time, and every copy is then deleted. Where gate snapshots are compared with the block list, the gate unit says so, and a possible match is kept for 30 days.',
+      },
+    },
+    bills: {
+      title: { zh: '账单与订单', en: 'Bills and orders' },
+      body: {
+        zh: '房屋账单只有业主、获准缴费的成员和物业财务能看到。您转账后，银行流水中的户名和附言会用于对账。下单时，物业客服能看到您的姓名、房号和电话，用于配送。',
+        en: 'A home’s bills are shown to its owners, members who may pay, and finance staff. After a transfer, the name and memo on the bank statement are used to match it. For an order, customer service staff see your name, address and number, to deliver it.',
       },
     },
     tickets: {

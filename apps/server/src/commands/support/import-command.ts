@@ -4,10 +4,10 @@ import { hasStaffRole, type StaffRole } from '@homeward/contracts/bindings';
 import type { ImportKind } from '@homeward/contracts/imports';
 import { Command } from 'commander';
 import type { ServerContext } from '../../context';
-import { findStaffActor } from '../../features/bindings/actor-service';
+import { findStaffRow } from '../../features/bindings/actor-repository';
 import type { Importer } from '../../features/imports/importer';
 import { runImport } from '../../features/imports/service';
-import { findUserId } from '../../features/imports/user-repository';
+
 import type { Actor } from '../../http/authorization';
 import { printJson, requireNoProblems } from './output';
 import { createCompoundOption, runWithServerContext } from './server-context';
@@ -23,8 +23,11 @@ async function requireStaff(
   { compoundId, staff }: ImportOptions,
   requiredRole: StaffRole,
 ): Promise<Actor> {
-  const userId = await findUserId(context.database, normalizePhoneNumber(staff) ?? staff);
-  const actor = userId ? await findStaffActor(context, userId, compoundId) : undefined;
+  const actor = await findStaffRow(
+    context.database,
+    compoundId,
+    normalizePhoneNumber(staff) ?? staff,
+  );
   if (actor?.status === 'active' && hasStaffRole(actor.staffRoles, requiredRole)) return actor;
   throw new Error(
     `--staff ${staff} does not have the role ${requiredRole} in compound ${compoundId}`,

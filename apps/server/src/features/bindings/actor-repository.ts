@@ -40,6 +40,17 @@ export function findOwnBindingRow(
   return selectActors(database, { bindingId }).where('userId', '=', userId).executeTakeFirst();
 }
 
+export function findStaffRow(
+  database: Database,
+  compoundId: string,
+  phoneNumber: string,
+): Promise<ActorRow | undefined> {
+  return selectActors(database, { compoundId })
+    .innerJoin('users', 'users.id', 'bindings.userId')
+    .where('users.phoneNumber', '=', phoneNumber)
+    .executeTakeFirst();
+}
+
 /** Returns the active staff who have one of `staffRoles`, admins included. */
 export function listStaffMembers(
   database: Database,

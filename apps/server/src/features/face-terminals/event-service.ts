@@ -1,7 +1,6 @@
-import { timingSafeEqual } from 'node:crypto';
 import { subDays } from 'date-fns';
 import type { Context } from '../../context';
-import { hashToken } from '../../crypto/tokens';
+import { areSignaturesEqual } from '../../crypto/signatures';
 import { ApiError } from '../../http/api-error';
 import type { TerminalEvent } from '../../ports/face-terminal';
 import type { OpenDeadline } from '../access/deadline';
@@ -21,7 +20,7 @@ export async function authenticateTerminal(
   const terminal = door && toTerminal(context, door);
   const isAuthenticated =
     terminal !== undefined &&
-    timingSafeEqual(hashToken(secret), hashToken(deriveEventSecret(context, terminal))) &&
+    areSignaturesEqual(secret, deriveEventSecret(context, terminal)) &&
     ipAddress.replace(/^::ffff:/, '') === terminal.connection.host;
   if (isAuthenticated) return terminal;
   throw new ApiError('unauthenticated', `The sender is not the terminal of doorId ${doorId}`);

@@ -1,14 +1,9 @@
-import { timingSafeEqual } from 'node:crypto';
 import { getQrWindow, signToken, type TokenSubject } from '@homeward/contracts/qr-codes';
 import type { Context } from '../../context';
+import { areSignaturesEqual } from '../../crypto/signatures';
 import type { QrKeyVersion } from '../bindings/qr-key-repository';
 
 export const PASS_PAGE_PATH = '/pass';
-
-/** Both tokens match the token pattern, so their lengths are equal. */
-function areTokensEqual(first: string, second: string): boolean {
-  return timingSafeEqual(Buffer.from(first), Buffer.from(second));
-}
 
 /** Keys are derived from the server's secret, so the database holds none. */
 export function deriveQrKey(
@@ -28,7 +23,7 @@ export function isRotatingTokenValid(
   const key = deriveQrKey(context, binding);
   const currentWindow = getQrWindow(context.clock.now().getTime());
   return [currentWindow, currentWindow - 1].some((window) =>
-    areTokensEqual(token, signToken(subject, key, window)),
+    areSignaturesEqual(token, signToken(subject, key, window)),
   );
 }
 
@@ -42,7 +37,7 @@ export function isStaticTokenValid(
   token: string,
   subject: TokenSubject,
 ): boolean {
-  return areTokensEqual(token, createStaticToken(context, subject));
+  return areSignaturesEqual(token, createStaticToken(context, subject));
 }
 
 export function createPassUrl(

@@ -56,6 +56,6 @@ it.each([
   expect(await findViolations(server, cluster, population, log)).toEqual(NO_VIOLATIONS);
   expect(log.opens.filter((open) => open.commandCount > 0).length).toBeGreaterThan(INJECTION_COUNT);
   expect(new Set(log.acknowledgements.map(({ table }) => table))).toEqual(
-    new Set(['alarms', 'tickets']),
+    new Set(['alarms', 'tickets', 'bills']),
   );
 });

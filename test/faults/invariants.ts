@@ -53,6 +53,7 @@ export const NO_VIOLATIONS = {
   excessCommands: [],
   lateCommandCount: 0,
   lostRecords: [],
+  twicePaidBillIds: [],
   slowResponses: [],
   unclearErrors: [],
   crashedInstances: [],
@@ -68,7 +69,14 @@ export async function findViolations(
     server,
     sql`select request_id as id from open_events where result in ('ok', 'timeout')`,
   );
-  const storedIds = await listIds(server, sql`select id from alarms union select id from tickets`);
+  const storedIds = await listIds(
+    server,
+    sql`select id from alarms union select id from tickets union select id from bills where status = 'paid'`,
+  );
+  const twicePaidBillIds = await listIds(
+    server,
+    sql`select bill_id as id from receipts group by bill_id having count(*) > 1`,
+  );
   const totalCommandCount = sumValues(households.map(({ door }) => door.simulator.openCount));
 
   return {
@@ -81,6 +89,7 @@ export async function findViolations(
     // Commands that arrived while no request was waiting.
     lateCommandCount: totalCommandCount - sumValues(opens.map((open) => open.commandCount)),
     lostRecords: acknowledgements.filter(({ id }) => !storedIds.has(id)),
+    twicePaidBillIds: [...twicePaidBillIds],
     slowResponses: responses.filter(({ durationMs }) => durationMs > MAX_RESPONSE_TIME_MS),
     unclearErrors: responses.filter(
       ({ status, code }) => status >= 400 && ERROR_STATUS_CODES[code] !== status,

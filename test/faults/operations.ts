@@ -9,7 +9,12 @@ import type { Household } from './population';
 const COMMAND_ARRIVAL_DELAY_MS = 100;
 const PASS_ENTRY_COUNT = 2;
 
-type PostJson = (token: string, path: string, body: object) => Promise<{ status: number; body }>;
+type PostJson = (
+  token: string,
+  path: string,
+  body: object,
+  headers?: object,
+) => Promise<{ status: number; body }>;
 
 async function recordCommands(
   { door: { simulator } }: Household,
@@ -24,8 +29,12 @@ async function recordCommands(
   return { opens: [{ requestIds, commandCount, maxCommandCount }] };
 }
 
-function recordAcknowledgement(table: string, { status, body }) {
-  return { acknowledgements: status >= 200 && status < 300 ? [{ table, id: body.id }] : [] };
+function isSuccess({ status }) {
+  return status >= 200 && status < 300;
+}
+
+function recordAcknowledgement(table: string, response) {
+  return { acknowledgements: isSuccess(response) ? [{ table, id: response.body.id }] : [] };
 }
 
 function tapDoor(household: Household, postJson: PostJson) {
@@ -60,4 +69,27 @@ async function submitTicket({ resident }: Household, postJson: PostJson) {
   return recordAcknowledgement('tickets', response);
 }
 
-export const OPERATIONS = [tapDoor, scanPass, raiseAlarm, submitTicket];
+/** Pays a new bill at the terminal and at the counter, at the same time. */
+async function payBill({ compound, office, resident, roomNumber }: Household, postJson: PostJson) {
+  const item = randomUUID();
+  await office.issueBatch({
+    item,
+    target: { kind: 'residence', unitId: compound.unitId, roomNumber },
+  });
+  const { items } = (await resident.get(`${resident.path}/bills?filter=all`)).body;
+  const { id, amountMinor } = items.find((bill) => bill.item === item);
+  const { payment } = (await resident.put(`${resident.path}/bills/${id}/payment`)).body;
+  const { body, signature } = await office.buildSignedConfirmation(payment.paymentRef);
+
+  const responses = await Promise.all([
+    postJson('', '/payment-confirmations', body, { 'x-signature': signature }),
+    postJson(office.admin.sessionToken, `${compound.path}/bills/${id}/counter-payments`, {
+      requestId: randomUUID(),
+      method: 'cash',
+      amountMinor,
+    }),
+  ]);
+  return { acknowledgements: responses.some(isSuccess) ? [{ table: 'bills', id }] : [] };
+}
+
+export const OPERATIONS = [tapDoor, scanPass, raiseAlarm, submitTicket, payBill];

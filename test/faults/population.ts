@@ -3,12 +3,8 @@ import { WebSocket } from 'ws';
 import { insertDefaultDoors } from '../../dev/seed/records';
 import { runSequentially } from '../repetition';
 import { createGateUnit } from '../server/credential-factories';
-import {
-  createCompound,
-  createResident,
-  createSimulatedDoor,
-  createStaff,
-} from '../server/factories';
+import { createResident, createSimulatedDoor } from '../server/factories';
+import { createOffice } from '../server/money-factories';
 import type { TestServer } from '../server/test-server';
 import type { Cluster } from './cluster';
 import { startTcpProxy } from './tcp-proxy';
@@ -33,15 +29,17 @@ async function openStaffApp(server: TestServer, instance: { url: string }, sessi
 
 /** Each household has a door of its own, so every door command belongs to a known request. */
 export async function createPopulation(server: TestServer, cluster: Cluster) {
-  const compound = await createCompound(server);
-  const admin = await createStaff(compound);
+  const office = await createOffice(server);
+  const { compound, admin } = office;
   const households = await runSequentially(HOUSEHOLD_COUNT, async (index) => {
     const door = await createSimulatedDoor(compound, `${index + 1}号门`);
     await insertDefaultDoors(server.context, compound, [door.id]);
-    const resident = await createResident(compound, { roomNumber: String(101 + index) });
+    const roomNumber = String(101 + index);
+    const resident = await createResident(compound, { roomNumber });
     return {
       compound,
-      admin,
+      office,
+      roomNumber,
       door,
       resident,
       gateUnit: await createGateUnit(compound, admin, door),

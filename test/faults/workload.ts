@@ -22,8 +22,8 @@ export async function runWorkloadDuring(
   let requestCount = 0;
   let isRunning = true;
 
-  async function postToInstance(instanceIndex: number, token: string, path: string, body: object) {
-    const client = createApiClient(instances[instanceIndex % instances.length], token);
+  async function postToInstance(instanceIndex: number, [token, path, body, headers]) {
+    const client = createApiClient(instances[instanceIndex % instances.length], token, headers);
     const startTime = performance.now();
     const response = await client.post(path, body).catch(() => NETWORK_FAILURE);
     const durationMs = performance.now() - startTime;
@@ -32,12 +32,12 @@ export async function runWorkloadDuring(
   }
 
   /** Sends an unconfirmed request again, with the same `requestId`, to the other instance. */
-  async function postJson(token: string, path: string, body: object) {
+  async function postJson(...request) {
     const instanceIndex = (requestCount += 1);
-    const response = await postToInstance(instanceIndex, token, path, body);
+    const response = await postToInstance(instanceIndex, request);
     const isUnconfirmed =
       response === NETWORK_FAILURE || response.status >= 500 || response.body.result === 'timeout';
-    return isUnconfirmed ? postToInstance(instanceIndex + 1, token, path, body) : response;
+    return isUnconfirmed ? postToInstance(instanceIndex + 1, request) : response;
   }
 
   const householdRuns = households.map(async (household, index) => {

@@ -1,40 +1,15 @@
 import { createSession } from '@homeward/server/features/sessions/service';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { seedIfEmpty } from '../../dev/seed';
 import { startSimulatedDoors } from '../../dev/simulated-doors';
 import { runSequentially } from '../repetition';
 import { createApiClient } from './api-client';
 import { buildSchemaArbitrary, mutateValue } from './arbitraries';
 import { requestGateUnitKey } from './credential-factories';
+import { createIdLookup } from './id-lookup';
 import type { TestServer } from './test-server';
 
 const IDS_PER_TABLE = 4;
-
-/** Returns a few IDs from each table whose name contains the field's noun, as `passes` does for `passId`. */
-async function createIdLookup({ database }: TestServer) {
-  const tables = await database.introspection.getTables();
-  const idsByTable = await Promise.all(
-    tables
-      .filter(
-        ({ schema, columns }) =>
-          schema === 'public' &&
-          columns.some(({ name, dataType }) => name === 'id' && dataType === 'uuid'),
-      )
-      .map(async ({ name }) => {
-        const { rows } =
-          await sql`select id from ${sql.table(name)} order by id limit ${IDS_PER_TABLE}`.execute(
-            database,
-          );
-        return { name, ids: rows.map((row) => row.id) };
-      }),
-  );
-
-  return (fieldName: string) => {
-    const noun = /([A-Z]?[a-z]+?)y?(Ids?)?$/.exec(fieldName)[1].toLowerCase();
-    return idsByTable.filter(({ name }) => name.includes(noun)).flatMap(({ ids }) => ids);
-  };
-}
 
 /** The demo data, and requests that are valid for it except in at most one value. */
 export async function createFuzzTarget(server: TestServer) {
@@ -63,7 +38,7 @@ export async function createFuzzTarget(server: TestServer) {
   }
 
   async function buildRequestArbitrary({ name, path, operation }) {
-    const listIds = await createIdLookup(server);
+    const listIds = await createIdLookup(server, IDS_PER_TABLE);
     // The owner's binding must outlast the other routes.
     const isOwnerPath = path.startsWith('/bindings/') && name !== 'DELETE /bindings/{bindingId}';
     const fixedIds = {

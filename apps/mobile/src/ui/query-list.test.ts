@@ -1,13 +1,21 @@
-import { buildDoor } from '@homeward/test/app/builders';
+import { generateId } from '@homeward/test/app/builders';
 import { createPhone } from '@homeward/test/app/phone';
+import { buildPage } from '@homeward/test/app/stub-api';
 import { screen } from '@testing-library/react-native';
 
 it('mounts only the visible rows of 1,000', async () => {
-  const doors = Array.from({ length: 1_000 }, (_, index) =>
-    buildDoor({ id: `door-${index}`, name: `Gate ${index}` }),
-  );
+  const phone = createPhone();
+  const events = Array.from({ length: 1_000 }, () => ({
+    id: generateId(),
+    doorName: 'Listed gate',
+    doorKind: 'gate',
+    method: 'tap',
+    result: 'ok',
+    occurredAt: new Date().toISOString(),
+  }));
+  phone.api.stubRoute('GET /bindings/:id/open-events', buildPage(events));
 
-  await createPhone({ doors }).launchApp('/doors');
+  await phone.launchApp('/open-history');
 
-  expect((await screen.findAllByText(/^Gate \d+$/)).length).toBeLessThan(30);
+  expect((await screen.findAllByText('Listed gate')).length).toBeLessThan(30);
 });

@@ -10,12 +10,11 @@ export async function setContactSelection(
   { isSelected }: { isSelected: boolean },
 ): Promise<void> {
   const contact = { bindingId: resident.bindingId, contactBindingId };
-  if (!isSelected) return deleteContact(database, contact);
 
   const candidates = await listContactCandidates(database, resident, clock.now());
   requireFound(
     candidates.find(({ id }) => id === contactBindingId),
     contact,
   );
-  await insertContact(database, contact);
+  await (isSelected ? insertContact : deleteContact)(database, contact);
 }

@@ -39,6 +39,8 @@ export function createDatabase(
       idleTimeoutMillis: 0,
       keepAlive: true,
       statement_timeout: STATEMENT_TIMEOUT_MS,
+      // Without these, PostgreSQL scans a small table once per row of a list, and compiles short queries.
+      options: '-c random_page_cost=1.1 -c jit=off',
       types,
     },
     logger,

@@ -16,7 +16,8 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row extends 
   const remainingRows = cursor ? query.where(id, isDescending ? '<' : '>', cursor) : query;
   const rows = await remainingRows
     .orderBy(id, isDescending ? 'desc' : 'asc')
-    .limit(limit + 1)
+    // With the limit as a parameter, PostgreSQL would plan the statement again on each call.
+    .limit(sql.lit(limit + 1))
     .execute();
 
   const items = rows.slice(0, limit);

@@ -33,7 +33,7 @@ export async function fetchRankedPage<
   const rows = await remainingRows
     .orderBy(rank, direction)
     .orderBy(id, direction)
-    .limit(limit + 1)
+    .limit(sql.lit(limit + 1))
     .execute();
 
   const lastItem = rows.length > limit ? rows[limit - 1] : undefined;

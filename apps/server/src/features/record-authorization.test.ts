@@ -30,7 +30,7 @@ function expandPath(path) {
 
 /** An empty list and a missing care flag reveal nothing. */
 function isAccepted({ status, body }) {
-  return status < 300 && body.items?.length !== 0 && body.flag !== null;
+  return status < 300 && body.items?.length !== 0 && body.careFlag !== null;
 }
 
 async function listAcceptedPaths({ method, path, operation }, caller, scope, ownId) {

@@ -31,7 +31,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-function addErrorResponse(schema: FastifySchema): FastifySchema {
+function addErrorResponse(schema: FastifySchema = {}): FastifySchema {
   return { ...schema, response: Object.assign({ default: errorResponseSchema }, schema.response) };
 }
 

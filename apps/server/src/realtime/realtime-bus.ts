@@ -63,14 +63,20 @@ export async function startRealtimeBus(
   });
   await once(listenerEvents, 'listening');
 
+  const pendingNotifies = new Set<Promise<unknown>>();
   return {
-    stop: listener.stop,
+    async stop() {
+      await Promise.all([...pendingNotifies, listener.stop()]);
+    },
     publishMessage(message) {
       connections.deliverMessage(message);
       const fragments = splitIntoFragments(JSON.stringify({ instanceId, message }));
-      sql`select pg_notify(${CHANNEL}, fragment) from unnest(${fragments}::text[]) as fragment`
-        .execute(context.database)
-        .catch((error: unknown) => context.logger.error({ err: error }, 'NOTIFY failed'));
+      const pendingNotify =
+        sql`select pg_notify(${CHANNEL}, fragment) from unnest(${fragments}::text[]) as fragment`
+          .execute(context.database)
+          .catch((error: unknown) => context.logger.error({ err: error }, 'NOTIFY failed'))
+          .finally(() => pendingNotifies.delete(pendingNotify));
+      pendingNotifies.add(pendingNotify);
     },
   };
 }

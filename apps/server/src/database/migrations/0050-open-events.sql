@@ -29,5 +29,5 @@ create index on open_events (compound_id, result, id);
 create index on open_events (door_id, id);
 create index on open_events (pass_id) where pass_id is not null;
 create index on open_events (id) where pass_id is not null and result = 'ok' and not is_host_notified;
-create index on open_events (binding_id, door_id, occurred_at) where result = 'ok';
+create index on open_events (binding_id, result, door_id, occurred_at);
 create index on open_events (occurred_at) where result = 'pending';

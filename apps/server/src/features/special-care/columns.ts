@@ -8,6 +8,10 @@ export function selectCareNote(bindingId: RawBuilder<unknown>): RawBuilder<strin
   )`;
 }
 
+export function selectIsUnderCare(bindingId: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`(${bindingId} in (select binding_id from care_flags where status = 'active') is true)`;
+}
+
 // Computed columns for any query that has the table `bindings` in scope.
 
 export const BINDING_CARE_NOTE = selectCareNote(sql.ref('bindings.id'));

@@ -14,7 +14,7 @@ import { fetchRankedPage } from '../../database/ranked-pagination';
 import type { DB } from '../../database/schema.generated';
 import type { Actor } from '../../http/authorization';
 import { BINDING_ADDRESS } from '../bindings/columns';
-import { selectCareNote } from '../special-care/columns';
+import { selectCareNote, selectIsUnderCare } from '../special-care/columns';
 import { GROUP_CONDITIONS, isVisibleTo, STATUS_CONDITIONS, TICKET_COLUMNS } from './columns';
 
 type StaffTicketRow = z.output<typeof staffTicketSchema>;
@@ -43,7 +43,7 @@ const ASSIGNEE = sql<TicketAssignee | null>`(
 
 /** Special care first, then the longest wait. */
 const WAITING_ORDER = {
-  rank: sql<number>`(${CARE_NOTE} is null)::integer`,
+  rank: sql<number>`(not ${selectIsUnderCare(DISCLOSED_BINDING_ID)})::integer`,
   idColumn: 'tickets.id',
   direction: 'asc',
 } as const;

@@ -157,6 +157,12 @@ export async function seedPeople(
   const home = laurel.getRoom('6-2-1203');
   const owner = await addResident(context, DEMO_ACCOUNTS.owner, home);
   const member = { ownerBindingId: owner.bindingId, canInviteVisitors: true };
+  await insertStaff(context, {
+    compoundId: riverside.compoundId,
+    userId: await ensureUser(context, { displayName: '鲁建军', phoneNumber: '13800088001' }),
+    staffRoles: ['finance'],
+  });
+
   return {
     neighbors,
     owner,

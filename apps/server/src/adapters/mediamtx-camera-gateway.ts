@@ -35,3 +35,15 @@ export function createMediaMtxCameraGateway({
     },
   };
 }
+
+export async function checkMediaMtxApi(apiUrl: string): Promise<void> {
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const { ok, status } = await fetch(`${apiUrl}/v3/config/paths/list`, { signal });
+  if (!ok) throw new Error(`GET /v3/config/paths/list returned status ${status}`);
+}
+
+/** A playlist needs a camera and a token, so any response below status 500 counts. */
+export async function checkMediaMtxHls(hlsUrl: string): Promise<void> {
+  const { status } = await fetch(`${hlsUrl}/`, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+  if (status >= 500) throw new Error(`GET / returned status ${status}`);
+}

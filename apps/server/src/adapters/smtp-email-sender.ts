@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import { z } from 'zod';
 import type { Config } from '../config';
 import type { EmailSender } from '../ports/email-sender';
@@ -10,14 +10,23 @@ const permanentRecipientErrorSchema = z.object({
   responseCode: z.number().min(500),
 });
 
-/** Opens one connection per email, so an urgent email never waits behind bulk email in a pool. */
-export function createSmtpEmailSender(config: Pick<Config, 'smtpUrl' | 'emailFrom'>): EmailSender {
-  const transport = createTransport({
-    url: config.smtpUrl,
+function createSmtpTransport(smtpUrl: string): Transporter {
+  return createTransport({
+    url: smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+}
+
+/** Connects and authenticates, without sending an email. */
+export async function checkSmtpConnection(smtpUrl: string): Promise<void> {
+  await createSmtpTransport(smtpUrl).verify();
+}
+
+/** Opens one connection per email, so an urgent email never waits behind bulk email in a pool. */
+export function createSmtpEmailSender(config: Pick<Config, 'smtpUrl' | 'emailFrom'>): EmailSender {
+  const transport = createSmtpTransport(config.smtpUrl);
 
   return {
     async sendEmail(email) {

@@ -10,13 +10,13 @@ export interface Header extends SheetRow {
   columnIndexes: Map<string, number[]>;
 }
 
-/** Ignores case, width, spacing, a currency unit and a translation in square brackets. */
+/** Ignores case, width, spacing, a unit of money or area, and a translation in square brackets. */
 function normalizeColumnName(name: string): string {
   return name
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s_*:]/g, '')
-    .replace(/\((元|人民币|¥|cny|rmb|yuan)\)$|\[[^[]*\]$/, '');
+    .replace(/\((元|人民币|¥|cny|rmb|yuan|m2|sqm|平方米|平米)\)$|\[[^[]*\]$/, '');
 }
 
 function listColumnNames(format: Format, field: string): string[] {

@@ -5,6 +5,7 @@ import { addressSchema } from '../compounds';
 import { blockListMatchSchema } from '../person-lists';
 
 export const MAX_REJECTION_REASON_LENGTH = 200;
+export const MAX_BULK_APPROVAL_COUNT = 100;
 
 /** A pending binding as staff see it. `id` is the binding's ID. */
 export const applicationSchema = z.object({
@@ -32,4 +33,8 @@ export const approvalSchema = z.object({
 
 export const rejectionSchema = z.object({
   reason: createParagraphSchema(MAX_REJECTION_REASON_LENGTH),
+});
+
+export const bulkApprovalSchema = z.object({
+  bindingIds: z.array(idSchema).min(1).max(MAX_BULK_APPROVAL_COUNT),
 });

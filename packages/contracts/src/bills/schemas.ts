@@ -48,6 +48,7 @@ export const ownBillQuerySchema = pageQuerySchema.extend({
 
 export const staffBillQuerySchema = ownBillQuerySchema.extend({
   buildingId: idSchema.optional(),
+  residenceId: idSchema.optional(),
   /** An address, a room number, a payment reference or part of an item. */
   search: searchTextSchema.optional(),
 });
@@ -87,7 +88,7 @@ export type BillDetail = z.input<typeof billDetailSchema>;
 export const staffBillDetailSchema = billDetailSchema.extend({
   /** The other bills that `includesBatch` would void. */
   voidableSiblingCount: z.int(),
-  owners: z.array(z.object({ name: z.string(), phoneNumber: z.string() })),
+  owners: z.array(z.object({ name: z.string(), phoneNumber: z.string().nullable() })),
 });
 export type StaffBillDetail = z.input<typeof staffBillDetailSchema>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Language, reportAs } from '../common';
+import { type Language, type Localized, reportAs } from '../common';
 
 export const addressSchema = z.object({
   buildingName: z.string(),
@@ -26,13 +26,19 @@ export const roomNumberSchema = z
   .overwrite(normalizeRoomNumber)
   .regex(/^[0-9A-Z\u4e00-\u9fff][0-9A-Z\u4e00-\u9fff-]{0,11}$/, reportAs('invalidRoomNumber'));
 
+export function normalizeBuildingName(text: string): string {
+  return removeLeadingZeros(toCompactUpperCase(text).replace(/(栋|幢|号楼|座|#)$/, ''));
+}
+
+export function normalizeUnitName(text: string): string {
+  return removeLeadingZeros(toCompactUpperCase(text).replace(/单元$/, ''));
+}
+
 /** Gives each address one spelling: `06号楼`, `２单元` and `1203室` become `6`, `2` and `1203`. */
 export function normalizeAddress({ buildingName, unitName, roomNumber }: Address): Address {
   return {
-    buildingName: removeLeadingZeros(
-      toCompactUpperCase(buildingName).replace(/(栋|幢|号楼|座|#)$/, ''),
-    ),
-    unitName: removeLeadingZeros(toCompactUpperCase(unitName).replace(/单元$/, '')),
+    buildingName: normalizeBuildingName(buildingName),
+    unitName: normalizeUnitName(unitName),
     roomNumber: normalizeRoomNumber(roomNumber),
   };
 }
@@ -47,25 +53,36 @@ export function parseAddress(text: string): Address | null {
   return normalizeAddress({ buildingName, unitName, roomNumber });
 }
 
-/** A name such as `6` or `A2` needs a label. A name such as `兰苑` or `东单元` is complete. */
-function isBareNumber(name: string): boolean {
-  return /^[0-9A-Z-]+$/.test(name);
+/** A name such as `6`, `东区3` or `东` needs a label. A name such as `兰苑` or `东单元` is complete. */
+function needsLabel(name: string): boolean {
+  return /[0-9A-Z]$|^.$/.test(name);
 }
 
 export function formatBuildingName(buildingName: string, language: Language): string {
-  if (!isBareNumber(buildingName)) return buildingName;
+  if (!needsLabel(buildingName)) return buildingName;
   return language === 'zh' ? `${buildingName}栋` : `Building ${buildingName}`;
 }
 
 export function formatUnitName(unitName: string, language: Language): string {
-  if (!isBareNumber(unitName)) return unitName;
+  if (!needsLabel(unitName)) return unitName;
   return language === 'zh' ? `${unitName}单元` : `Unit ${unitName}`;
 }
 
+const ADDRESS_SEPARATORS: Localized = { zh: ' ', en: ', ' };
+
+export function formatUnitAddress(
+  { buildingName, unitName }: Omit<Address, 'roomNumber'>,
+  language: Language,
+): string {
+  const parts = [formatBuildingName(buildingName, language), formatUnitName(unitName, language)];
+  return parts.join(ADDRESS_SEPARATORS[language]);
+}
+
 export function formatAddress(address: Address, language: Language): string {
-  return [
-    formatBuildingName(address.buildingName, language),
-    formatUnitName(address.unitName, language),
-    address.roomNumber,
-  ].join(language === 'zh' ? ' ' : ', ');
+  return formatUnitAddress(address, language) + ADDRESS_SEPARATORS[language] + address.roomNumber;
+}
+
+/** Returns the form `6-2-1203`. */
+export function formatShortAddress({ buildingName, unitName, roomNumber }: Address): string {
+  return `${buildingName}-${unitName}-${roomNumber}`;
 }

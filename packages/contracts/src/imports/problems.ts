@@ -22,6 +22,11 @@ const problemCauseSchema = z.enum([
   'unknownResidence',
   'duplicateRow',
   'conflictingBill',
+  'invalidFloorArea',
+  'conflictingFloorArea',
+  'invalidPhoneNumber',
+  'unpairedOwners',
+  'tooManyOwners',
 ]);
 export type ProblemCause = z.infer<typeof problemCauseSchema>;
 
@@ -97,4 +102,21 @@ export const PROBLEM_DESCRIPTIONS: Record<ProblemCause, Localized> = {
     zh: '已有同项目、同账期的账单，但金额或截止日不同。请先作废原账单。',
     en: 'A bill for this item and period has another amount or due date. Void it first.',
   },
+  invalidFloorArea: {
+    zh: '面积应是大于 0 的平方米数，如 89.5。',
+    en: 'Write the area in square meters, like 89.5.',
+  },
+  conflictingFloorArea: {
+    zh: '这套房屋在前面的行里是另一个面积。',
+    en: 'An earlier row gives this home another area.',
+  },
+  invalidPhoneNumber: {
+    zh: '请填写 11 位手机号，没有可留空。',
+    en: 'Give an 11-digit mobile number, or leave the cell empty.',
+  },
+  unpairedOwners: {
+    zh: '姓名和手机号的个数对不上，请每位业主写一行。',
+    en: 'The names and numbers don’t pair up. Give each owner a row.',
+  },
+  tooManyOwners: { zh: '一套房屋最多登记 10 位业主。', en: 'A home can have up to 10 owners.' },
 };

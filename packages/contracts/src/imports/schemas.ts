@@ -8,7 +8,7 @@ export const MAX_REPORTED_PROBLEM_COUNT = 200;
 export const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** Each has its routes at `/compounds/{compoundId}/imports/<kind>`. */
-export type ImportKind = 'bills' | 'statement';
+export type ImportKind = 'bills' | 'statement' | 'roster';
 
 export const importQuerySchema = z.object({
   mode: z.enum(['preview', 'apply']).default('preview'),
@@ -17,7 +17,7 @@ export type ImportMode = z.output<typeof importQuerySchema>['mode'];
 
 export const templateQuerySchema = z.object({ language: languageSchema.default('zh') });
 
-export const rowOutcomeSchema = z.enum(['added', 'settled', 'review', 'unchanged']);
+export const rowOutcomeSchema = z.enum(['added', 'updated', 'settled', 'review', 'unchanged']);
 export type RowOutcome = z.infer<typeof rowOutcomeSchema>;
 
 const importedRowSchema = z.object({

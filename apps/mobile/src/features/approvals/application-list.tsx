@@ -15,6 +15,7 @@ import { useCardVerificationCount } from '../cards/queries';
 import { FaceReviewsLink } from '../face-enrollments/review-list';
 import { BlockListBadge } from '../person-lists/block-list-warning';
 import { useApplications } from './queries';
+import { RosterMatchesLink } from './roster-matches';
 
 function ApplicationRow({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
@@ -58,6 +59,7 @@ export function ApplicationList(): ReactElement {
         <>
           {useCardVerificationCount() > 0 && <CardVerificationsLink />}
           <FaceReviewsLink />
+          <RosterMatchesLink />
         </>
       }
       getSectionTitle={(application) => formatDay(application.createdAt)}

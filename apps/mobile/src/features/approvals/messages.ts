@@ -18,6 +18,24 @@ export const approvalMessages = {
     hasOwner: { zh: '已有业主', en: 'Has an owner' },
     inPerson: { zh: '需现场核验', en: 'Verify in person' },
   },
+  matches: {
+    title: { zh: '批量审核', en: 'Bulk approval' },
+    count_one: { zh: '{{count}} 位业主与名册一致', en: '{{count}} owner matches the roster' },
+    count_other: { zh: '{{count}} 位业主与名册一致', en: '{{count}} owners match the roster' },
+    intro: {
+      zh: '这些业主的房号和手机号都与名册一致，也不在黑名单上。',
+      en: 'Each of these owners has the room and number on the roster, and none is on the block list.',
+    },
+    approve_one: { zh: '通过这 {{count}} 位业主', en: 'Approve {{count}} owner' },
+    approve_other: { zh: '通过这 {{count}} 位业主', en: 'Approve {{count}} owners' },
+    more: { zh: '通过这一批后，会显示下一批。', en: 'The next batch appears after this one.' },
+    done: { zh: '已通过 {{count}} 位业主', en: '{{count}} approved' },
+    emptyTitle: { zh: '没有可批量通过的申请', en: 'No matches waiting' },
+    emptyMessage: {
+      zh: '租客、人脸核验和与名册不符的申请，需要逐一审核。',
+      en: 'Tenants, face checks and applications that differ from the roster are reviewed one by one.',
+    },
+  },
   checks: {
     title: { zh: '核对结果', en: 'Checks' },
     roomOnRoster: { zh: '房号在名册中', en: 'The room is on the roster' },

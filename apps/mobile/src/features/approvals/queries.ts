@@ -1,6 +1,7 @@
 import type { Application, approvalSchema } from '@homeward/contracts/approvals';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { z } from 'zod';
+import { getData } from '../../api/api-client';
 import { type Mutation, type PagedQuery, PAGINATION, type Query } from '../../api/query-types';
 import { useServices } from '../../services/services';
 import { useCompoundPath, useHasStaffRole } from '../bindings/binding-selection';
@@ -62,5 +63,25 @@ export function useRejectApplication(bindingId: string): Mutation<{ reason: stri
     mutationFn: (body) =>
       api.POST('/api/v1/compounds/{compoundId}/applications/{bindingId}/reject', { params, body }),
     meta: { topics: ['applications'] },
+  });
+}
+
+export function useRosterMatches(): PagedQuery<Application> {
+  const { useInfiniteQuery } = useServices().apiQueries;
+  return useInfiniteQuery(
+    'get',
+    '/api/v1/compounds/{compoundId}/roster-matches',
+    { params: { path: useCompoundPath() } },
+    { ...PAGINATION, meta: { topics: ['applications'] } },
+  );
+}
+
+export function useApproveRosterMatches(): Mutation<{ bindingIds: string[] }, { count: number }> {
+  const { api } = useServices();
+  const params = { path: useCompoundPath() };
+  return useMutation({
+    mutationFn: (body) =>
+      getData(api.POST('/api/v1/compounds/{compoundId}/roster-matches/approve', { params, body })),
+    meta: { topics: ['applications', 'residents'] },
   });
 }

@@ -55,7 +55,7 @@ export function toRequestedTerms(
   };
 }
 
-function EndDateField({ field }: { field: Field<string> }): ReactElement {
+export function EndDateField({ field }: { field: Field<string> }): ReactElement {
   const { t } = useTranslation();
   const [today] = useState(() => new Date());
   const isPastDate = field.value !== '' && field.value < toCalendarDate(today);

@@ -16,8 +16,13 @@ export function useCompoundSearch(search: string): PagedQuery<Compound> {
 export function useCompound(compoundId: string): Query<CompoundDetail> {
   const { apiQueries } = useServices();
   return useQuery(
-    apiQueries.queryOptions('get', '/api/v1/compounds/{compoundId}', {
-      params: { path: { compoundId } },
-    }),
+    apiQueries.queryOptions(
+      'get',
+      '/api/v1/compounds/{compoundId}',
+      {
+        params: { path: { compoundId } },
+      },
+      { meta: { topics: ['roster', 'compoundSettings'] } },
+    ),
   );
 }

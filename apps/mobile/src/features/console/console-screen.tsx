@@ -14,9 +14,9 @@ import { useConsoleSections } from './sections';
 function ConsoleHeader(): ReactElement {
   const { t } = useTranslation();
   const { compound } = useBinding();
-  const doors = useCompoundDoors().data;
+  const doors = useCompoundDoors().data ?? [];
   const doorStatus =
-    doors &&
+    doors.length > 0 &&
     t('console.doorsOnline', {
       onlineCount: doors.filter((door) => door.online).length,
       doorCount: doors.length,
@@ -40,16 +40,12 @@ function useDefaultSection(sections: ConsoleSection[]): ConsoleSection | undefin
   return section ?? sections[0];
 }
 
-export function ConsoleScreen(): ReactElement {
-  const { wakeLock } = useServices();
-  const isGuard = useHasStaffRole('guard');
-  useEffect(() => (isGuard ? wakeLock.keepScreenAwake() : undefined), [wakeLock, isGuard]);
-
-  const binding = useBinding();
+function ConsoleSections(): ReactElement | null {
   const params = useLocalSearchParams();
   const sections = useConsoleSections();
   const defaultSection = useDefaultSection(sections);
   const currentSection = sections.find(({ name }) => name === params.section) ?? defaultSection;
+  if (!currentSection) return null;
 
   const options = sections.map(({ name, label, pendingCount }) => ({
     value: name,
@@ -57,18 +53,27 @@ export function ConsoleScreen(): ReactElement {
   }));
 
   return (
+    <>
+      <ChipTabs
+        options={options}
+        value={currentSection.name}
+        onChange={(section) => router.setParams({ section })}
+      />
+      <WelfareCheckBanner />
+      <currentSection.Content />
+    </>
+  );
+}
+
+export function ConsoleScreen(): ReactElement {
+  const { wakeLock } = useServices();
+  const binding = useBinding();
+  const isGuard = useHasStaffRole('guard');
+  useEffect(() => (isGuard ? wakeLock.keepScreenAwake() : undefined), [wakeLock, isGuard]);
+
+  return (
     <Screen header={<ConsoleHeader />}>
-      {currentSection && (
-        <>
-          <ChipTabs
-            options={options}
-            value={currentSection.name}
-            onChange={(section) => router.setParams({ section })}
-          />
-          <WelfareCheckBanner />
-          <currentSection.Content key={binding.id} />
-        </>
-      )}
+      <ConsoleSections key={binding.id} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ interface ConsoleEntry {
   label: string;
   /** Null shows the entry to all staff. */
   requiredRole: StaffRole | null;
+  isHidden?: boolean;
 }
 
 /** A tab of the Console, for daily work. */
@@ -30,6 +31,7 @@ export interface ConsoleTool extends ConsoleEntry {
 export function useAllowedEntries<Entry extends ConsoleEntry>(entries: Entry[]): Entry[] {
   const { staffRoles } = useBinding();
   return entries.filter(
-    ({ requiredRole }) => !requiredRole || hasStaffRole(staffRoles, requiredRole),
+    ({ requiredRole, isHidden }) =>
+      !isHidden && (!requiredRole || hasStaffRole(staffRoles, requiredRole)),
   );
 }

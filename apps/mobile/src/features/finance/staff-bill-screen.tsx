@@ -37,12 +37,12 @@ function StaffBill({ bill }: { bill: StaffBillDetail }): ReactElement {
         ))}
       </BillOverview>
       <RowGroup>
-        {bill.owners.map((owner) => (
+        {bill.owners.map(({ name, phoneNumber }, index) => (
           <ListRow
-            key={owner.phoneNumber}
-            title={owner.name}
+            key={index}
+            title={name}
             subtitle={t('finance.owner')}
-            trailing={<CallButton {...owner} />}
+            trailing={phoneNumber !== null && <CallButton name={name} phoneNumber={phoneNumber} />}
           />
         ))}
       </RowGroup>

@@ -15,6 +15,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 
 const OUTCOME_APPEARANCES: Record<RowOutcome, { icon: IconName; tone: Tone }> = {
   added: { icon: 'plus', tone: 'primary' },
+  updated: { icon: 'pencil-outline', tone: 'info' },
   settled: { icon: 'check', tone: 'primary' },
   review: { icon: 'help', tone: 'warning' },
   unchanged: { icon: 'equal', tone: 'neutral' },

@@ -27,6 +27,7 @@ export const importMessages = {
   rowCount_other: { zh: '{{count}} 行', en: '{{count}} rows' },
   outcomes: {
     added: { zh: '新增', en: 'New' },
+    updated: { zh: '更新', en: 'Changed' },
     settled: { zh: '自动入账', en: 'Matched' },
     review: { zh: '待核对', en: 'To review' },
     unchanged: { zh: '已有，跳过', en: 'Already there' },

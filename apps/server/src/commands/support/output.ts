@@ -17,3 +17,10 @@ function describeProblem({ cause, rowNumber, columnName, value }: ImportProblem)
 export function requireNoProblems(problems: ImportProblem[]): void {
   if (problems.length > 0) throw new Error(problems.map(describeProblem).join('\n'));
 }
+
+/** Joins the messages of an error and its causes. */
+export function describeError(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const causes: unknown[] = error instanceof AggregateError ? error.errors : [error.cause];
+  return [error.message, ...causes.filter(Boolean).map(describeError)].filter(Boolean).join(': ');
+}

@@ -1,4 +1,9 @@
 import type { Feature } from '../../feature';
-import { registerApprovalRoutes } from './routes';
+import { registerApprovalRoutes, registerRosterMatchRoutes } from './routes';
 
-export const approvalsFeature: Feature = { registerRoutes: registerApprovalRoutes };
+export const approvalsFeature: Feature = {
+  registerRoutes(api, context) {
+    registerApprovalRoutes(api, context);
+    registerRosterMatchRoutes(api, context);
+  },
+};

@@ -1,4 +1,4 @@
-import type { applicationSchema } from '@homeward/contracts/approvals';
+import { type applicationSchema, MAX_BULK_APPROVAL_COUNT } from '@homeward/contracts/approvals';
 import type { Page, PageQuery } from '@homeward/contracts/common';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { z } from 'zod';
@@ -8,6 +8,7 @@ import { fetchPage } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { BINDING_ADDRESS, BINDING_HAS_FACE_PHOTO } from '../bindings/columns';
 import { PENDING_FACE_EMBEDDING } from '../faces/columns';
+import { selectIsBindingBlocked } from '../person-lists/columns';
 import type { UnmatchedRow } from '../person-lists/face-match-service';
 
 type ApplicationRow = UnmatchedRow<z.output<typeof applicationSchema>>;
@@ -15,6 +16,16 @@ type ApplicationRow = UnmatchedRow<z.output<typeof applicationSchema>>;
 const ROSTER_RESIDENCE_ID = sql`(
   select id from residences
   where residences.unit_id = bindings.unit_id and residences.room_number = bindings.room_number
+)`;
+
+const IS_PHONE_NUMBER_ON_ROSTER = sql<boolean>`exists (
+  select from roster_owners
+  where residence_id = ${ROSTER_RESIDENCE_ID} and phone_number = users.phone_number
+)`;
+
+const IS_FORMER_MEMBER = sql<boolean>`exists (
+  select from bindings as former
+  where former.user_id = users.id and former.residence_id = ${ROSTER_RESIDENCE_ID}
 )`;
 
 function selectApplications(
@@ -38,10 +49,7 @@ function selectApplications(
         'needsInPersonVerification',
       ),
       sql<boolean>`${ROSTER_RESIDENCE_ID} is not null`.as('isRoomOnRoster'),
-      sql<boolean>`exists (
-        select from roster_owners
-        where residence_id = ${ROSTER_RESIDENCE_ID} and phone_number = users.phone_number
-      )`.as('isPhoneNumberOnRoster'),
+      IS_PHONE_NUMBER_ON_ROSTER.as('isPhoneNumberOnRoster'),
       sql<boolean>`exists (
         select from bindings as owner
         where owner.residence_id = ${ROSTER_RESIDENCE_ID}
@@ -63,6 +71,24 @@ export function listApplications(
     pageQuery,
     'oldestFirst',
   );
+}
+
+/** Returns the oldest applications of registered owners that need no individual review. */
+export function listRosterMatches(
+  database: Database,
+  compoundId: string,
+  now: Date,
+): Promise<ApplicationRow[]> {
+  return selectApplications(database, compoundId)
+    .where('bindings.role', '=', 'owner')
+    .where(IS_PHONE_NUMBER_ON_ROSTER)
+    .where('compounds.requiresFace', '=', false)
+    .where((eb) =>
+      eb.not(eb.or([BINDING_HAS_FACE_PHOTO, IS_FORMER_MEMBER, selectIsBindingBlocked(now)])),
+    )
+    .orderBy('bindings.id')
+    .limit(MAX_BULK_APPROVAL_COUNT)
+    .execute();
 }
 
 export function findApplication(

@@ -1,15 +1,31 @@
-import { applicationSchema, approvalSchema, rejectionSchema } from '@homeward/contracts/approvals';
+import {
+  applicationSchema,
+  approvalSchema,
+  bulkApprovalSchema,
+  rejectionSchema,
+} from '@homeward/contracts/approvals';
 import { compoundBindingParamsSchema } from '@homeward/contracts/bindings';
 import { countSchema, createPageSchema, pageQuerySchema } from '@homeward/contracts/common';
 import { compoundParamsSchema } from '@homeward/contracts/compounds';
 import type { ServerContext } from '../../context';
+import { toSinglePage } from '../../database/pagination';
 import { requireFound } from '../../http/api-error';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
 import { NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
 import { addBlockListMatch, addBlockListMatches } from '../person-lists/face-match-service';
-import { countApplications, findApplication, listApplications } from './repository';
-import { approveApplication, rejectApplication, viewApplicantFacePhoto } from './service';
+import {
+  countApplications,
+  findApplication,
+  listApplications,
+  listRosterMatches,
+} from './repository';
+import {
+  approveApplication,
+  approveRosterMatches,
+  rejectApplication,
+  viewApplicantFacePhoto,
+} from './service';
 
 export function registerApprovalRoutes(api: Api, context: ServerContext): void {
   const config = { access: 'customerService' } as const;
@@ -72,5 +88,25 @@ export function registerApprovalRoutes(api: Api, context: ServerContext): void {
       await rejectApplication(context, getActor(request), bindingId, request.body.reason);
       return reply.status(204).send();
     },
+  );
+}
+
+export function registerRosterMatchRoutes(api: Api, context: ServerContext): void {
+  const config = { access: 'customerService' } as const;
+  const params = compoundParamsSchema;
+
+  api.get(
+    '/compounds/:compoundId/roster-matches',
+    { config, schema: { params, response: { 200: createPageSchema(applicationSchema) } } },
+    async ({ params: { compoundId } }) => {
+      const matches = await listRosterMatches(context.database, compoundId, context.clock.now());
+      return addBlockListMatches(context, compoundId, toSinglePage(matches));
+    },
+  );
+
+  api.post(
+    '/compounds/:compoundId/roster-matches/approve',
+    { config, schema: { params, body: bulkApprovalSchema, response: { 200: countSchema } } },
+    (request) => approveRosterMatches(context, getActor(request), request.body.bindingIds),
   );
 }

@@ -18,10 +18,10 @@ import {
   changeBindingStatus,
   requireLockedBinding,
 } from '../bindings/service';
-import { upsertResidence } from '../compounds/repository';
+import { lockCompound, upsertResidence } from '../compounds/repository';
 import { approveFacePhoto, deleteFacePhoto, readFacePhoto } from '../faces/service';
 import { notifyUsers } from '../notifications/service';
-import { findApplication } from './repository';
+import { findApplication, listRosterMatches } from './repository';
 
 export function approveApplication(
   context: BindingContext,
@@ -59,6 +59,22 @@ export function approveApplication(
       subjectId: bindingId,
       details: approval,
     });
+  });
+}
+
+/** Approves those of `bindingIds` that are still roster matches, and returns their count. */
+export function approveRosterMatches(
+  context: BindingContext,
+  reviewer: Actor,
+  bindingIds: string[],
+): Promise<{ count: number }> {
+  return runTransaction(context, async (transaction) => {
+    const { database, clock } = transaction;
+    await lockCompound(database, reviewer.compoundId);
+    const matches = await listRosterMatches(database, reviewer.compoundId, clock.now());
+    const selectedMatches = matches.filter(({ id }) => bindingIds.includes(id));
+    for (const { id } of selectedMatches) await approveApplication(transaction, reviewer, id, {});
+    return { count: selectedMatches.length };
   });
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Address, normalizeAddress } from '@homeward/contracts/compounds';
+import { type Address, formatShortAddress, normalizeAddress } from '@homeward/contracts/compounds';
 import type { ImportedRow, ImportProblem } from '@homeward/contracts/imports';
 import { formatDecimalAmount } from '@homeward/contracts/money';
 import type { Database } from '../../database/database';
@@ -15,10 +15,6 @@ type BillRecord = TableRecord<BillValues>;
 
 function getUnitKey({ buildingName, unitName }: Address): string {
   return `${buildingName}-${unitName}`;
-}
-
-function formatShortAddress(address: Address): string {
-  return `${getUnitKey(address)}-${address.roomNumber}`;
 }
 
 async function loadUnitIdsByKey(

@@ -52,13 +52,14 @@ export function listOwnBills(
 export function listCompoundBills(
   database: Database,
   compoundId: string,
-  { filter, buildingId, search, ...pageQuery }: BillQuery,
+  { filter, buildingId, residenceId, search, ...pageQuery }: BillQuery,
   now: Date,
 ): Promise<Page<AddressedBillRow>> {
   let query = selectBills(database, compoundId, now)
     .select(BILL_ADDRESS.as('address'))
     .where(matchesFilter(filter, compoundId, now));
   if (buildingId) query = query.where(isBillInBuilding(buildingId));
+  if (residenceId) query = query.where('bills.residenceId', '=', residenceId);
   if (search) query = query.where(matchesSearch(search, compoundId));
   return fetchPage(query, 'bills.id', pageQuery);
 }

@@ -54,3 +54,16 @@ export function unlinkMembers(
     .returning(['id as bindingId', 'compoundId'])
     .execute();
 }
+
+/** Each binding holds a copy of its residence's unit and room number. */
+export async function updateHouseholdAddress(
+  database: Database,
+  residenceId: string,
+  { unitId, roomNumber }: { unitId: string; roomNumber: string },
+): Promise<void> {
+  await database
+    .updateTable('bindings')
+    .set({ unitId, roomNumber })
+    .where('residenceId', '=', residenceId)
+    .execute();
+}

@@ -77,6 +77,16 @@ export function buildMemberAdded(binding: ResidentBinding): NotificationContent 
   }));
 }
 
+export function buildResidentAdded(binding: ResidentBinding): NotificationContent {
+  return buildNotification('memberAdded', binding, (home) => ({
+    zh: { title: '物业已为您开通门禁', body: `您已登记为 ${home.zh} 的住户。` },
+    en: {
+      title: 'The property office gave you access',
+      body: `You are registered as a resident of ${home.en}.`,
+    },
+  }));
+}
+
 export function buildBindingSuspended(binding: ResidentBinding): NotificationContent {
   return buildNotification('bindingSuspended', binding, (home) => ({
     zh: { title: '门禁权限已暂停', body: `您在 ${home.zh} 的门禁权限已暂停，如有疑问请联系物业。` },

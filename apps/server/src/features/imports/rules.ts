@@ -24,6 +24,10 @@ export function summarizeImport(
       .sort((first, second) => (first.rowNumber ?? 0) - (second.rowNumber ?? 0))
       .slice(0, MAX_REPORTED_PROBLEM_COUNT),
     outcomes: outcomes.filter(({ rowCount }) => rowCount > 0),
-    firstRows: rows.slice(0, PREVIEWED_ROW_COUNT),
+    // Rows that overwrite stored values come first, so that the preview shows them.
+    firstRows: [
+      ...rows.filter(({ outcome }) => outcome === 'updated'),
+      ...rows.filter(({ outcome }) => outcome !== 'updated'),
+    ].slice(0, PREVIEWED_ROW_COUNT),
   };
 }

@@ -68,3 +68,15 @@ export function findResidentRow(
     .where('bindings.id', '=', bindingId)
     .executeTakeFirst();
 }
+
+export function listResidenceMemberRows(
+  database: Database,
+  compoundId: string,
+  residenceId: string,
+): Promise<ResidentRow[]> {
+  return selectResidents(database, compoundId)
+    .where('bindings.residenceId', '=', residenceId)
+    .orderBy('bindings.role')
+    .orderBy('bindings.id')
+    .execute();
+}

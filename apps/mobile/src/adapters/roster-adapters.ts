@@ -1,0 +1,5 @@
+import type { RosterDependencies } from '../ports/roster-dependencies';
+
+export function createRosterAdapters(): RosterDependencies {
+  return {};
+}

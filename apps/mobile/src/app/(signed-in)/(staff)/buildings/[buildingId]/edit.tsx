@@ -1,0 +1,1 @@
+export { EditBuildingScreen as default } from '../../../../../features/roster/building-form-screens';

@@ -1,0 +1,1 @@
+export { BuildingScreen as default } from '../../../../../features/roster/building-screens';

@@ -1,0 +1,1 @@
+export { NewUnitScreen as default } from '../../../../../../features/roster/unit-form-screens';

@@ -1,0 +1,1 @@
+export { NewBuildingScreen as default } from '../../../../features/roster/building-form-screens';

@@ -1,0 +1,1 @@
+export { CompoundSettingsScreen as default } from '../../../features/compound-settings/compound-settings-screen';

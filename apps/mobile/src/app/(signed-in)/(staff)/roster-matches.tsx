@@ -1,0 +1,1 @@
+export { RosterMatchesScreen as default } from '../../../features/approvals/roster-matches';

@@ -1,0 +1,1 @@
+export { AddResidentScreen as default } from '../../../../../features/roster/add-resident-screen';

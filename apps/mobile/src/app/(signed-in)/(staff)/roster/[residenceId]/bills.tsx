@@ -1,0 +1,1 @@
+export { ResidenceBillsScreen as default } from '../../../../../features/roster/residence-bills-screen';

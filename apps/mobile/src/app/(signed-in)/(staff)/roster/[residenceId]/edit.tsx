@@ -1,0 +1,1 @@
+export { EditResidenceScreen as default } from '../../../../../features/roster/residence-form-screens';

@@ -1,0 +1,1 @@
+export { ResidenceScreen as default } from '../../../../../features/roster/residence-screen';

@@ -1,0 +1,1 @@
+export { MoveOutScreen as default } from '../../../../../features/roster/move-out-screen';

@@ -1,0 +1,1 @@
+export { NewResidenceScreen as default } from '../../../../features/roster/residence-form-screens';

@@ -1,0 +1,108 @@
+import { formatBuildingName, formatUnitName } from '@homeward/contracts/compounds';
+import type { RosterBuilding } from '@homeward/contracts/roster';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/button';
+import { RowGroup } from '../../ui/card';
+import { FigureCard } from '../../ui/figure-card';
+import { ListRow } from '../../ui/list-row';
+import { QueryContent } from '../../ui/query-content';
+import { ButtonRow, Screen, ScrollContent } from '../../ui/screen';
+import { StateView } from '../../ui/state-view';
+import { BuildingGate } from './building-gate';
+import { useBuildings } from './building-queries';
+import { countResidences } from './residence-counts';
+
+function BuildingList({ buildings }: { buildings: RosterBuilding[] }): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  if (buildings.length === 0) {
+    return (
+      <StateView
+        icon="office-building-outline"
+        title={t('roster.buildings.emptyTitle')}
+        message={t('roster.empty.message')}
+      />
+    );
+  }
+  return (
+    <RowGroup>
+      {buildings.map((building) => (
+        <ListRow
+          key={building.id}
+          icon="office-building-outline"
+          title={formatBuildingName(building.name, language)}
+          subtitle={t('roster.units.count', { count: building.units.length })}
+          value={t('roster.homeCount', { count: countResidences([building]) })}
+          onPress={() => router.push(`/buildings/${building.id}`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function BuildingListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const buildingsQuery = useBuildings();
+  const addButton = (
+    <Button
+      icon="plus"
+      label={t('roster.buildings.add')}
+      onPress={() => router.push('/buildings/new')}
+    />
+  );
+
+  return (
+    <Screen title={t('roster.buildings.title')} footer={buildingsQuery.isSuccess && addButton}>
+      <QueryContent query={buildingsQuery}>
+        {(buildings) => <BuildingList buildings={buildings} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function BuildingDetails({ building }: { building: RosterBuilding }): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const path = `/buildings/${building.id}`;
+  const footer = (
+    <ButtonRow>
+      <Button
+        fill
+        tone="neutral"
+        label={t('roster.buildings.edit')}
+        onPress={() => router.push(`${path}/edit`)}
+      />
+      <Button fill label={t('roster.units.add')} onPress={() => router.push(`${path}/units/new`)} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen title={t('roster.buildings.title')} footer={footer}>
+      <ScrollContent>
+        <FigureCard
+          label={t('roster.units.count', { count: building.units.length })}
+          figure={formatBuildingName(building.name, language)}
+          caption={t('roster.homeCount', { count: countResidences([building]) })}
+        />
+        <RowGroup>
+          {building.units.map(({ id, name, residenceCount }) => (
+            <ListRow
+              key={id}
+              icon="door"
+              title={formatUnitName(name, language)}
+              value={t('roster.homeCount', { count: residenceCount })}
+              onPress={() => router.push(`${path}/units/${id}`)}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function BuildingScreen(): ReactElement {
+  return <BuildingGate>{(building) => <BuildingDetails building={building} />}</BuildingGate>;
+}

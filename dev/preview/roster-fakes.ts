@@ -1,0 +1,5 @@
+import type { RosterDependencies } from '@homeward/mobile/src/ports/roster-dependencies';
+
+export function createRosterFakes(): RosterDependencies {
+  return {};
+}

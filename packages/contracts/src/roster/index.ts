@@ -1,0 +1,3 @@
+export * from './buildings';
+export * from './floor-area';
+export * from './residences';

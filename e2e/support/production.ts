@@ -2,14 +2,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { type Browser, type BrowserContext, test as baseTest } from '@playwright/test';
+import type { Browser, BrowserContext } from '@playwright/test';
 import { execa } from 'execa';
 import { createTemporaryDatabase } from '../../dev/database';
-import { getFreePort } from '../../dev/free-port';
 import { startProductionProcess } from '../../dev/production-process';
 import { LOOPBACK_HOST } from '../../dev/simulators/listen';
 import { startSmtpInbox } from '../../dev/simulators/smtp-inbox';
 import { waitUntil } from '../../test/wait-until';
+import { test as baseTest } from './fixtures';
 import { createPhone } from './phone';
 
 const CLI_PATH = fileURLToPath(new URL('../../apps/server/src/cli.ts', import.meta.url));
@@ -30,18 +30,17 @@ async function addCorsHeaders(context: BrowserContext, apiUrl: string) {
 }
 
 /** The production entry point on an empty database, with a local SMTP inbox. */
-async function startProduction(browser: Browser) {
+async function startProduction(browser: Browser, port: number) {
   const database = await createTemporaryDatabase();
   const inbox = await startSmtpInbox();
   const fileDirectory = await mkdtemp(path.join(tmpdir(), 'homeward-files-'));
-  const port = String(await getFreePort());
   const variables = {
     DATABASE_URL: database.url,
     SMTP_URL: inbox.url,
     PUBLIC_URL: `http://${LOOPBACK_HOST}:${port}`,
     SERVER_SECRET: 'the secret of one end-to-end test run',
     FILE_STORAGE_DIRECTORY: fileDirectory,
-    PORT: port,
+    PORT: String(port),
   };
   const server = await startProductionProcess(variables);
   const contexts: BrowserContext[] = [];
@@ -95,8 +94,8 @@ async function startProduction(browser: Browser) {
 }
 
 export const test = baseTest.extend<{ production: Awaited<ReturnType<typeof startProduction>> }>({
-  async production({ browser }, runTest) {
-    const production = await startProduction(browser);
+  async production({ browser, apiPort }, runTest) {
+    const production = await startProduction(browser, apiPort);
     await runTest(production);
     await production.stop();
   },

@@ -13,10 +13,25 @@ import { ListRow } from '../../ui/list-row';
 import { ProgressMeter } from '../../ui/progress-meter';
 import { QueryContent } from '../../ui/query-content';
 import { type Tile, TileGrid } from '../../ui/tile-grid';
+import { useHasStaffRole } from '../bindings/binding-selection';
 import { MonthlyChart } from '../bills/monthly-chart';
 import { useWaitingCreditCount } from '../reconciliation/queries';
 import { useCollectionReport } from './queries';
 import { ReminderButton } from './reminder-button';
+
+function MissingAccountBanner(): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useHasStaffRole('admin');
+  const action = { label: t('common.add'), onPress: () => router.push('/compound-settings') };
+  return (
+    <Banner
+      tone="warning"
+      icon="bank-off-outline"
+      message={t('finance.noBankAccount')}
+      action={isAdmin ? action : undefined}
+    />
+  );
+}
 
 function DailyTasks(): ReactElement {
   const { t } = useTranslation();
@@ -107,9 +122,7 @@ export function FinanceSection(): ReactElement {
     <QueryContent query={useCollectionReport()}>
       {(report) => (
         <>
-          {!report.hasBankAccount && (
-            <Banner tone="warning" icon="bank-off-outline" message={t('finance.noBankAccount')} />
-          )}
+          {!report.hasBankAccount && <MissingAccountBanner />}
           <FigureCard
             label={t('finance.report.rate')}
             figure={formatCollectionRate(report.totals)}

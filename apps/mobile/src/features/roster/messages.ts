@@ -11,7 +11,7 @@ export const rosterMessages = {
   empty: {
     title: { zh: '还没有房屋', en: 'No homes yet' },
     message: {
-      zh: '导入现有的业主表格，楼栋和单元会自动建好。',
+      zh: '导入业主表格，自动建好楼栋和单元。',
       en: 'Import the owner list you already have. Buildings and units are created for you.',
     },
     addBuilding: { zh: '手动添加楼栋', en: 'Add a building by hand' },
@@ -55,7 +55,7 @@ export const rosterMessages = {
       en: 'Its floor area and registered owners are deleted too.',
     },
   },
-  deleteTitle: { zh: '删除 {{name}}？', en: 'Delete {{name}}?' },
+  deleteTitle: { zh: '删除“{{name}}”？', en: 'Delete {{name}}?' },
   owners: {
     title: { zh: '登记的业主', en: 'Registered owners' },
     none: { zh: '未登记业主', en: 'No registered owner' },
@@ -73,7 +73,7 @@ export const rosterMessages = {
     title: { zh: '代办登记', en: 'Add a resident' },
     hint: { zh: '为没有智能手机的住户开通门禁卡', en: 'A key fob for someone with no smartphone' },
     intro: {
-      zh: '登记后即获得本单元的默认门禁，下一步录入门禁卡。',
+      zh: '登记后即可使用本单元的默认门禁。',
       en: 'They get the unit’s default doors at once. You enroll their key fob next.',
     },
     phoneHint: {
@@ -93,7 +93,7 @@ export const rosterMessages = {
     },
     members: { zh: '谁要迁出', en: 'Who is leaving' },
     ownerWarning: {
-      zh: '业主迁出后，其名下留住的家人和租客会被暂停门禁。',
+      zh: '业主迁出后，其家人和租客的门禁会暂停。',
       en: 'When an owner leaves, access is paused for their family and tenants who stay.',
     },
     submit: { zh: '确认迁出', en: 'End their access' },

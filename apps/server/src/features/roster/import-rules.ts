@@ -76,6 +76,7 @@ export function describeRows({ records }: RosterEntry, outcome: RowOutcome): Imp
     title: formatShortAddress(address),
     description: [
       ...new Set(owners.map(({ name }) => name)),
+      ...new Set(owners.flatMap(({ phoneNumber }) => phoneNumber?.replace('+86', '') ?? [])),
       ...(floorAreaHundredths ? [`${formatFloorArea(floorAreaHundredths)} m²`] : []),
     ].join(' · '),
   }));

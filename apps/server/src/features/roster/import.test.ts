@@ -50,6 +50,8 @@ it.each([
   ['王芳、李强', '13700000001/13700000002', [WANG, LI]],
   ['王芳、李强', '13700000001', [WANG, { ...WANG, name: '李强' }]],
   ['王芳', '13700000001 13700000002', [WANG, { ...LI, name: '王芳' }]],
+  ['王芳 李强', '13700000001 13700000002', [WANG, LI]],
+  ['王芳', '13700000001.0', [WANG]],
   ['王芳', '无', [{ ...WANG, phoneNumber: null }]],
   ['空置', '', []],
 ])('reads the names %j with the numbers %j', async (names, numbers, expectedOwners) => {

@@ -52,8 +52,9 @@ type Field = keyof typeof COLUMN_NAMES;
 
 /** What people type in a cell that has no value. */
 const EMPTY_CELL_PATTERN = /^([-–—－/／]*|无|暂无|空置|未售|n\/a)$/i;
-const NAME_SEPARATOR_PATTERN = /[、/／;；，\r\n]|(?<=\p{Script=Han}),/u;
-const NUMBER_SEPARATOR_PATTERN = /[、/／;；，,\r\n]|(?<=\p{Nd}{11})\s/u;
+/** A comma or a space separates only Chinese names: `Li, Zoe` and `王 芳` are one name each. */
+const NAME_SEPARATOR_PATTERN = /[、/／;；，]|(?<=\p{sc=Han}{2})[,\s]+(?=\p{sc=Han}{2})/u;
+const NUMBER_SEPARATOR_PATTERN = /[、/／;；，,]|(?<=\p{Nd}{11})\s/u;
 
 /** The import creates addresses, so they must satisfy the rules of the roster's forms. */
 const newAddressSchema = z.object({
@@ -76,11 +77,16 @@ function splitCell(text: string, separator: RegExp): string[] {
     .filter(Boolean);
 }
 
+/** An export can write a number with a decimal point, as `13700000001.0`. */
+function parsePhoneNumber(text: string): string | null {
+  return normalizePhoneNumber(text.replace(/(?<=\d{11})\.0+$/, ''));
+}
+
 /** Pairs names and numbers in order. A single name or number goes with each of the others. */
 function readOwners(row: TableRow<Field>): RosterOwner[] | null {
   const names = splitCell(row.getText('ownerName'), NAME_SEPARATOR_PATTERN);
   const phoneNumbers = splitCell(row.getText('phoneNumber'), NUMBER_SEPARATOR_PATTERN).map(
-    normalizePhoneNumber,
+    parsePhoneNumber,
   );
 
   if (phoneNumbers.includes(null)) return row.reportProblem('phoneNumber', 'invalidPhoneNumber');
@@ -88,8 +94,9 @@ function readOwners(row: TableRow<Field>): RosterOwner[] | null {
     return row.reportProblem('ownerName', 'invalidText');
   if (phoneNumbers.length === 0 || phoneNumbers.length === names.length)
     return names.map((name, index) => ({ name, phoneNumber: phoneNumbers[index] ?? null }));
-  if (names.length === 0) return row.reportProblem('ownerName', 'missingValue');
-  if (names.length > 1 && phoneNumbers.length > 1)
+  if (names.length === 0 && row.hasColumn('ownerName'))
+    return row.reportProblem('ownerName', 'missingValue');
+  if (Math.min(names.length, phoneNumbers.length) !== 1)
     return row.reportProblem('phoneNumber', 'unpairedOwners');
   return names.flatMap((name) => phoneNumbers.map((phoneNumber) => ({ name, phoneNumber })));
 }

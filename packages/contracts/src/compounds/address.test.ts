@@ -44,3 +44,7 @@ it.each([
 
   expect(formatAddress(address, language)).toBe(expectedText);
 });
+
+it('restores the labels that parseAddress removes from names with Chinese characters', () => {
+  expect(formatAddress(parseAddress('东区3栋东单元101室'), 'zh')).toBe('东区3栋 东单元 101');
+});

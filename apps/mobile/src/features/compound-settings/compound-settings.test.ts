@@ -1,6 +1,6 @@
 import { buildStaffBinding } from '@homeward/test/app/builders';
 import { advanceTime, createPhone, fillField, tapControl } from '@homeward/test/app/phone';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const SETTINGS = {
   name: 'Laurel Court',
@@ -59,7 +59,11 @@ it('saves no bank account while transfers are off', async () => {
 
 it('requires an account number while transfers are on', async () => {
   await launchAsAdmin('/compound-settings');
-  await tapControl(/^Accept bank transfers/, 'switch');
+  await fireEvent(
+    await screen.findByRole('switch', { name: /^Accept bank transfers/ }),
+    'valueChange',
+    true,
+  );
 
   await tapControl('Save');
 

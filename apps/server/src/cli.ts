@@ -1,5 +1,6 @@
 import { Command } from 'commander';
-import { checkConfigCommand } from './commands/check-config';
+import { listServiceChecks } from './adapters/service-checks';
+import { createCheckConfigCommand } from './commands/check-config';
 import { createCompoundCommand } from './commands/create-compound';
 import { importBillsCommand } from './commands/import-bills';
 import { importRosterCommand } from './commands/import-roster';
@@ -14,7 +15,7 @@ import { writeTemplateCommand } from './commands/write-template';
 
 const program = new Command('npm run --silent cli --')
   .description('Operator commands for Homeward.')
-  .addCommand(checkConfigCommand)
+  .addCommand(createCheckConfigCommand(listServiceChecks))
   .addCommand(migrateDatabaseCommand)
   .addCommand(createCompoundCommand)
   .addCommand(listCompoundsCommand)

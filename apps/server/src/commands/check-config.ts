@@ -1,8 +1,8 @@
 import { unescape } from 'node:querystring';
 import { Command } from 'commander';
 import { type Config, loadConfig } from '../config';
+import type { ServiceCheck } from '../ports/service-check';
 import { describeError } from './support/output';
-import { listServiceChecks, type ServiceCheck } from './support/service-checks';
 
 /** A client library or a server can repeat a credential in its error message. */
 function redactSecrets(message: string, config: Config): string {
@@ -29,12 +29,16 @@ async function reportCheck({ name, runCheck }: ServiceCheck, config: Config): Pr
   }
 }
 
-export const checkConfigCommand = new Command('check-config')
-  .description('Try each configured service, and report what is wrong. Sends no email.')
-  .action(async () => {
-    const config = loadConfig();
-    const lines = await Promise.all(
-      listServiceChecks(config).map((check) => reportCheck(check, config)),
-    );
-    console.log(lines.join('\n'));
-  });
+export function createCheckConfigCommand(
+  listServiceChecks: (config: Config) => ServiceCheck[],
+): Command {
+  return new Command('check-config')
+    .description('Try each configured service, and report what is wrong. Sends no email.')
+    .action(async () => {
+      const config = loadConfig();
+      const lines = await Promise.all(
+        listServiceChecks(config).map((check) => reportCheck(check, config)),
+      );
+      console.log(lines.join('\n'));
+    });
+}

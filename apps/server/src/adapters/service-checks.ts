@@ -1,22 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { createLocalFileStorage } from '../../adapters/local-file-storage';
-import { checkMediaMtxApi, checkMediaMtxHls } from '../../adapters/mediamtx-camera-gateway';
-import { createS3FileStorage } from '../../adapters/s3-file-storage';
-import { checkSmtpConnection } from '../../adapters/smtp-email-sender';
-import { checkTurnServer } from '../../adapters/turn-check';
-import type { Config } from '../../config';
-import { createPool } from '../../database/database';
-import { createLogger } from '../../logger';
-import type { FileStorage } from '../../ports/file-storage';
+import { createLocalFileStorage } from './local-file-storage';
+import { checkMediaMtxApi, checkMediaMtxHls } from './mediamtx-camera-gateway';
+import { createS3FileStorage } from './s3-file-storage';
+import { checkSmtpConnection } from './smtp-email-sender';
+import { checkTurnServer } from './turn-check';
+import type { Config } from '../config';
+import { createPool } from '../database/database';
+import { createLogger } from '../logger';
+import type { FileStorage } from '../ports/file-storage';
+import type { ServiceCheck } from '../ports/service-check';
 
 const MIN_POSTGRESQL_VERSION = 15;
-
-export interface ServiceCheck {
-  /** The service, and the variables that configure it. */
-  name: string;
-  /** Undefined for an optional service that is not configured. */
-  runCheck: (() => Promise<void>) | undefined;
-}
 
 async function checkDatabase(databaseUrl: string): Promise<void> {
   const pool = createPool({ connectionString: databaseUrl }, createLogger('silent'));

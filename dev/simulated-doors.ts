@@ -26,6 +26,7 @@ export async function startSimulatedDoors(context: ServerContext): Promise<Simul
       'doors.encryptedConnection',
       'compounds.name as compoundName',
     ])
+    .where('doors.removedAt', 'is', null)
     .orderBy('doors.id')
     .execute();
   const loopbackDoors = doors.filter(

@@ -1,13 +1,22 @@
 import type { Coordinates, MapTiles } from '@homeward/contracts/maps';
-import { circle, latLng, type LatLngTuple, type Layer, marker, polygon, tileLayer } from 'leaflet';
-import { convertToWgs84 } from '../src/features/maps/datum';
+import {
+  circle,
+  latLng,
+  type LatLng,
+  type LatLngTuple,
+  type Layer,
+  marker,
+  polygon,
+  tileLayer,
+} from 'leaflet';
+import { convertToGcj02, convertToWgs84 } from '../src/features/maps/datum';
 import type { MapScene } from '../src/features/maps/map-protocol';
 import { sendEvent } from './bridge';
 import { createIcon } from './icons';
 
 const MAX_TILE_ZOOM = 18;
 const STATIC_MARKER = { interactive: false, keyboard: false };
-const Z_INDEX_OFFSETS = { gate: 1_000, ownPosition: 2_000, alarm: 3_000 };
+const Z_INDEX_OFFSETS = { gate: 1_000, ownPosition: 2_000, alarm: 3_000, vertex: 4_000 };
 
 /** Aligns GCJ-02 `coordinates` with the datum of the tiles. */
 export function toLatLng(coordinates: Coordinates, tiles: MapTiles | null): LatLngTuple {
@@ -16,15 +25,48 @@ export function toLatLng(coordinates: Coordinates, tiles: MapTiles | null): LatL
   return [latitude, longitude];
 }
 
-export function createCompoundLayers({ fence, buildings, gates, tiles }: MapScene): Layer[] {
+/** The inverse of `toLatLng`. */
+export function toCoordinates(point: LatLng, tiles: MapTiles | null): Coordinates {
+  const coordinates = { latitude: point.lat, longitude: point.lng };
+  return tiles?.datum === 'wgs84' ? convertToGcj02(coordinates) : coordinates;
+}
+
+export function createTileLayers({ tiles }: MapScene): Layer[] {
+  if (!tiles) return [];
+  return [tileLayer(tiles.urlTemplate, { maxNativeZoom: MAX_TILE_ZOOM, maxZoom: Infinity })];
+}
+
+export function createVertexLayers({ fence, fenceStyle, tiles }: MapScene): Layer[] {
+  if (!fence || fenceStyle === 'plain') return [];
+  return fence.map((vertex, index) => {
+    const layer = marker(toLatLng(vertex, tiles), {
+      icon: createIcon({ className: 'vertex', caption: String(index + 1) }),
+      draggable: true,
+      keyboard: false,
+      zIndexOffset: Z_INDEX_OFFSETS.vertex,
+    });
+    return layer.on('dragend', () =>
+      sendEvent({
+        type: 'vertexMoved',
+        index,
+        coordinates: toCoordinates(layer.getLatLng(), tiles),
+      }),
+    );
+  });
+}
+
+export function createCompoundLayers({
+  fence,
+  fenceStyle,
+  buildings,
+  gates,
+  tiles,
+}: MapScene): Layer[] {
   const layers: Layer[] = [];
-  if (tiles)
-    layers.push(tileLayer(tiles.urlTemplate, { maxNativeZoom: MAX_TILE_ZOOM, maxZoom: Infinity }));
   if (fence) {
     const vertices = fence.map((vertex) => toLatLng(vertex, tiles));
-    layers.push(
-      polygon(vertices, { className: 'fence', fillOpacity: tiles ? 0.4 : 1, interactive: false }),
-    );
+    const className = `fence ${fenceStyle}`;
+    layers.push(polygon(vertices, { className, fillOpacity: tiles ? 0.4 : 1, interactive: false }));
   }
   for (const { name, coordinates } of buildings) {
     const icon = createIcon({ className: 'building', caption: name });

@@ -7,6 +7,9 @@ import {
   createCompoundLayers,
   createMarkerLayers,
   createOwnPositionLayers,
+  createTileLayers,
+  createVertexLayers,
+  toCoordinates,
   toLatLng,
 } from './layers';
 
@@ -26,6 +29,8 @@ const map = createMap('map', {
 const attribution = DomUtil.create('small', 'attribution', map.getContainer());
 let scene: MapScene | undefined;
 let view: MapView = { center: null, topInset: 0 };
+/** After a tap or a drag, a resize keeps the user's viewport. */
+let hasUserInteracted = false;
 
 /** Returns a function that redraws one group of layers only when its `inputs` have changed. */
 function createGroupRenderer(
@@ -41,6 +46,8 @@ function createGroupRenderer(
   };
 }
 
+const renderTiles = createGroupRenderer(createTileLayers);
+const renderVertices = createGroupRenderer(createVertexLayers);
 const renderCompound = createGroupRenderer(createCompoundLayers);
 const renderMarkers = createGroupRenderer(createMarkerLayers);
 const renderOwnPosition = createGroupRenderer(createOwnPositionLayers);
@@ -65,11 +72,14 @@ function applyView(): void {
 }
 
 function drawScene(newScene: MapScene): void {
-  const { fence, buildings, gates, tiles, markers, ownPosition, styleVariables } = newScene;
+  const { fence, fenceStyle, buildings, gates, tiles, markers, ownPosition, styleVariables } =
+    newScene;
   scene = newScene;
   attribution.textContent = tiles?.attribution ?? '';
   for (const [name, value] of Object.entries(styleVariables)) setStyleVariable(name, value);
-  renderCompound(scene, [tiles, fence, buildings, gates]);
+  renderTiles(scene, [tiles]);
+  renderCompound(scene, [tiles, fence, fenceStyle, buildings, gates]);
+  renderVertices(scene, [tiles, fence, fenceStyle]);
   renderMarkers(scene, [tiles, markers, buildings]);
   renderOwnPosition(scene, [tiles, ownPosition]);
 }
@@ -81,11 +91,20 @@ map.on('zoom viewreset', () => {
   );
   setStyleVariable('meter', `${SCALE_SAMPLE_PIXELS / sampleMeters}px`);
 });
-map.on('resize', applyView);
+map.on('click dragstart', () => {
+  hasUserInteracted = true;
+});
+map.on('resize', () => {
+  if (!hasUserInteracted) applyView();
+});
+map.on('click', ({ latlng }) => {
+  if (scene) sendEvent({ type: 'mapPressed', coordinates: toCoordinates(latlng, scene.tiles) });
+});
 
 subscribeToCommands((command) => {
   if (command.type === 'drawScene') return drawScene(command.scene);
   view = command.view;
+  hasUserInteracted = false;
   applyView();
 });
 window.addEventListener('error', () => sendEvent({ type: 'failed' }));

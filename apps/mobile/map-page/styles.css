@@ -33,6 +33,20 @@ body,
   stroke-dasharray: 7 6;
 }
 
+.fence.invalid {
+  stroke: var(--alarm);
+}
+
+.vertex {
+  width: 2em;
+  border: 2px solid var(--primary);
+  border-radius: 50%;
+  background: var(--surface);
+  color: var(--text);
+  line-height: 2;
+  text-align: center;
+}
+
 .accuracy {
   fill: var(--ownPosition);
   fill-opacity: 0.16;

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { reportAs } from '../common';
 
 const MAX_CREDENTIAL_LENGTH = 128;
+const MAX_PATH_LENGTH = 500;
 
 const deviceAddressSchema = z.object({
   /** An IP address, because a host name could resolve outside the compound's device subnets. */
-  host: z.ipv4(),
-  port: z.int().min(1).max(65_535),
+  host: z.ipv4(reportAs('invalidIpAddress')),
+  port: z.int(reportAs('invalidPort')).min(1).max(65_535),
 });
 
 const deviceCredentialsSchema = z.object({
@@ -20,19 +21,22 @@ const deviceCredentialsSchema = z.object({
 export type DeviceCredentials = z.infer<typeof deviceCredentialsSchema>;
 
 /** The number of the door or lane on a device that drives several. */
-const channelSchema = z.int().min(1).max(255);
+const channelSchema = z.int(reportAs('invalidChannel')).min(1).max(255);
 
 export const doorConnectionSchema = z.discriminatedUnion('driver', [
   deviceAddressSchema.extend({
     driver: z.literal('httpRelay'),
     /** The path and query of the open command. `{username}` and `{password}` are substituted. */
-    pathTemplate: z.string().regex(/^\/[!-~]*$/),
+    pathTemplate: z
+      .string()
+      .max(MAX_PATH_LENGTH, reportAs('tooLong'))
+      .regex(/^\/[!-~]*$/, reportAs('invalidPathTemplate')),
     credentials: deviceCredentialsSchema.optional(),
   }),
   deviceAddressSchema.extend({
     driver: z.literal('weigeng'),
     /** The nine digits on the controller's label. */
-    serialNumber: z.int().min(100_000_000).max(999_999_999),
+    serialNumber: z.int(reportAs('invalidSerialNumber')).min(100_000_000).max(999_999_999),
     channel: channelSchema.max(4),
   }),
   deviceAddressSchema.extend({

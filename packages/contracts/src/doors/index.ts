@@ -1,2 +1,3 @@
+export * from './connection-rules';
 export * from './connections';
 export * from './schemas';

@@ -17,7 +17,7 @@ export type Position = z.infer<typeof positionSchema>;
 const landmarkSchema = z.object({ id: idSchema, name: z.string(), coordinates: coordinatesSchema });
 export type Landmark = z.infer<typeof landmarkSchema>;
 
-const mapTilesSchema = z.object({
+export const mapTilesSchema = z.object({
   /** An HTTPS URL with `{z}`, `{x}` and `{y}`. */
   urlTemplate: z.string(),
   datum: z.enum(['gcj02', 'wgs84']),

@@ -10,7 +10,7 @@ import { useAppTheme } from '../../ui/theme';
 import { type MapContentProps, MapPage } from './map-page';
 import { useCompoundMap } from './queries';
 
-function isMapEmpty({ fence, buildings, gates }: CompoundMap): boolean {
+export function isMapEmpty({ fence, buildings, gates }: CompoundMap): boolean {
   return !fence && buildings.length === 0 && gates.length === 0;
 }
 

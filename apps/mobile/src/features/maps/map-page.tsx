@@ -1,11 +1,17 @@
 import { parseJson } from '@homeward/contracts/common';
-import type { CompoundMap, Position } from '@homeward/contracts/maps';
+import type { CompoundMap, Coordinates, Position } from '@homeward/contracts/maps';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WebViewHandle } from '../../ports/web-view';
 import { useServices } from '../../services/services';
 import pageSource from './map-page.generated.json';
-import { type MapCommand, mapEventSchema, type MapMarker, type MapView } from './map-protocol';
+import {
+  type FenceStyle,
+  type MapCommand,
+  mapEventSchema,
+  type MapMarker,
+  type MapView,
+} from './map-protocol';
 import { useMapScene } from './use-map-scene';
 
 const LOAD_TIMEOUT_MS = 10_000;
@@ -20,6 +26,9 @@ export interface MapContentProps {
 
 interface MapPageProps extends MapContentProps {
   compoundMap: CompoundMap;
+  fenceStyle?: FenceStyle;
+  onMapPress?: (coordinates: Coordinates) => void;
+  onVertexMove?: (index: number, coordinates: Coordinates) => void;
   onError: () => void;
 }
 
@@ -29,7 +38,10 @@ export function MapPage({
   markers,
   ownPosition = null,
   view,
+  fenceStyle = 'plain',
   onMarkerPress,
+  onMapPress,
+  onVertexMove,
   onError,
 }: MapPageProps): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +49,7 @@ export function MapPage({
   const pageRef = useRef<WebViewHandle>(null);
   // A count, because a page that reloads needs its scene again.
   const [loadCount, setLoadCount] = useState(0);
-  const scene = useMapScene(compoundMap, markers, ownPosition);
+  const scene = useMapScene(compoundMap, markers, ownPosition, fenceStyle);
   const handleTimeout = useEffectEvent(onError);
 
   useEffect(() => {
@@ -60,6 +72,8 @@ export function MapPage({
     if (event?.type === 'ready') setLoadCount((count) => count + 1);
     if (event?.type === 'failed') onError();
     if (event?.type === 'markerPressed') onMarkerPress?.(event.markerId);
+    if (event?.type === 'mapPressed') onMapPress?.(event.coordinates);
+    if (event?.type === 'vertexMoved') onVertexMove?.(event.index, event.coordinates);
   }
 
   return (

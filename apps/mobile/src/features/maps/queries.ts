@@ -11,7 +11,7 @@ export function useCompoundMap(): Query<CompoundMap> {
       'get',
       '/api/v1/bindings/{bindingId}/map',
       { params: { path: useBindingPath() } },
-      { meta: { isPersisted: true } },
+      { meta: { topics: ['map'], isPersisted: true } },
     ),
   );
 }

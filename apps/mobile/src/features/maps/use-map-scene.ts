@@ -3,12 +3,13 @@ import type { CompoundMap, Position } from '@homeward/contracts/maps';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { useAppTheme } from '../../ui/theme';
-import type { MapMarker, MapScene } from './map-protocol';
+import type { FenceStyle, MapMarker, MapScene } from './map-protocol';
 
 export function useMapScene(
   compoundMap: CompoundMap,
   markers: MapMarker[],
   ownPosition: Position | null,
+  fenceStyle: FenceStyle,
 ): MapScene {
   const { t } = useTranslation();
   const { language } = useFormat();
@@ -21,6 +22,7 @@ export function useMapScene(
       ...building,
       name: language === 'zh' ? formatBuildingName(building.name, language) : building.name,
     })),
+    fenceStyle,
     markers,
     ownPosition: ownPosition && { ...ownPosition, label: t('maps.ownPosition') },
     styleVariables: {

@@ -29,11 +29,16 @@ export function findControlledDoor(
     .selectFrom('doors')
     .select(CONTROLLED_DOOR_COLUMNS)
     .where('id', '=', doorId)
+    .where('removedAt', 'is', null)
     .executeTakeFirst();
 }
 
 export function listControlledDoors(database: Database): Promise<ControlledDoor[]> {
-  return database.selectFrom('doors').select(CONTROLLED_DOOR_COLUMNS).execute();
+  return database
+    .selectFrom('doors')
+    .select(CONTROLLED_DOOR_COLUMNS)
+    .where('removedAt', 'is', null)
+    .execute();
 }
 
 export async function getDeviceSubnets(database: Database, compoundId: string): Promise<string[]> {
@@ -45,15 +50,27 @@ export async function getDeviceSubnets(database: Database, compoundId: string): 
   return deviceSubnets;
 }
 
+/** Also records the outage that the change ends. */
 export async function setDoorOnline(
   database: Database,
   doorId: string,
   { online, now }: { online: boolean; now: Date },
 ): Promise<void> {
+  const currentOutage = database
+    .selectFrom('doors')
+    .select(['id', 'onlineChangedAt', sql.val(now).as('endedAt')])
+    .where((eb) => eb.and({ id: doorId, online: false }));
   await database
+    .with('outage', (query) =>
+      query
+        .insertInto('doorOutages')
+        .columns(['doorId', 'startedAt', 'endedAt'])
+        .expression(currentOutage),
+    )
     .updateTable('doors')
     .set({ online, onlineChangedAt: now, isOutageReported: false })
     .where('id', '=', doorId)
+    .where('removedAt', 'is', null)
     .execute();
 }
 

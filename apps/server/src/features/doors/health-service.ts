@@ -1,4 +1,4 @@
-import type { DeviceHealth } from '@homeward/contracts/doors';
+import { type DeviceHealth, isHealthy } from '@homeward/contracts/doors';
 import { subSeconds } from 'date-fns';
 import pMap from 'p-map';
 import type { Context } from '../../context';
@@ -15,7 +15,7 @@ import {
 import { decryptConnection, getDeviceKey, trackAuthentication } from './controller-service';
 import { buildDoorsOffline } from './messages';
 import { listDoorUserIds } from './repository';
-import { hasRejectedCredentials, isHealthy } from './rules';
+import { hasRejectedCredentials } from './rules';
 
 export const HEALTH_CHECK_INTERVAL_MS = 10_000;
 const PROBE_TIMEOUT_MS = 2_000;

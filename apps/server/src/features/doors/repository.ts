@@ -1,5 +1,5 @@
 import type { doorSchema, grantedDoorSchema } from '@homeward/contracts/doors';
-import { type Insertable, sql } from 'kysely';
+import { type Insertable, sql, type Updateable } from 'kysely';
 import type { z } from 'zod';
 import type { Database } from '../../database/database';
 import { anyId } from '../../database/expressions';
@@ -16,6 +16,14 @@ export async function insertDoor(database: Database, door: Insertable<Doors>): P
   return id;
 }
 
+export async function updateDoor(
+  database: Database,
+  doorId: string,
+  changes: Updateable<Doors>,
+): Promise<void> {
+  await database.updateTable('doors').set(changes).where('id', '=', doorId).execute();
+}
+
 export function listCompoundDoors(
   database: Database,
   compoundId: string,
@@ -24,6 +32,7 @@ export function listCompoundDoors(
     .selectFrom('doors')
     .select(DOOR_COLUMNS)
     .where('compoundId', '=', compoundId)
+    .where('removedAt', 'is', null)
     .orderBy('id')
     .execute();
 }
@@ -48,6 +57,7 @@ export function listGrantedDoors(
         .as('lastOpenedAt'),
     ])
     .where('granted.bindingId', '=', bindingId)
+    .where('doors.removedAt', 'is', null)
     .orderBy('doors.id')
     .execute();
 }

@@ -1,15 +1,10 @@
 import { BlockList } from 'node:net';
-import type { DeviceHealth } from '@homeward/contracts/doors';
 
 /** Devices lock an account out after a few failures, so commands stop before that. */
 const MAX_AUTHENTICATION_FAILURE_COUNT = 2;
 
 export function hasRejectedCredentials(authenticationFailureCount: number): boolean {
   return authenticationFailureCount >= MAX_AUTHENTICATION_FAILURE_COUNT;
-}
-
-export function isHealthy(health: DeviceHealth): boolean {
-  return health === 'accepted' || health === 'reachable';
 }
 
 /** `subnets` are in CIDR notation, such as `10.20.0.0/24`. */

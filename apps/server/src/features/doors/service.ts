@@ -40,6 +40,7 @@ export async function createDoor(
   return insertDoor(context.database, {
     ...door,
     encryptedConnection: encryptConnection(context, connection),
+    createdAt: context.clock.now(),
     onlineChangedAt: context.clock.now(),
   });
 }

@@ -29,6 +29,20 @@ export async function setTerminalDoors(database: Database, doorIds: string[]): P
     .execute();
 }
 
+/** Blocks new rows in `terminal_faces`, whose foreign key needs a share lock. */
+export async function lockTerminal(database: Database, doorId: string): Promise<void> {
+  await database
+    .selectFrom('faceTerminals')
+    .select('doorId')
+    .where('doorId', '=', doorId)
+    .forUpdate()
+    .execute();
+}
+
+export async function deleteTerminal(database: Database, doorId: string): Promise<void> {
+  await database.deleteFrom('faceTerminals').where('doorId', '=', doorId).execute();
+}
+
 export function lockSyncProgress(database: Database, doorId: string): Promise<SyncProgress> {
   return database
     .selectFrom('faceTerminals')

@@ -1,3 +1,4 @@
+import { isFaceTerminal } from '@homeward/contracts/doors';
 import type { Context } from '../../context';
 import type { TerminalConnection } from '../../ports/face-terminal';
 import type { ControlledDoor } from '../doors/controller-repository';
@@ -17,8 +18,7 @@ export function toTerminal(
   door: ControlledDoor,
 ): Terminal | undefined {
   const connection = decryptConnection(context, door);
-  const isTerminal = connection.driver === 'hikvision' && connection.deviceKind === 'faceTerminal';
-  return isTerminal ? { door, connection } : undefined;
+  return isFaceTerminal(connection) ? { door, connection } : undefined;
 }
 
 /** Authenticates the terminal's events. It changes with the device's password. */

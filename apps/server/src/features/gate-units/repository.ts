@@ -104,3 +104,12 @@ export async function listUnitIdsOfDoor(database: Database, doorId: string): Pro
     .execute();
   return units.map((unit) => unit.unitId);
 }
+
+export async function listDoorGateUnitIds(database: Database, doorId: string): Promise<string[]> {
+  const gateUnits = await database
+    .selectFrom('gateUnits')
+    .select('id')
+    .where('doorId', '=', doorId)
+    .execute();
+  return gateUnits.map((gateUnit) => gateUnit.id);
+}

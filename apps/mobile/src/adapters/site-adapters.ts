@@ -1,0 +1,5 @@
+import type { SiteDependencies } from '../ports/site-dependencies';
+
+export function createSiteAdapters(): SiteDependencies {
+  return {};
+}

@@ -1,0 +1,1 @@
+export { UnitDoorsScreen as default } from '../../../../features/door-settings/unit-doors-screen';

@@ -1,0 +1,1 @@
+export { BulkDoorsScreen as default } from '../../../../features/door-settings/bulk-doors-screen';

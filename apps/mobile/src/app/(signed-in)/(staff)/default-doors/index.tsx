@@ -1,0 +1,1 @@
+export { DefaultDoorListScreen as default } from '../../../../features/door-settings/default-door-list-screen';

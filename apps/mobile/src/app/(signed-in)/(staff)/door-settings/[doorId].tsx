@@ -1,0 +1,1 @@
+export { DoorEditScreen as default } from '../../../../features/door-settings/door-edit-screen';

@@ -1,0 +1,1 @@
+export { DoorSettingsListScreen as default } from '../../../../features/door-settings/door-list-screen';

@@ -1,0 +1,1 @@
+export { NewDoorScreen as default } from '../../../../features/door-settings/new-door-screen';

@@ -1,0 +1,1 @@
+export { MapEditorScreen as default } from '../../../features/map-editor/map-editor-screen';

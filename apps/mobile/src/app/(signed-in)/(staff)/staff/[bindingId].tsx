@@ -1,0 +1,1 @@
+export { StaffEditScreen as default } from '../../../../features/staff/staff-form-screens';

@@ -1,0 +1,93 @@
+import type { AuditAction } from '@homeward/contracts/audit-log';
+import type { Localized } from '@homeward/contracts/common';
+
+export const auditActionMessages: Record<AuditAction, Localized> = {
+  applicationApproved: { zh: '{{actor}}通过了入住申请', en: '{{actor}} approved an application' },
+  applicationRejected: { zh: '{{actor}}驳回了入住申请', en: '{{actor}} rejected an application' },
+  residentUpdated: { zh: '{{actor}}修改了住户的权限', en: '{{actor}} changed a resident’s access' },
+  residentSuspended: { zh: '{{actor}}暂停了住户的门禁', en: '{{actor}} suspended a resident' },
+  residentResumed: {
+    zh: '{{actor}}恢复了住户的门禁',
+    en: '{{actor}} restored a resident’s access',
+  },
+  residentRemoved: { zh: '{{actor}}移除了住户', en: '{{actor}} removed a resident' },
+  careFlagSaved: { zh: '{{actor}}设置了特殊关怀', en: '{{actor}} set up special care' },
+  careFlagRemoved: { zh: '{{actor}}取消了特殊关怀', en: '{{actor}} ended special care' },
+  cardApproved: { zh: '{{actor}}核验通过了身份证', en: '{{actor}} verified an ID card' },
+  cardRejected: { zh: '{{actor}}驳回了身份证核验', en: '{{actor}} rejected an ID card' },
+  cardEnrolled: { zh: '{{actor}}登记了门禁卡', en: '{{actor}} enrolled a key fob' },
+  cardRemoved: { zh: '{{actor}}注销了卡片', en: '{{actor}} removed a card' },
+  healthCodeUpdated: { zh: '{{actor}}更新了健康码', en: '{{actor}} updated a health code' },
+  personBlocked: {
+    zh: '{{actor}}添加了黑名单人员',
+    en: '{{actor}} added someone to the block list',
+  },
+  personAllowed: {
+    zh: '{{actor}}添加了白名单人员',
+    en: '{{actor}} added someone to the allow list',
+  },
+  personEntryUpdated: {
+    zh: '{{actor}}修改了名单人员',
+    en: '{{actor}} edited a block or allow list entry',
+  },
+  personEntryRemoved: {
+    zh: '{{actor}}移除了名单人员',
+    en: '{{actor}} removed a block or allow list entry',
+  },
+  facePhotoApproved: { zh: '{{actor}}通过了人脸照片', en: '{{actor}} approved a face photo' },
+  facePhotoRejected: { zh: '{{actor}}驳回了人脸照片', en: '{{actor}} rejected a face photo' },
+  facePhotoViewed: { zh: '{{actor}}查看了人脸照片', en: '{{actor}} viewed a face photo' },
+  cameraViewed: { zh: '{{actor}}查看了监控画面', en: '{{actor}} viewed a camera' },
+  faceAlertReviewed: { zh: '{{actor}}处理了人脸预警', en: '{{actor}} reviewed a face alert' },
+  doorAdded: { zh: '{{actor}}添加了门禁', en: '{{actor}} added a door' },
+  doorUpdated: { zh: '{{actor}}修改了门禁设置', en: '{{actor}} changed a door’s settings' },
+  doorRemoved: { zh: '{{actor}}删除了门禁', en: '{{actor}} removed a door' },
+  terminalFacesAbandoned: {
+    zh: '{{actor}}停用了可能仍存有人脸的终端',
+    en: '{{actor}} disconnected a terminal that may still hold faces',
+  },
+  defaultDoorsChanged: {
+    zh: '{{actor}}调整了门禁的通行单元',
+    en: '{{actor}} changed which units have a door',
+  },
+  gateUnitAdded: { zh: '{{actor}}添加了门口机', en: '{{actor}} added a gate unit' },
+  gateUnitRevoked: { zh: '{{actor}}停用了门口机', en: '{{actor}} revoked a gate unit' },
+  cameraAdded: { zh: '{{actor}}添加了摄像头', en: '{{actor}} added a camera' },
+  cameraUpdated: { zh: '{{actor}}修改了摄像头', en: '{{actor}} edited a camera' },
+  cameraRemoved: { zh: '{{actor}}删除了摄像头', en: '{{actor}} removed a camera' },
+  billsIssued: { zh: '{{actor}}开具了账单', en: '{{actor}} issued bills' },
+  billsImported: { zh: '{{actor}}导入了账单', en: '{{actor}} imported bills' },
+  billsVoided: { zh: '{{actor}}作废了账单', en: '{{actor}} voided bills' },
+  billRemindersSent: { zh: '{{actor}}发送了催缴提醒', en: '{{actor}} sent payment reminders' },
+  counterPaymentRecorded: {
+    zh: '{{actor}}登记了前台收款',
+    en: '{{actor}} recorded a counter payment',
+  },
+  receiptRefunded: { zh: '{{actor}}办理了退款', en: '{{actor}} refunded a payment' },
+  statementImported: { zh: '{{actor}}导入了银行流水', en: '{{actor}} imported a bank statement' },
+  creditApplied: {
+    zh: '{{actor}}将到账款项核销到账单',
+    en: '{{actor}} applied received money to a bill',
+  },
+  creditRefunded: { zh: '{{actor}}退回了到账款项', en: '{{actor}} returned received money' },
+  creditArchived: { zh: '{{actor}}归档了到账款项', en: '{{actor}} archived received money' },
+  creditRestored: {
+    zh: '{{actor}}恢复了已归档的款项',
+    en: '{{actor}} returned archived money to review',
+  },
+  financeDataExported: { zh: '{{actor}}导出了财务数据', en: '{{actor}} exported finance data' },
+  vendorSaved: { zh: '{{actor}}保存了商家信息', en: '{{actor}} saved a vendor' },
+  productSaved: { zh: '{{actor}}保存了商品信息', en: '{{actor}} saved a product' },
+  orderDelivered: { zh: '{{actor}}确认了订单送达', en: '{{actor}} marked an order as delivered' },
+  staffAdded: { zh: '{{actor}}添加了员工', en: '{{actor}} added a staff member' },
+  staffUpdated: {
+    zh: '{{actor}}修改了员工的岗位或门禁',
+    en: '{{actor}} changed a staff member’s roles or doors',
+  },
+  staffRemoved: { zh: '{{actor}}移除了员工', en: '{{actor}} removed a staff member' },
+  mapUpdated: { zh: '{{actor}}更新了小区地图', en: '{{actor}} updated the map' },
+  snapshotMatchingChanged: {
+    zh: '{{actor}}修改了抓拍比对设置',
+    en: '{{actor}} changed the snapshot matching setting',
+  },
+};

@@ -1,0 +1,18 @@
+import type { Language } from '@homeward/contracts/common';
+import { formatBuildingName, formatUnitName } from '@homeward/contracts/compounds';
+import type { UnitDoors } from '@homeward/contracts/door-settings';
+
+export function groupByBuilding(
+  units: UnitDoors[],
+  language: Language,
+): { label: string; units: UnitDoors[] }[] {
+  const buildingNames = new Set(units.map((unit) => unit.buildingName));
+  return [...buildingNames].map((buildingName) => ({
+    label: formatBuildingName(buildingName, language),
+    units: units.filter((unit) => unit.buildingName === buildingName),
+  }));
+}
+
+export function formatUnitLabel({ buildingName, unitName }: UnitDoors, language: Language): string {
+  return `${formatBuildingName(buildingName, language)} ${formatUnitName(unitName, language)}`;
+}

@@ -1,0 +1,5 @@
+import type { Tile } from '../../ui/tile-grid';
+
+export function useSiteTiles(): Tile[] {
+  return [];
+}

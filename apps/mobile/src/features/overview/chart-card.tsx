@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { type Bar, BarChart } from '../../ui/bar-chart';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useIsTablet } from '../../ui/use-is-tablet';
+
+interface ChartCardProps {
+  title: string;
+  figure: string;
+  caption: string;
+  bars: Bar[];
+  isEmpty: boolean;
+  emptyMessage: string;
+}
+
+/** An item of a wrapping row: one per line on a phone, and two on a tablet. */
+export function ChartCard(props: PropsWithChildren<ChartCardProps>): ReactElement {
+  const { title, figure, caption, bars, isEmpty, emptyMessage, children } = props;
+  return (
+    <Card style={[styles.card, { flexBasis: useIsTablet() ? '45%' : '100%' }]}>
+      <Column gap={2}>
+        <Row wrap gap={4} justify="space-between">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {!isEmpty && (
+            <Text variant="headline" color="primary" isTabular>
+              {figure}
+            </Text>
+          )}
+        </Row>
+        <Text variant="caption">{isEmpty ? emptyMessage : caption}</Text>
+      </Column>
+      {!isEmpty && <BarChart bars={bars} />}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });

@@ -1,0 +1,35 @@
+import { usePreventRemove } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ConfirmationSheet } from '../confirmation';
+
+/** Intercepts the Back button, the swipe gesture and Android's back button. */
+export function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  usePreventRemove(isEnabled && !isDiscarding, (navigation) => {
+    Keyboard.dismiss();
+    setBlockedNavigation(navigation);
+  });
+
+  function discardChanges(): void {
+    setIsDiscarding(true);
+    setBlockedNavigation(null);
+    blockedNavigation?.repeat();
+  }
+
+  return (
+    <ConfirmationSheet
+      isVisible={blockedNavigation !== null}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      onConfirm={discardChanges}
+      onClose={() => setBlockedNavigation(null)}
+    />
+  );
+}

@@ -111,11 +111,10 @@ test('map editor', async ({ openPhone }) => {
   await getMapPage(phone).getByText('南门').waitFor({ state: 'attached' });
   await phone.captureScreen('map-editor', 'mapEditor.markOwnPosition');
   const vertices = getMapPage(phone).locator('.vertex');
-  await vertices
-    .nth(2)
-    .dragTo(getMapPage(phone).locator('#map'), { targetPosition: { x: 20, y: 100 }, steps: 5 });
+  await vertices.nth(2).dragTo(vertices.nth(6), { targetPosition: { x: 4, y: 4 }, steps: 5 });
   await phone.captureScreen('map-editor-crossed', 'validation.fenceCrossesItself');
   await phone.tapButton('mapEditor.undo');
+  await phone.getText('validation.fenceCrossesItself').waitFor({ state: 'hidden' });
   await phone.tapButton('mapEditor.tiles.title');
   await phone.captureScreen('map-editor-tiles', 'mapEditor.tiles.message');
   await phone.tapButton('common.cancel');

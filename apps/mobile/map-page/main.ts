@@ -16,6 +16,8 @@ import {
 const CENTERED_ZOOM = 17.3;
 const MAX_FITTED_ZOOM = 18;
 const FIT_PADDING_PIXELS = 36;
+/** Keeps draggable vertices clear of the app's floating buttons. */
+const EDITOR_RIGHT_PADDING_PIXELS = 76;
 const SCALE_SAMPLE_PIXELS = 100;
 
 const map = createMap('map', {
@@ -63,9 +65,11 @@ function applyView(): void {
   const points = view.center ? [view.center] : outline;
   if (points.length === 0) return;
 
+  const rightPadding =
+    scene.fenceStyle === 'plain' ? FIT_PADDING_PIXELS : EDITOR_RIGHT_PADDING_PIXELS;
   map.fitBounds(latLngBounds(points.map((point) => toLatLng(point, tiles))), {
     paddingTopLeft: [FIT_PADDING_PIXELS, Math.max(view.topInset, FIT_PADDING_PIXELS)],
-    paddingBottomRight: [FIT_PADDING_PIXELS, FIT_PADDING_PIXELS],
+    paddingBottomRight: [rightPadding, FIT_PADDING_PIXELS],
     maxZoom: view.center ? CENTERED_ZOOM : MAX_FITTED_ZOOM,
     animate: false,
   });
@@ -97,7 +101,9 @@ map.on('click dragstart', () => {
 map.on('resize', () => {
   if (!hasUserInteracted) applyView();
 });
-map.on('click', ({ latlng }) => {
+map.on('click', ({ latlng, originalEvent: { target } }) => {
+  // A tap on a marker, or the end of its drag, also reaches the map.
+  if (target instanceof Element && target.closest('.leaflet-marker-pane')) return;
   if (scene) sendEvent({ type: 'mapPressed', coordinates: toCoordinates(latlng, scene.tiles) });
 });
 

@@ -24,6 +24,9 @@ export const auditEntrySchema = z.object({
   actorName: z.string().nullable(),
   subjectName: z.string().nullable(),
   subjectAddress: addressSchema.nullable(),
+  /** Set when the subject is a whole building or unit. */
+  subjectBuildingName: z.string().nullable(),
+  subjectUnitName: z.string().nullable(),
   amountMinor: z.int().nullable(),
   staffRoles: z.array(staffRoleSchema).nullable(),
 });

@@ -4,6 +4,7 @@ import {
   type AuditEntry,
   isAuditAction,
 } from '@homeward/contracts/audit-entries';
+import { formatBuildingName, formatUnitName } from '@homeward/contracts/compounds';
 import { formatMoney } from '@homeward/contracts/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,13 +24,15 @@ const CATEGORY_STYLES: Record<AuditCategory, { icon: IconName; tone: Tone }> = {
 
 export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
-  const { formatAddress, formatList } = useFormat();
+  const { language, formatAddress, formatList } = useFormat();
   const { action, subjectAddress, amountMinor, staffRoles } = entry;
   const actor = entry.actorName ?? t('auditLog.deletedActor');
   const subtitle = [
     formatClockTime(entry.occurredAt),
     entry.subjectName,
     subjectAddress && formatAddress(subjectAddress),
+    entry.subjectBuildingName && formatBuildingName(entry.subjectBuildingName, language),
+    entry.subjectUnitName && formatUnitName(entry.subjectUnitName, language),
     amountMinor && formatMoney(amountMinor),
     staffRoles && formatList(staffRoles.map((role) => t(`bindings.staffRoles.${role}`))),
   ]

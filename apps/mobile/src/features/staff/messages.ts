@@ -32,7 +32,7 @@ export const staffMessages = {
     action: { zh: '移除', en: 'Remove' },
     title: { zh: '移除这位员工？', en: 'Remove this staff member?' },
     message: {
-      zh: '其工作台和员工门禁立即失效，住户身份不受影响。',
+      zh: '员工权限立即失效，住户身份不受影响。',
       en: 'They lose the Console and their staff doors at once. A home of their own is not affected.',
     },
     done: { zh: '已移除', en: 'Removed' },

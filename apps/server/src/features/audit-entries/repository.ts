@@ -22,20 +22,26 @@ const SUBJECT_NAME = sql<string | null>`coalesce(
   (select name from person_entries where id = subject_id),
   (select item from bills where id = ${BILL_ID}),
   (select name from vendors where id = subject_id),
-  (select name from products where id = subject_id)
+  (select title from products where id = subject_id)
 )`;
 
 const SUBJECT_ADDRESS = sql<Address | null>`coalesce(
   (select ${BINDING_ADDRESS} from bindings where id = subject_id),
   (
     select json_build_object('buildingName', buildings.name, 'unitName', units.name, 'roomNumber', room_number)
-    from bills
-    join residences on residences.id = residence_id
+    from residences
     join units on units.id = unit_id
     join buildings on buildings.id = building_id
-    where bills.id = ${BILL_ID}
+    where residences.id = coalesce((select residence_id from bills where id = ${BILL_ID}), subject_id)
   )
 )`;
+
+const SUBJECT_BUILDING_NAME = sql<string | null>`(
+  select name from buildings
+  where id = coalesce((select building_id from units where id = subject_id), subject_id)
+)`;
+
+const SUBJECT_UNIT_NAME = sql<string | null>`(select name from units where id = subject_id)`;
 
 function isOnDate(compoundId: string, date: string): RawBuilder<boolean> {
   const timeZone = sql`(select time_zone from compounds where id = ${compoundId})`;
@@ -58,6 +64,8 @@ export function listAuditEntries(
       'actor.displayName as actorName',
       SUBJECT_NAME.as('subjectName'),
       SUBJECT_ADDRESS.as('subjectAddress'),
+      SUBJECT_BUILDING_NAME.as('subjectBuildingName'),
+      SUBJECT_UNIT_NAME.as('subjectUnitName'),
       sql<number | null>`details -> 'amountMinor'`.as('amountMinor'),
       sql<StaffRole[] | null>`details -> 'staffRoles'`.as('staffRoles'),
     ])

@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import './styles.css';
-import { DomUtil, latLngBounds, type Layer, layerGroup, map as createMap } from 'leaflet';
+import { control, DomUtil, latLngBounds, type Layer, layerGroup, map as createMap } from 'leaflet';
 import type { MapScene, MapView } from '../src/features/maps/map-protocol';
 import { sendEvent, subscribeToCommands } from './bridge';
 import {
@@ -29,6 +29,8 @@ const map = createMap('map', {
 });
 // Leaflet's own attribution control parses its text as HTML.
 const attribution = DomUtil.create('small', 'attribution', map.getContainer());
+// Without tiles, the editor has no other reference for distances.
+const scaleBar = control.scale({ position: 'topright', imperial: false, maxWidth: 64 });
 let scene: MapScene | undefined;
 let view: MapView = { center: null, topInset: 0 };
 /** After a tap or a drag, a resize keeps the user's viewport. */
@@ -81,6 +83,7 @@ function drawScene(newScene: MapScene): void {
   scene = newScene;
   attribution.textContent = tiles?.attribution ?? '';
   for (const [name, value] of Object.entries(styleVariables)) setStyleVariable(name, value);
+  if (fenceStyle !== 'plain' && !scaleBar.getContainer()) scaleBar.addTo(map);
   renderTiles(scene, [tiles]);
   renderCompound(scene, [tiles, fence, fenceStyle, buildings, gates]);
   renderVertices(scene, [tiles, fence, fenceStyle]);

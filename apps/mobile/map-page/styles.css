@@ -37,13 +37,21 @@ body,
   stroke: var(--alarm);
 }
 
+#map .leaflet-control-scale-line {
+  border-color: var(--secondaryText);
+  background: var(--ground);
+  color: var(--secondaryText);
+  font-size: 12px;
+  text-shadow: none;
+}
+
 .vertex {
-  width: 2em;
+  width: 26px;
   border: 2px solid var(--primary);
   border-radius: 50%;
   background: var(--surface);
   color: var(--text);
-  line-height: 2;
+  line-height: 26px;
   text-align: center;
 }
 

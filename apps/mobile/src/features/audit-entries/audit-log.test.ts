@@ -36,7 +36,7 @@ it('requests the chosen category', async () => {
   const phone = await openAuditLog();
   await tapControl('Category');
 
-  await tapControl('Doors and devices', 'radio');
+  await tapControl(/Doors and devices/, 'radio');
 
   expect(phone.api.getRequests(LIST_ROUTE).at(-1).query).toMatchObject({ category: 'devices' });
 });

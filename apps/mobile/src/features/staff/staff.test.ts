@@ -1,7 +1,7 @@
 import { buildDoor, buildStaffBinding, generateId } from '@homeward/test/app/builders';
 import { createPhone, fillField, tapControl } from '@homeward/test/app/phone';
 import { buildErrorResponse, buildPage } from '@homeward/test/app/stub-api';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const DOOR = buildDoor();
 const ADMIN = {
@@ -25,7 +25,7 @@ it('adds a guard with every door', async () => {
   const phone = await openAsAdmin('/staff/new');
   await fillField('Phone number', '138 0000 0006');
   await fillField('Name', 'Zhao');
-  await tapControl(/^Guard/, 'switch');
+  await fireEvent(screen.getByRole('switch', { name: 'Guard' }), 'valueChange', true);
 
   await tapControl('Save');
 

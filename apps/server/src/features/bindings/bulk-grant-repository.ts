@@ -25,20 +25,15 @@ export async function grantUnitDoors(database: Database, unitDoors: UnitDoor[]):
     with added as (
       select "unitId" as unit_id, "doorId" as door_id
       from jsonb_to_recordset(${JSON.stringify(unitDoors)}) as pair ("unitId" uuid, "doorId" uuid)
-    ), previous as (
-      select unit_id, door_id from unit_default_doors except select unit_id, door_id from added
-    ), restricted as (
-      select member.id
-      from bindings as member
-      join binding_doors as owned on owned.binding_id = member.owner_binding_id
-      join previous using (unit_id, door_id)
-      where member.unit_id in (select unit_id from added) and not exists (
-        select from binding_doors where binding_id = member.id and door_id = owned.door_id
-      )
     )
     insert into binding_doors (compound_id, binding_id, door_id)
     select compound_id, id, door_id from bindings join added using (unit_id)
-    where status in ('active', 'suspended') and id not in (select id from restricted)
+    where status in ('active', 'suspended') and (owner_binding_id is null or not exists (
+      select door_id from binding_doors where binding_id = bindings.owner_binding_id
+      intersect select door_id from unit_default_doors where unit_id = bindings.unit_id
+      except select door_id from added where unit_id = bindings.unit_id
+      except select door_id from binding_doors where binding_id = bindings.id
+    ))
     on conflict do nothing
   `.execute(database);
 }

@@ -1,7 +1,11 @@
 import { noFeatureCycleRule } from './no-feature-cycle.js';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
-const ENTRY_POINTS = ['apps/mobile/index.ts', 'apps/server/src/production-dependencies.ts'];
+const ENTRY_POINTS = [
+  'apps/mobile/index.ts',
+  'apps/server/src/cli.ts',
+  'apps/server/src/production-dependencies.ts',
+];
 
 const DEVELOPMENT_CODE = {
   regex: '/dev/|^@homeward/preview',

@@ -1,6 +1,7 @@
 import type { ServerContext } from '@homeward/server/context';
 import { runTransaction } from '@homeward/server/database/transaction';
 import { seedAlarms } from './alarms';
+import { seedAuditLog } from './audit-log';
 import { seedBills } from './bills';
 import { LAUREL_PLAN, RIVERSIDE_PLAN, seedCompound } from './compounds';
 import { seedCredentials } from './credentials';
@@ -9,9 +10,11 @@ import { seedFaces } from './faces';
 import { seedMaps } from './maps';
 import { seedNotices } from './notices';
 import { seedOpenEvents } from './open-events';
+import { seedOverview } from './overview';
 import { seedPeople } from './people';
 import { seedPhones } from './phones';
 import { seedPosts } from './posts';
+import { seedRegisteredOwners } from './registered-owners';
 import { seedReviewQueue } from './review-queue';
 import { seedShop } from './shop';
 import { seedSpecialCare } from './special-care';
@@ -36,6 +39,9 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedBills,
   seedReviewQueue,
   seedShop,
+  seedRegisteredOwners,
+  seedAuditLog,
+  seedOverview,
 ];
 
 /** Adds the demo data to a database that has no compound. Otherwise it returns undefined. */

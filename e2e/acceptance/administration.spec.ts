@@ -1,9 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { RelaySimulator } from '../../dev/simulators/relay-simulator';
+import { addRelayDoor } from '../support/door-flows';
 import { fillAddress, registerAccount } from '../support/flows';
 import { test } from '../support/production';
 
 const COMPOUND_NAME = '云栖花园';
+const DOOR_NAME = '北门';
 const ADMIN = { phoneNumber: '13700000001', displayName: '沈经理' };
 const OWNER = { phoneNumber: '13700000002', displayName: '方新' };
 const ROSTER_LINES = [
@@ -13,6 +16,11 @@ const ROSTER_LINES = [
   `2栋1单元1501室,120.35,${OWNER.displayName},${OWNER.phoneNumber}`,
   `2-1-1501,120.35,${OWNER.displayName},${OWNER.phoneNumber}`,
 ];
+
+let relay;
+
+test.beforeEach(async () => (relay = await RelaySimulator.start()));
+test.afterEach(() => relay.stop());
 
 test('acceptance 14: a compound goes live on an empty production server, with only the CLI and the UI', async ({
   production,
@@ -56,6 +64,9 @@ test('acceptance 14: a compound goes live on an empty production server, with on
     await admin.waitForText('compoundSettings.setup.remaining', { count: 4 });
   });
 
+  await test.step('the admin adds a door', () =>
+    addRelayDoor(admin, { name: DOOR_NAME, port: relay.connection.port }));
+
   await test.step('an owner signs in and applies', async () => {
     await registerAccount(resident, production, OWNER);
     await resident.tapButton(COMPOUND_NAME);
@@ -69,5 +80,13 @@ test('acceptance 14: a compound goes live on an empty production server, with on
     await admin.tapButton('approvals.matches.title');
     await admin.tapButton('approvals.matches.approve', { count: 1 });
     await resident.waitForText('You’re approved');
+  });
+
+  await test.step('the owner opens the door', async () => {
+    await resident.tapButton('access.actionLabels.idle', { doorName: DOOR_NAME });
+    await expect(
+      resident.getControl('button', 'access.actionLabels.opened', { doorName: DOOR_NAME }),
+    ).toBeVisible();
+    expect(relay.openCount).toBe(1);
   });
 });

@@ -246,4 +246,36 @@ export const errorMessages: Record<ClientErrorCode, Localized> = {
     zh: '订单状态已变化，请查看最新状态。',
     en: 'This order has changed. Check where it stands.',
   },
+  addressAlreadyExists: {
+    zh: '名册里已有这个名称或房号，请换一个。',
+    en: 'The roster already has this name or room number. Choose another.',
+  },
+  addressInUse: {
+    zh: '这里有过住户、申请或账单，不能删除。如果填错了，可以直接修改。',
+    en: 'It has had residents, applications or bills, so it can’t be deleted. You can still edit it.',
+  },
+  devicePasswordRequired: {
+    zh: '设备地址已变更，请重新输入设备密码。',
+    en: 'The device’s address has changed. Enter its password again.',
+  },
+  doorNameTaken: {
+    zh: '已有同名的门，请换一个名称。',
+    en: 'Another door has this name. Choose a different one.',
+  },
+  terminalAlreadyUsed: {
+    zh: '这台人脸终端已用于另一道门，请核对 IP 地址。',
+    en: 'Another door already uses this face terminal. Check the IP address.',
+  },
+  facesLeftOnTerminal: {
+    zh: '未能删除原终端上的住户人脸。请接通原终端后重试；如仍要继续，务必将它恢复出厂设置。',
+    en: 'Residents’ faces couldn’t be deleted from the old terminal. Reconnect it and try again, or continue and reset it to factory settings yourself.',
+  },
+  alreadyStaff: {
+    zh: '该手机号已是本小区员工，请在列表中修改。',
+    en: 'This number is already on the staff. Edit it in the list.',
+  },
+  lastAdmin: {
+    zh: '小区至少需要一名管理员，请先将另一位员工设为管理员。',
+    en: 'The compound needs an admin. Make someone else an admin first.',
+  },
 };

@@ -68,4 +68,48 @@ export const validationMessages: Record<ValidationCode, Localized> = {
   amountTooLarge: { zh: '金额太大了，请核对', en: 'That amount is too large' },
   amountAboveDue: { zh: '不能超过待缴金额', en: 'That’s more than is due' },
   invalidStock: { zh: '请输入 0 到 99999 之间的整数', en: 'Enter a whole number from 0 to 99,999' },
+  invalidFloorArea: { zh: '请输入平方米数，如 89.5', en: 'Enter square meters, such as 89.5' },
+  invalidAccountNumber: { zh: '请输入 8 到 32 位数字', en: 'Enter 8 to 32 digits' },
+  invalidAddressName: {
+    zh: '请输入 20 字以内的编号或名称',
+    en: 'Enter a number or a name of up to 20 characters',
+  },
+  invalidIpAddress: {
+    zh: '请输入 IP 地址，如 10.20.0.15',
+    en: 'Enter an IP address, such as 10.20.0.15',
+  },
+  invalidPort: { zh: '端口应为 1 至 65535', en: 'Enter a port from 1 to 65535' },
+  invalidChannel: {
+    zh: '门号从 1 开始，微耕最大为 4',
+    en: 'Door numbers start at 1. Weigeng has at most 4.',
+  },
+  invalidSerialNumber: {
+    zh: '请输入标签上的 9 位序列号',
+    en: 'Enter the nine digits on the label',
+  },
+  invalidPathTemplate: {
+    zh: '路径以 / 开头，不能含空格或中文',
+    en: 'Start with / and use only ASCII, without spaces',
+  },
+  passwordInPath: {
+    zh: '请在路径中写 {password}，并把密码填在下方',
+    en: 'Write {password} in the path, and enter the password below',
+  },
+  fenceTooSmall: {
+    zh: '围栏至少需要 3 个拐点，并围出一片区域',
+    en: 'The fence needs at least 3 corners that enclose an area',
+  },
+  fenceTooDetailed: { zh: '围栏最多 200 个拐点', en: 'The fence can have at most 200 corners' },
+  fenceCrossesItself: {
+    zh: '围栏不能交叉，请撤销或拖动拐点',
+    en: 'The fence crosses itself. Undo, or drag a corner.',
+  },
+  invalidTileUrl: {
+    zh: '请输入含 {z}、{x}、{y} 的 https 地址',
+    en: 'Enter an https address with {z}, {x} and {y}',
+  },
+  invalidCoordinates: {
+    zh: '请先填经度再填纬度，如 120.10, 30.28',
+    en: 'Enter longitude, then latitude, such as 120.10, 30.28',
+  },
 };

@@ -7,12 +7,15 @@ import { accountDeletionFeature } from './account-deletion';
 import { accountsFeature } from './accounts';
 import { alarmsFeature } from './alarms';
 import { approvalsFeature } from './approvals';
+import { auditEntriesFeature } from './audit-entries';
 import { billsFeature } from './bills';
 import { bindingsFeature } from './bindings';
 import { callsFeature } from './calls';
 import { camerasFeature } from './cameras';
 import { cardsFeature } from './cards';
+import { compoundSettingsFeature } from './compound-settings';
 import { compoundsFeature } from './compounds';
+import { doorSettingsFeature } from './door-settings';
 import { doorsFeature } from './doors';
 import { emergencyContactsFeature } from './emergency-contacts';
 import { faceAlertsFeature } from './face-alerts';
@@ -29,6 +32,7 @@ import { ledgerFeature } from './ledger';
 import { mapsFeature } from './maps';
 import { noticesFeature } from './notices';
 import { notificationsFeature } from './notifications';
+import { overviewFeature } from './overview';
 import { passPagesFeature } from './pass-pages';
 import { passwordsFeature } from './passwords';
 import { paymentsFeature } from './payments';
@@ -41,10 +45,12 @@ import { rateLimitsFeature } from './rate-limits';
 import { reconciliationFeature } from './reconciliation';
 import { residentsFeature } from './residents';
 import { retentionFeature } from './retention';
+import { rosterFeature } from './roster';
 import { sessionsFeature } from './sessions';
 import { findSession, findSessionActor } from './sessions/service';
 import { shopFeature } from './shop';
 import { specialCareFeature } from './special-care';
+import { staffFeature } from './staff';
 import { submissionsFeature } from './submissions';
 import { ticketsFeature } from './tickets';
 import { verificationCodesFeature } from './verification-codes';
@@ -56,12 +62,15 @@ export const FEATURES: Feature[] = [
   accountsFeature,
   alarmsFeature,
   approvalsFeature,
+  auditEntriesFeature,
   billsFeature,
   bindingsFeature,
   callsFeature,
   camerasFeature,
   cardsFeature,
+  compoundSettingsFeature,
   compoundsFeature,
+  doorSettingsFeature,
   doorsFeature,
   emergencyContactsFeature,
   faceAlertsFeature,
@@ -77,6 +86,7 @@ export const FEATURES: Feature[] = [
   mapsFeature,
   noticesFeature,
   notificationsFeature,
+  overviewFeature,
   passPagesFeature,
   passwordsFeature,
   paymentsFeature,
@@ -89,9 +99,11 @@ export const FEATURES: Feature[] = [
   reconciliationFeature,
   residentsFeature,
   retentionFeature,
+  rosterFeature,
   sessionsFeature,
   shopFeature,
   specialCareFeature,
+  staffFeature,
   submissionsFeature,
   ticketsFeature,
   verificationCodesFeature,

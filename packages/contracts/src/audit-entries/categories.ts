@@ -64,6 +64,16 @@ export const AUDIT_CATEGORIES: Record<AuditAction, AuditCategory> = {
   staffRemoved: 'administration',
   mapUpdated: 'administration',
   snapshotMatchingChanged: 'administration',
+  compoundSettingsChanged: 'administration',
+  rosterImported: 'residents',
+  buildingSaved: 'residents',
+  buildingRemoved: 'residents',
+  unitSaved: 'residents',
+  unitRemoved: 'residents',
+  residenceSaved: 'residents',
+  residenceRemoved: 'residents',
+  residenceSold: 'residents',
+  residentAdded: 'residents',
 };
 
 export function isAuditAction(action: string): action is AuditAction {

@@ -80,6 +80,14 @@ export const ERROR_STATUS_CODES = {
   outOfStock: 409,
   priceChanged: 409,
   orderStatusChanged: 409,
+  addressAlreadyExists: 409,
+  addressInUse: 409,
+  devicePasswordRequired: 400,
+  doorNameTaken: 409,
+  terminalAlreadyUsed: 409,
+  facesLeftOnTerminal: 409,
+  alreadyStaff: 409,
+  lastAdmin: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;

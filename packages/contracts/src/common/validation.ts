@@ -30,6 +30,20 @@ export const validationCodeSchema = z.enum([
   'amountTooLarge',
   'amountAboveDue',
   'invalidStock',
+  'invalidFloorArea',
+  'invalidAccountNumber',
+  'invalidAddressName',
+  'invalidIpAddress',
+  'invalidPort',
+  'invalidChannel',
+  'invalidSerialNumber',
+  'invalidPathTemplate',
+  'passwordInPath',
+  'fenceTooSmall',
+  'fenceTooDetailed',
+  'fenceCrossesItself',
+  'invalidTileUrl',
+  'invalidCoordinates',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

@@ -37,7 +37,11 @@ export type Topic =
   | 'faceTerminals'
   | 'faceAlerts'
   | 'bills'
-  | 'shop';
+  | 'shop'
+  | 'roster'
+  | 'compoundSettings'
+  | 'staff'
+  | 'map';
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticate'), sessionToken: z.string() }),

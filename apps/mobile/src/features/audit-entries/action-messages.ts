@@ -90,4 +90,20 @@ export const auditActionMessages: Record<AuditAction, Localized> = {
     zh: '{{actor}}修改了抓拍比对设置',
     en: '{{actor}} changed the snapshot matching setting',
   },
+  compoundSettingsChanged: {
+    zh: '{{actor}}修改了小区设置',
+    en: '{{actor}} changed the compound’s settings',
+  },
+  rosterImported: { zh: '{{actor}}导入了房屋名册', en: '{{actor}} imported the roster' },
+  buildingSaved: { zh: '{{actor}}保存了楼栋', en: '{{actor}} saved a building' },
+  buildingRemoved: { zh: '{{actor}}删除了楼栋', en: '{{actor}} removed a building' },
+  unitSaved: { zh: '{{actor}}保存了单元', en: '{{actor}} saved a unit' },
+  unitRemoved: { zh: '{{actor}}删除了单元', en: '{{actor}} removed a unit' },
+  residenceSaved: { zh: '{{actor}}保存了房屋信息', en: '{{actor}} saved a residence' },
+  residenceRemoved: { zh: '{{actor}}删除了房屋', en: '{{actor}} removed a residence' },
+  residenceSold: {
+    zh: '{{actor}}办理了房屋过户',
+    en: '{{actor}} recorded the sale of a residence',
+  },
+  residentAdded: { zh: '{{actor}}添加了住户', en: '{{actor}} added a resident' },
 };

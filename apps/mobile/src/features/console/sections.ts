@@ -5,6 +5,8 @@ import { ApplicationList } from '../approvals/application-list';
 import { useApplicationCount } from '../approvals/queries';
 import { CameraWall } from '../cameras/camera-wall';
 import { useCardVerificationCount } from '../cards/queries';
+import { useIsSetupIncomplete } from '../compound-settings/queries';
+import { SetupChecklist } from '../compound-settings/setup-checklist';
 import { useFaceReviewCount } from '../face-enrollments/staff-queries';
 import { FinanceSection } from '../finance/finance-section';
 import { PersonLists } from '../person-lists/person-lists';
@@ -19,6 +21,13 @@ import { ToolGrid } from './tool-grid';
 export function useConsoleSections(): ConsoleSection[] {
   const { t } = useTranslation();
   return useAllowedEntries<ConsoleSection>([
+    {
+      name: 'setup',
+      label: t('compoundSettings.setup.section'),
+      requiredRole: 'admin',
+      Content: SetupChecklist,
+      isHidden: !useIsSetupIncomplete(),
+    },
     {
       name: 'alarms',
       label: t('alarms.consoleTab'),

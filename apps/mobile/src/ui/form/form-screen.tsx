@@ -1,44 +1,12 @@
-import { usePreventRemove } from 'expo-router';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ErrorBanner } from '../banner';
 import { Button } from '../button';
-import { ConfirmationSheet } from '../confirmation';
 import { ButtonRow, Screen, ScrollContent } from '../screen';
 import type { Tone } from '../theme';
+import { DiscardGuard } from './discard-guard';
 import { FieldError } from './field-frame';
 import type { FormStatus } from './use-form';
-
-/** Intercepts the Back button, the swipe gesture and Android's back button. */
-function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const [isDiscarding, setIsDiscarding] = useState(false);
-
-  usePreventRemove(isEnabled && !isDiscarding, (navigation) => {
-    Keyboard.dismiss();
-    setBlockedNavigation(navigation);
-  });
-
-  function discardChanges(): void {
-    setIsDiscarding(true);
-    setBlockedNavigation(null);
-    blockedNavigation?.repeat();
-  }
-
-  return (
-    <ConfirmationSheet
-      isVisible={blockedNavigation !== null}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
-      onConfirm={discardChanges}
-      onClose={() => setBlockedNavigation(null)}
-    />
-  );
-}
 
 interface FormScreenProps {
   title: string;

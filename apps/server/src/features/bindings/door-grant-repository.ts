@@ -37,6 +37,7 @@ export async function replaceGrantedDoors(
         .selectFrom('doors')
         .select([eb.val(binding.id).as('bindingId'), 'compoundId', 'id'])
         .where('compoundId', '=', binding.compoundId)
+        .where('removedAt', 'is', null)
         .where('id', '=', anyId(doorIds)),
     )
     .returning('doorId')

@@ -61,7 +61,9 @@ export function getSetupStatus(database: Database, compoundId: string): Promise<
     .selectFrom('compounds')
     .select([
       sql<boolean>`exists (select from residences where compound_id = compounds.id)`.as('roster'),
-      sql<boolean>`exists (select from doors where compound_id = compounds.id)`.as('doors'),
+      sql<boolean>`exists (select from doors where compound_id = compounds.id and removed_at is null)`.as(
+        'doors',
+      ),
       sql<boolean>`(
         select coalesce(every(exists (select from unit_default_doors where unit_id = units.id)), false)
         from units where compound_id = compounds.id

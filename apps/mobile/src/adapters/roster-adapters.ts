@@ -1,5 +1,0 @@
-import type { RosterDependencies } from '../ports/roster-dependencies';
-
-export function createRosterAdapters(): RosterDependencies {
-  return {};
-}

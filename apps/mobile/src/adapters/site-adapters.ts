@@ -1,5 +1,0 @@
-import type { SiteDependencies } from '../ports/site-dependencies';
-
-export function createSiteAdapters(): SiteDependencies {
-  return {};
-}

@@ -1,5 +1,0 @@
-import type { Tile } from '../../ui/tile-grid';
-
-export function useSiteTiles(): Tile[] {
-  return [];
-}

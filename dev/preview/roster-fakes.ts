@@ -1,5 +1,0 @@
-import type { RosterDependencies } from '@homeward/mobile/src/ports/roster-dependencies';
-
-export function createRosterFakes(): RosterDependencies {
-  return {};
-}

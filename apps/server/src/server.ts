@@ -24,16 +24,16 @@ export interface Server {
 }
 
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
-  const { config, logger } = dependencies;
+  const { config, logger, clock } = dependencies;
   await migrateDatabase(config.databaseUrl, logger);
 
   const database = createDatabase(config, logger);
   const connections = new ConnectionRegistry();
-  const realtimeBus = await startRealtimeBus({ config, logger, database }, connections);
+  const authorizer = createAuthorizer({ database, clock });
+  const realtimeBus = await startRealtimeBus({ config, logger, database }, connections, authorizer);
   const keyring = createKeyring(config.serverSecret);
   const context: ServerContext = { ...dependencies, database, keyring, realtimeBus };
 
-  const authorizer = createAuthorizer(context);
   const http = await createHttpServer(context, authorizer);
   registerRealtimeRoute(http, context, { authorizer, connections, features: FEATURES });
   for (const feature of FEATURES) feature.registerPages?.(http, context);

@@ -10,6 +10,7 @@ import { approvalsFeature } from './approvals';
 import { auditEntriesFeature } from './audit-entries';
 import { billsFeature } from './bills';
 import { bindingsFeature } from './bindings';
+import { filterCompoundUsers } from './bindings/audience-repository';
 import { callsFeature } from './calls';
 import { camerasFeature } from './cameras';
 import { cardsFeature } from './cards';
@@ -112,6 +113,8 @@ export const FEATURES: Feature[] = [
 
 export function createAuthorizer(context: Context<'database' | 'clock'>): Authorizer {
   return {
+    filterCompoundUsers: (compoundId, userIds) =>
+      filterCompoundUsers(context.database, { compoundId, userIds }, context.clock.now()),
     findGateUnit: (gateUnitKey) => findGateUnitByKeyHash(context.database, hashToken(gateUnitKey)),
     findSession: (sessionToken) => findSession(context, sessionToken),
     findSessionActor: (sessionToken, scope) => findSessionActor(context, sessionToken, scope),

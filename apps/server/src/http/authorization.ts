@@ -50,6 +50,8 @@ export type Resident = Actor & { residenceId: string };
 export type ActorScope = { bindingId: string } | { compoundId: string };
 
 export interface Authorizer {
+  /** Returns those of `userIds` who have an active binding in the compound. */
+  filterCompoundUsers: (compoundId: string, userIds: string[]) => Promise<string[]>;
   findGateUnit: (gateUnitKey: string) => Promise<AuthenticatedGateUnit | undefined>;
   findSession: (sessionToken: string) => Promise<AuthenticatedSession | undefined>;
   /** Finds the session and its user's binding in one query. */

@@ -23,7 +23,11 @@ export class ConnectionRegistry {
     });
   }
 
-  deliverMessage(message: BusMessage): void {
+  listUserIds(): string[] {
+    return [...this.connectionsByUserId.keys()];
+  }
+
+  deliverMessage(message: Exclude<BusMessage, { kind: 'compoundEvent' }>): void {
     if (message.kind === 'sessionRevoked') {
       for (const { sessionId, socket } of this.connectionsByUserId.get(message.userId) ?? []) {
         if (sessionId === message.sessionId) socket.close(UNAUTHENTICATED_CLOSE_CODE);

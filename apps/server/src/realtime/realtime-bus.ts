@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { keepDedicatedConnection } from '../database/dedicated-connection';
+import type { Authorizer } from '../http/authorization';
 import type { Worker } from '../jobs/worker';
 import type { ConnectionRegistry } from './connection-registry';
 import { createFragmentReader, splitIntoFragments } from './fragments';
@@ -13,6 +14,7 @@ const CHANNEL = 'realtime';
 
 const busMessageSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('event'), userIds: z.array(z.string()), event: serverEventSchema }),
+  z.object({ kind: z.literal('compoundEvent'), compoundId: z.string(), event: serverEventSchema }),
   z.object({ kind: z.literal('sessionRevoked'), userId: z.string(), sessionId: z.string() }),
 ]);
 export type BusMessage = z.infer<typeof busMessageSchema>;
@@ -38,19 +40,48 @@ export function publishDataChanged(
   });
 }
 
+/** Does the same for every active resident and staff member of the compound. */
+export function publishToCompound(
+  { realtimeBus }: Context<'realtimeBus'>,
+  compoundId: string,
+  ...topics: Topic[]
+): void {
+  const event = { type: 'dataChanged', topics } as const;
+  realtimeBus.publishMessage({ kind: 'compoundEvent', compoundId, event });
+}
+
 /** Delivers to local connections directly, and to other instances through LISTEN/NOTIFY. */
 export async function startRealtimeBus(
   context: Context<'config' | 'logger' | 'database'>,
   connections: ConnectionRegistry,
+  { filterCompoundUsers }: Authorizer,
 ): Promise<RealtimeBus & Worker> {
   const instanceId = randomUUID();
   const listenerEvents = new EventEmitter();
 
+  const pendingQueries = new Set<Promise<unknown>>();
+
+  function trackQuery(query: Promise<unknown>): void {
+    const pendingQuery = query
+      .catch((error: unknown) => context.logger.error({ err: error }, 'An event was lost'))
+      .finally(() => pendingQueries.delete(pendingQuery));
+    pendingQueries.add(pendingQuery);
+  }
+
+  /** Each instance checks its own connected users, so the cost does not grow with the compound. */
+  function deliverLocally(message: BusMessage): void {
+    if (message.kind !== 'compoundEvent') return connections.deliverMessage(message);
+    trackQuery(
+      filterCompoundUsers(message.compoundId, connections.listUserIds()).then((userIds) =>
+        connections.deliverMessage({ kind: 'event', userIds, event: message.event }),
+      ),
+    );
+  }
+
   function handleEnvelope(json: string): void {
     // During an upgrade, a newer instance can publish an event that this one cannot parse.
     const { data: envelope } = envelopeSchema.safeParse(JSON.parse(json));
-    if (envelope && envelope.instanceId !== instanceId)
-      connections.deliverMessage(envelope.message);
+    if (envelope && envelope.instanceId !== instanceId) deliverLocally(envelope.message);
   }
 
   const listener = keepDedicatedConnection(context, 'realtime', async (client) => {
@@ -63,20 +94,16 @@ export async function startRealtimeBus(
   });
   await once(listenerEvents, 'listening');
 
-  const pendingNotifies = new Set<Promise<unknown>>();
   return {
     async stop() {
-      await Promise.all([...pendingNotifies, listener.stop()]);
+      await listener.stop();
+      await Promise.all(pendingQueries);
     },
     publishMessage(message) {
-      connections.deliverMessage(message);
+      deliverLocally(message);
       const fragments = splitIntoFragments(JSON.stringify({ instanceId, message }));
-      const pendingNotify =
-        sql`select pg_notify(${CHANNEL}, fragment) from unnest(${fragments}::text[]) as fragment`
-          .execute(context.database)
-          .catch((error: unknown) => context.logger.error({ err: error }, 'NOTIFY failed'))
-          .finally(() => pendingNotifies.delete(pendingNotify));
-      pendingNotifies.add(pendingNotify);
+      const notify = sql`select pg_notify(${CHANNEL}, fragment) from unnest(${fragments}::text[]) as fragment`;
+      trackQuery(notify.execute(context.database));
     },
   };
 }

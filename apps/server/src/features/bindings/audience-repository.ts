@@ -1,6 +1,7 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { anyId } from '../../database/expressions';
+import { anyId, ROW_COUNT } from '../../database/expressions';
+import type { DB } from '../../database/schema.generated';
 
 export interface Audience {
   compoundId: string;
@@ -13,20 +14,55 @@ export function isBindingActiveAt(now: Date): RawBuilder<boolean> {
   return sql`(bindings.status = 'active' and (bindings.ends_at is null or bindings.ends_at > ${now}))`;
 }
 
-/** Returns each active resident once. */
-export async function listAudienceUserIds(
+/** Selects each active resident once. */
+function selectAudience(
   database: Database,
   { compoundId, buildingIds = [] }: Audience,
   now: Date,
-): Promise<string[]> {
-  const residents = await database
+): SelectQueryBuilder<DB, 'bindings' | 'units', { userId: string }> {
+  return database
     .selectFrom('bindings')
     .innerJoin('units', 'units.id', 'bindings.unitId')
     .select('userId')
     .distinct()
     .where('bindings.compoundId', '=', compoundId)
     .where(isBindingActiveAt(now))
-    .$if(buildingIds.length > 0, (query) => query.where('buildingId', '=', anyId(buildingIds)))
-    .execute();
+    .$if(buildingIds.length > 0, (query) => query.where('buildingId', '=', anyId(buildingIds)));
+}
+
+export async function listAudienceUserIds(
+  database: Database,
+  audience: Audience,
+  now: Date,
+): Promise<string[]> {
+  const residents = await selectAudience(database, audience, now).execute();
   return residents.map((resident) => resident.userId);
+}
+
+export async function countAudience(
+  database: Database,
+  audience: Audience,
+  now: Date,
+): Promise<number> {
+  const { count } = await database
+    .selectFrom(selectAudience(database, audience, now).as('audience'))
+    .select(ROW_COUNT.as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function filterCompoundUsers(
+  database: Database,
+  { compoundId, userIds }: { compoundId: string; userIds: string[] },
+  now: Date,
+): Promise<string[]> {
+  const users = await database
+    .selectFrom('bindings')
+    .select('userId')
+    .distinct()
+    .where('compoundId', '=', compoundId)
+    .where('userId', '=', anyId(userIds))
+    .where(isBindingActiveAt(now))
+    .execute();
+  return users.map((user) => user.userId);
 }

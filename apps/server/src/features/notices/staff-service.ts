@@ -10,7 +10,7 @@ import { ApiError, requireFound } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
 import { publishDataChanged } from '../../realtime/realtime-bus';
 import { listStaffUserIds } from '../bindings/actor-repository';
-import { type Audience, listAudienceUserIds } from '../bindings/audience-repository';
+import { type Audience, countAudience, listAudienceUserIds } from '../bindings/audience-repository';
 import { publishToCompound } from '../bindings/audience-service';
 import { notifyUsers, retractNotifications, reviseNotifications } from '../notifications/service';
 import { createOnce } from '../submissions/service';
@@ -66,8 +66,7 @@ export async function getStaffNotice(
 ): Promise<z.output<typeof staffNoticeDetailSchema>> {
   const notice = requireFound(await findStaffNotice(database, key), key);
   const audience = { compoundId: key.compoundId, buildingIds: notice.buildingIds };
-  const audienceUserIds = await listAudienceUserIds(database, audience, clock.now());
-  return { ...notice, audienceCount: audienceUserIds.length };
+  return { ...notice, audienceCount: await countAudience(database, audience, clock.now()) };
 }
 
 export function publishNotice(

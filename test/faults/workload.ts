@@ -7,7 +7,7 @@ import type { Population } from './population';
 
 const SEED = 20_270_108;
 const MAX_OPERATIONS_PER_HOUSEHOLD = 2_000;
-const OPERATION_INTERVAL_MS = 100;
+const OPERATION_INTERVAL_MS = 200;
 const NETWORK_FAILURE = { status: 0, body: undefined };
 
 export type WorkloadLog = Awaited<ReturnType<typeof runWorkloadDuring>>;

@@ -12,10 +12,15 @@ export interface Sheet {
 }
 
 export const HEADER_SEARCH_ROW_COUNT = 100;
+export const MAX_COLUMN_COUNT = 100;
+/** Longer than any stored value. It bounds the time that a pattern spends on one cell. */
+const MAX_CELL_LENGTH = 1_000;
 
 /** Removes padding, invisible characters and the `="…"` or `'` with which exports mark text. */
 export function cleanCell(text: string): string {
   return text
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
     .replace(/[\p{Cf}\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

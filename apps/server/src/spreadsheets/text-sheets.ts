@@ -1,11 +1,19 @@
 import { MAX_SPREADSHEET_ROW_COUNT } from '@homeward/contracts/imports';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { FileError } from './file-error';
-import { cleanCell, hasContent, HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
+import {
+  cleanCell,
+  hasContent,
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|', '，'];
 /** Leaves room for title rows and for an empty line after each row. */
 const MAX_LINE_COUNT = 3 * MAX_SPREADSHEET_ROW_COUNT;
+const OVERLONG_LINE_PATTERN = /^.{50000}/m;
 
 function parseRecords(text: string, options: Options): string[][] {
   return parse(text, {
@@ -13,6 +21,8 @@ function parseRecords(text: string, options: Options): string[][] {
     record_delimiter: ['\r\n', '\n', '\r'],
     // Allows a space between a delimiter and an opening quote.
     ltrim: options.delimiter !== '\t',
+    // Further columns stay in the last cell, which bounds a record's memory.
+    ignore_last_delimiters: MAX_COLUMN_COUNT,
     relax_column_count: true,
     relax_quotes: true,
   });
@@ -20,7 +30,10 @@ function parseRecords(text: string, options: Options): string[][] {
 
 function toRows(records: string[][]): SheetRow[] {
   return records
-    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }))
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells: cells.map(cleanCell),
+    }))
     .filter(hasContent);
 }
 
@@ -46,6 +59,7 @@ function readAllRows(text: string, delimiter: string): SheetRow[] {
 
 /** Returns one sheet per delimiter. Only the right delimiter gives a header row. */
 export function listTextSheets(text: string): Sheet[] {
+  if (OVERLONG_LINE_PATTERN.test(text)) throw new FileError({ cause: 'unreadableFile' });
   return DELIMITERS.map((delimiter) => ({
     firstRows: toRows(
       parseRecords(text, { delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true }),

@@ -1,7 +1,13 @@
 import { type CellObject, read, type WorkSheet } from '@e965/xlsx';
-import { cleanCell, hasContent, HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
+import {
+  cleanCell,
+  hasContent,
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
 
-const MAX_COLUMN_COUNT = 100;
 /** What Excel keeps. Further digits are the error of binary floating point. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 /** A cell that holds only a time has a date at the start of the workbook's calendar. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatAddress, normalizeRoomNumber, parseAddress } from './address';
+import { formatAddress, formatShortAddress, normalizeRoomNumber, parseAddress } from './address';
 
 it.each(['801', '0801', ' 801 ', '８０１', '801室', '801号房'])(
   'normalizes room "%s" to 801',
@@ -19,6 +19,14 @@ it('leaves a normalized room number unchanged', () => {
   );
 });
 
+it('normalizes a long run of room suffixes without backtracking', () => {
+  const startTime = performance.now();
+
+  normalizeRoomNumber(`${'室'.repeat(100_000)}1`);
+
+  expect(performance.now() - startTime).toBeLessThan(1_000);
+});
+
 it.each([
   '6-2-1203',
   '6栋2单元1203室',
@@ -33,6 +41,31 @@ it.each([
 
 it.each(['1203', '6-1203', '王芳'])('returns null for the incomplete address %s', (text) => {
   expect(parseAddress(text)).toBeNull();
+});
+
+it.each([
+  ['short', formatShortAddress],
+  ['Chinese', (address) => formatAddress(address, 'zh')],
+])('parses the %s form of any address back to that address', (_form, formatText) => {
+  const name = fc.stringMatching(/^[A-Z]?[1-9]\d{0,3}$/);
+
+  fc.assert(
+    fc.property(fc.record({ buildingName: name, unitName: name, roomNumber: name }), (address) => {
+      expect(parseAddress(formatText(address))).toEqual(address);
+    }),
+    { seed: 1 },
+  );
+});
+
+it('never parses text to an address with an empty part', () => {
+  const addressText = fc.string({ unit: fc.constantFrom(...'06A栋#-— 室', '单元', '号楼') });
+
+  fc.assert(
+    fc.property(addressText, (text) => {
+      expect(Object.values({ ...parseAddress(text) })).not.toContain('');
+    }),
+    { seed: 1, numRuns: 2_000 },
+  );
 });
 
 it.each([

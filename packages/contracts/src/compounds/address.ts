@@ -18,7 +18,8 @@ function removeLeadingZeros(text: string): string {
 
 /** Gives each room one spelling: `０８０１室` and ` 801 ` both become `801`. */
 export function normalizeRoomNumber(text: string): string {
-  return removeLeadingZeros(toCompactUpperCase(text).replace(/[室号房]+$/, ''));
+  // The lookbehind keeps the match linear in the length of the text.
+  return removeLeadingZeros(toCompactUpperCase(text).replace(/(?<![室号房])[室号房]+$/, ''));
 }
 
 export const roomNumberSchema = z
@@ -50,7 +51,8 @@ export function parseAddress(text: string): Address | null {
   const [, buildingName, unitName, roomNumber] =
     ADDRESS_PATTERN.exec(toCompactUpperCase(text).replace(/[‐–—−]+/g, '-')) ?? [];
   if (!buildingName || !unitName || !roomNumber) return null;
-  return normalizeAddress({ buildingName, unitName, roomNumber });
+  const address = normalizeAddress({ buildingName, unitName, roomNumber });
+  return Object.values(address).includes('') ? null : address;
 }
 
 /** A name such as `6`, `东区3` or `东` needs a label. A name such as `兰苑` or `东单元` is complete. */
@@ -82,7 +84,7 @@ export function formatAddress(address: Address, language: Language): string {
   return formatUnitAddress(address, language) + ADDRESS_SEPARATORS[language] + address.roomNumber;
 }
 
-/** Returns the form `6-2-1203`. */
+/** Returns the form `6-2-1203`, or `6-1203` when `unitName` is empty. */
 export function formatShortAddress({ buildingName, unitName, roomNumber }: Address): string {
-  return `${buildingName}-${unitName}-${roomNumber}`;
+  return [buildingName, unitName, roomNumber].filter(Boolean).join('-');
 }

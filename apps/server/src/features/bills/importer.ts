@@ -3,6 +3,7 @@ import { type Address, formatShortAddress, normalizeAddress } from '@homeward/co
 import type { ImportedRow, ImportProblem } from '@homeward/contracts/imports';
 import { formatDecimalAmount } from '@homeward/contracts/money';
 import type { Database } from '../../database/database';
+import { OMITTED_UNIT_NAME } from '../../spreadsheets/formats/address-columns';
 import type { BillValues } from '../../spreadsheets/formats/bills';
 import type { Table, TableRecord } from '../../spreadsheets/read-table';
 import { findCompoundDetail } from '../compounds/repository';
@@ -24,15 +25,19 @@ async function loadUnitIdsByKey(
   const compound = await findCompoundDetail(database, compoundId);
   const unitIds = new Map<string, string>();
   for (const { name: buildingName, units } of compound?.buildings ?? []) {
-    for (const { id, name: unitName } of units)
-      unitIds.set(getUnitKey(normalizeAddress({ buildingName, unitName, roomNumber: '' })), id);
+    for (const { id, name: unitName } of units) {
+      const address = normalizeAddress({ buildingName, unitName, roomNumber: '' });
+      unitIds.set(getUnitKey(address), id);
+      if (units.length === 1)
+        unitIds.set(getUnitKey({ ...address, unitName: OMITTED_UNIT_NAME }), id);
+    }
   }
   return unitIds;
 }
 
 function findProblem(
-  { rowNumber, occurrenceIndex, address, amountMinor, dueDate }: BillRecord,
-  { residenceId, issuedBill }: ChargeLookup,
+  { rowNumber, address, amountMinor, dueDate }: BillRecord,
+  { residenceId, issuedBill, isDuplicate }: ChargeLookup & { isDuplicate: boolean },
   columnNames: Table<BillValues>['columnNames'],
 ): ImportProblem | null {
   const addressCell = {
@@ -41,7 +46,7 @@ function findProblem(
     value: formatShortAddress(address),
   };
   if (!residenceId) return { ...addressCell, cause: 'unknownResidence' };
-  if (occurrenceIndex > 0) return { ...addressCell, cause: 'duplicateRow' };
+  if (isDuplicate) return { ...addressCell, cause: 'duplicateRow' };
 
   const conflict = { rowNumber, cause: 'conflictingBill' } as const;
   if (issuedBill && issuedBill.amountMinor !== amountMinor)
@@ -74,6 +79,7 @@ export const billImporter: Importer<'bills'> = {
     const origin = { compoundId, batchId: randomUUID(), issuedAt: clock.now() };
     const result: ImportResult = { rows: [], problems: [] };
     const billIds: string[] = [];
+    const chargeKeys = new Set<string>();
 
     for (const records of batches) {
       const lookups = await lookUpCharges(
@@ -89,7 +95,10 @@ export const billImporter: Importer<'bills'> = {
       const charges: Charge[] = [];
       for (const [index, record] of records.entries()) {
         const lookup = lookups[index] ?? { residenceId: null, issuedBill: null };
-        const problem = findProblem(record, lookup, columnNames);
+        const chargeKey = [lookup.residenceId, record.item, record.period].join('\n');
+        const isDuplicate = chargeKeys.has(chargeKey);
+        chargeKeys.add(chargeKey);
+        const problem = findProblem(record, { ...lookup, isDuplicate }, columnNames);
         if (problem) {
           result.problems.push(problem);
           continue;

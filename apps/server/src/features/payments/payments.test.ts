@@ -77,6 +77,14 @@ describe('Pay', () => {
   });
 });
 
+it('keeps markup in an item as text on the receipt', async () => {
+  bill = await office.issueBill({ item: '<b>水费</b>' });
+  await office.payAtCounter(bill);
+  const [receipt] = (await office.getBill(bill)).receipts;
+
+  expect(await fetchPageText(receipt.url)).toContain('&lt;b&gt;水费');
+});
+
 describe('a processing payment', () => {
   beforeEach(async () => {
     bill = await office.createProcessingBill();

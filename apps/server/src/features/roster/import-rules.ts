@@ -7,6 +7,8 @@ import {
   type ResidenceContent,
   type RosterOwner,
 } from '@homeward/contracts/roster';
+import { splitIntoBatches } from '../../batches';
+import { OMITTED_UNIT_NAME } from '../../spreadsheets/formats/address-columns';
 import type { RosterValues } from '../../spreadsheets/formats/roster';
 import type { Table, TableRecord } from '../../spreadsheets/read-table';
 
@@ -16,6 +18,20 @@ export type ResidenceValues = Pick<ResidenceContent, 'floorAreaHundredths' | 'ow
 /** Everything that a file's rows say about one residence. */
 export interface RosterEntry extends ResidenceContent {
   records: RosterRecord[];
+}
+
+/** Yields the records that omit the unit last, when all of a building's units are known. */
+export function* deferRecordsWithoutUnit(
+  batches: Iterable<RosterRecord[]>,
+): Iterable<RosterRecord[]> {
+  const deferredRecords: RosterRecord[] = [];
+  for (const records of batches) {
+    deferredRecords.push(
+      ...records.filter(({ address }) => address.unitName === OMITTED_UNIT_NAME),
+    );
+    yield records.filter(({ address }) => address.unitName !== OMITTED_UNIT_NAME);
+  }
+  yield* splitIntoBatches(deferredRecords);
 }
 
 function includesOwner(owners: RosterOwner[], owner: RosterOwner): boolean {

@@ -53,6 +53,10 @@ it.each([
   ['王芳 李强', '13700000001 13700000002', [WANG, LI]],
   ['王芳', '13700000001.0', [WANG]],
   ['王芳', '无', [{ ...WANG, phoneNumber: null }]],
+  ['王芳', '0571-88886666', [{ ...WANG, phoneNumber: null }]],
+  ['王芳', '（010）6666 8888转12', [{ ...WANG, phoneNumber: null }]],
+  ['王芳', '88886666 13700000001', [WANG]],
+  ['王芳、李强', '88886666/13700000002', [{ ...WANG, phoneNumber: null }, LI]],
   ['空置', '', []],
 ])('reads the names %j with the numbers %j', async (names, numbers, expectedOwners) => {
   await importRows(`1-1-101,89.5,${names},${numbers}`);
@@ -62,12 +66,15 @@ it.each([
 
 it.each([
   ['102,90,李强,', 'invalidAddress', '房屋'],
+  ['1-102,90,李强,', 'invalidAddress', '房屋'],
+  ['1栋1单元,90,李强,', 'invalidAddress', '房屋'],
   ['1-1-10?2,90,李强,', 'invalidAddress', '房屋'],
   [',90,李强,', 'missingValue', '房屋'],
   [',,李强,', 'missingValue', '房屋'],
   ['1-1-102,九十,李强,', 'invalidFloorArea', '建筑面积'],
   ['1-1-101,90,李强,', 'conflictingFloorArea', '建筑面积'],
   ['1-1-102,90,李强,1.37E+10', 'invalidPhoneNumber', '手机号'],
+  ['1-1-102,90,李强,1370000000', 'invalidPhoneNumber', '手机号'],
   ['1-1-102,90,,13700000002', 'missingValue', '业主姓名'],
   ['1-1-102,90,甲、乙、丙,13700000001/13700000002', 'unpairedOwners', '手机号'],
   ['1-1-101,,甲、乙、丙、丁、戊、己、庚、辛、壬、癸,', 'tooManyOwners', '房屋'],
@@ -75,6 +82,35 @@ it.each([
   const report = await importRows('1-1-101,89.5,王芳,13700000001', row);
 
   expect(report.problems).toMatchObject([{ rowNumber: 3, cause, columnName }]);
+});
+
+it('reads the unit from a room cell beside a building column', async () => {
+  await importRoster(office, ['楼栋,房号,业主', '7,2-101,王芳']);
+
+  expect(await searchResidences('7-2-101')).toHaveLength(1);
+});
+
+describe('an address without a unit', () => {
+  it.each([
+    ['房屋,业主', '7栋101室,王芳'],
+    ['楼栋,房号,业主', '7,101,王芳'],
+  ])('gets unit 1 in a new building, with the columns %s', async (header, row) => {
+    await importRoster(office, [header, row]);
+
+    expect(await searchResidences('7-1-101')).toHaveLength(1);
+  });
+
+  it("gets the building's only unit", async () => {
+    await importRows('6栋101,,王芳,');
+
+    expect(await searchResidences('6-2-101')).toHaveLength(1);
+  });
+
+  it('is a problem when later rows give the building several units', async () => {
+    const report = await importRows('7栋101,,王芳,', '7-1-102,,李强,', '7-2-102,,李强,');
+
+    expect(report.problems).toMatchObject([{ rowNumber: 2, cause: 'invalidAddress' }]);
+  });
 });
 
 it('creates no building when a row has a problem', async () => {

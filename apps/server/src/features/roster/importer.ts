@@ -1,4 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { formatShortAddress } from '@homeward/contracts/compounds';
 import type { ImportedRow } from '@homeward/contracts/imports';
 import { splitIntoBatches } from '../../batches';
 import type { Database } from '../../database/database';
@@ -7,6 +8,7 @@ import type { Importer, ImportResult } from '../imports/importer';
 import { getRoomKey, lookUpResidences, upsertResidences } from './import-repository';
 import {
   applyStoredValues,
+  deferRecordsWithoutUnit,
   describeRows,
   hasSameValues,
   mergeRecord,
@@ -56,10 +58,20 @@ export const rosterImporter: Importer<'roster'> = {
 
     // A residence's rows can be anywhere in the file, so all are merged before any is saved.
     const entries = new Map<string, RosterEntry>();
-    for (const records of batches) {
+    for (const records of deferRecordsWithoutUnit(batches)) {
       for (const record of records) {
-        const { address } = record;
-        const room = { unitId: await resolveUnitId(address), roomNumber: address.roomNumber };
+        const { address, rowNumber } = record;
+        const unitId = await resolveUnitId(address);
+        if (!unitId) {
+          const cell = {
+            rowNumber,
+            columnName: columnNames.room,
+            value: formatShortAddress(address),
+          };
+          result.problems.push({ ...cell, cause: 'invalidAddress' });
+          continue;
+        }
+        const room = { unitId, roomNumber: address.roomNumber };
         const key = getRoomKey(room);
         const entry = entries.get(key) ?? {
           ...room,

@@ -11,13 +11,36 @@ export const ADDRESS_COLUMN_NAMES = {
   },
 };
 
+/** The `unitName` of an address such as `6栋1203`. It stands for the building's only unit. */
+export const OMITTED_UNIT_NAME = '';
+
+/** `6-1203` does not match, because its first number can be a building or a unit. */
+const BUILDING_AND_ROOM_PATTERN = /^(.+?)(?:栋|幢|号楼|座|[#＃])-?(.+)$/;
+const PLAIN_ROOM_NUMBER_PATTERN = /^[A-Z]?\d+[A-Z]?$/;
+
+function buildAddressWithoutUnit(buildingName: string, roomNumber: string): Address | null {
+  const address = normalizeAddress({ buildingName, unitName: OMITTED_UNIT_NAME, roomNumber });
+  return PLAIN_ROOM_NUMBER_PATTERN.test(address.roomNumber) ? address : null;
+}
+
+function parseBuildingAndRoom(text: string): Address | null {
+  const [, buildingName, roomNumber] = BUILDING_AND_ROOM_PATTERN.exec(text) ?? [];
+  return buildingName && roomNumber ? buildAddressWithoutUnit(buildingName, roomNumber) : null;
+}
+
 export function readAddress(row: TableRow<keyof typeof ADDRESS_COLUMN_NAMES>): Address | null {
   const [buildingName, unitName] = [row.getText('building'), row.getText('unit')];
 
-  function parseRoom(roomNumber: string): Address | null {
-    const wholeAddress = parseAddress(roomNumber);
-    if (wholeAddress || !buildingName || !unitName) return wholeAddress;
-    return normalizeAddress({ buildingName, unitName, roomNumber });
+  function parseRoom(roomText: string): Address | null {
+    const wholeAddress = parseAddress(roomText);
+    if (wholeAddress) return wholeAddress;
+    if (buildingName && unitName)
+      return normalizeAddress({ buildingName, unitName, roomNumber: roomText });
+    if (unitName) return null;
+    if (!buildingName) return parseBuildingAndRoom(roomText);
+    return (
+      parseAddress(`${buildingName}-${roomText}`) ?? buildAddressWithoutUnit(buildingName, roomText)
+    );
   }
   return row.readValue('room', parseRoom, 'invalidAddress');
 }

@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import type { TableFormat } from '../table-format';
 import type { TableRow } from '../table-row';
-import { ADDRESS_COLUMN_NAMES, readAddress } from './address-columns';
+import { ADDRESS_COLUMN_NAMES, OMITTED_UNIT_NAME, readAddress } from './address-columns';
 
 const COLUMN_NAMES = {
   ...ADDRESS_COLUMN_NAMES,
@@ -54,12 +54,14 @@ type Field = keyof typeof COLUMN_NAMES;
 const EMPTY_CELL_PATTERN = /^([-–—－/／]*|无|暂无|空置|未售|n\/a)$/i;
 /** A comma or a space separates only Chinese names: `Li, Zoe` and `王 芳` are one name each. */
 const NAME_SEPARATOR_PATTERN = /[、/／;；，]|(?<=\p{sc=Han}{2})[,\s]+(?=\p{sc=Han}{2})/u;
-const NUMBER_SEPARATOR_PATTERN = /[、/／;；，,]|(?<=\p{Nd}{11})\s/u;
+const NUMBER_SEPARATOR_PATTERN = /[、/／;；，,]|(?<=\p{Nd}{11})\s|(?<=\p{Nd}{7})\s(?=\p{Nd}{11})/u;
+/** An optional area code, a local number and an optional extension. */
+const LANDLINE_PATTERN = /^(\(?0\d{2,3}\)?[ -]?)?[2-9]\d{2,3}[ -]?\d{4}([-转]\d{1,5})?$/;
 
 /** The import creates addresses, so they must satisfy the rules of the roster's forms. */
 const newAddressSchema = z.object({
   buildingName: buildingUpdateSchema.shape.name,
-  unitName: unitUpdateSchema.shape.name,
+  unitName: unitUpdateSchema.shape.name.or(z.literal(OMITTED_UNIT_NAME)),
   roomNumber: roomNumberSchema,
 });
 
@@ -82,14 +84,23 @@ function parsePhoneNumber(text: string): string | null {
   return normalizePhoneNumber(text.replace(/(?<=\d{11})\.0+$/, ''));
 }
 
-/** Pairs names and numbers in order. A single name or number goes with each of the others. */
+function isLandlineNumber(text: string): boolean {
+  return LANDLINE_PATTERN.test(text.normalize('NFKC'));
+}
+
+/**
+ * Pairs names and numbers in order. A single name or number goes with each of the others. A landline
+ * number is not stored, because nobody can sign in with it.
+ */
 function readOwners(row: TableRow<Field>): RosterOwner[] | null {
   const names = splitCell(row.getText('ownerName'), NAME_SEPARATOR_PATTERN);
-  const phoneNumbers = splitCell(row.getText('phoneNumber'), NUMBER_SEPARATOR_PATTERN).map(
-    parsePhoneNumber,
-  );
+  const numberTexts = splitCell(row.getText('phoneNumber'), NUMBER_SEPARATOR_PATTERN);
+  const parsedNumbers = numberTexts.map(parsePhoneNumber);
+  const phoneNumbers =
+    parsedNumbers.length === names.length ? parsedNumbers : parsedNumbers.filter(Boolean);
 
-  if (phoneNumbers.includes(null)) return row.reportProblem('phoneNumber', 'invalidPhoneNumber');
+  if (numberTexts.some((text, index) => !parsedNumbers[index] && !isLandlineNumber(text)))
+    return row.reportProblem('phoneNumber', 'invalidPhoneNumber');
   if (!personNameSchema.array().safeParse(names).success)
     return row.reportProblem('ownerName', 'invalidText');
   if (phoneNumbers.length === 0 || phoneNumbers.length === names.length)

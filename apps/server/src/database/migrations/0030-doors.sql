@@ -10,6 +10,10 @@ create table doors (
   online_changed_at timestamptz not null,
   is_outage_reported boolean not null default false,
   authentication_failure_count integer not null default 0,
+  coordinates jsonb check (coordinates ?& array['latitude', 'longitude']),
+  created_at timestamptz not null default now(),
+  -- A removed door keeps its row, so that open events, calls and alerts still name it.
+  removed_at timestamptz,
   unique (compound_id, id)
 );
 
@@ -22,3 +26,11 @@ create table unit_default_doors (
   foreign key (compound_id, door_id) references doors (compound_id, id) on delete cascade
 );
 create index on unit_default_doors (door_id);
+
+-- Finished outages. A current one is the door's `online` and `online_changed_at`.
+create table door_outages (
+  door_id uuid not null references doors on delete cascade,
+  started_at timestamptz not null,
+  ended_at timestamptz not null
+);
+create index on door_outages (door_id, ended_at);

@@ -47,6 +47,7 @@ create unique index bindings_one_per_room on bindings (user_id, unit_id, room_nu
 create unique index bindings_one_staff_per_compound on bindings (compound_id, user_id)
   where role = 'staff' and status <> 'removed';
 create index on bindings (user_id);
+create index on bindings (unit_id);
 create index on bindings (residence_id);
 create index on bindings (owner_binding_id) where owner_binding_id is not null;
 create index on bindings (compound_id, id) where status = 'pending';

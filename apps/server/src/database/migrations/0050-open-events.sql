@@ -31,3 +31,4 @@ create index on open_events (pass_id) where pass_id is not null;
 create index on open_events (id) where pass_id is not null and result = 'ok' and not is_host_notified;
 create index on open_events (binding_id, result, door_id, occurred_at);
 create index on open_events (occurred_at) where result = 'pending';
+create index on open_events (host_binding_id) where host_binding_id is not null;

@@ -37,3 +37,5 @@ create table alarms (
 create index on alarms (binding_id, id);
 create index on alarms (compound_id, id);
 create index alarms_open on alarms (compound_id) where status <> 'closed';
+create index on alarms (accepted_by_user_id) where accepted_by_user_id is not null;
+create index on alarms (closed_by_user_id) where closed_by_user_id is not null;

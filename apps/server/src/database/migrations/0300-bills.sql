@@ -1,6 +1,3 @@
--- In hundredths of a square meter.
-alter table residences add column floor_area_hundredths integer check (floor_area_hundredths > 0);
-
 create type bill_status as enum ('unpaid', 'processing', 'failed', 'paid', 'void');
 
 -- A property bill has a residence. A shop order's bill has a buyer, until that account is deleted.

@@ -1,8 +1,3 @@
-alter table compounds
-  add column bank_account jsonb,
-  -- The key that signs payment confirmations is derived from it and from the server's secret.
-  add column terminal_key_version integer not null default 0;
-
 create type payment_status as enum ('processing', 'paid', 'failed', 'cancelled', 'expired');
 
 -- An attempt to pay. Money that has arrived is a row of credits.

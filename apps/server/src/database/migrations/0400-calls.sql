@@ -20,6 +20,7 @@ create table calls (
 );
 create unique index on calls (gate_unit_id) where status <> 'ended';
 create index on calls (snapshot_photo_id) where snapshot_photo_id is not null;
+create index on calls (answered_by_binding_id) where answered_by_binding_id is not null;
 
 create table call_participants (
   call_id uuid not null references calls on delete cascade,
@@ -29,3 +30,4 @@ create table call_participants (
   primary key (call_id, user_id)
 );
 create index on call_participants (binding_id, call_id);
+create index on call_participants (user_id);

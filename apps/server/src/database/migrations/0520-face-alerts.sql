@@ -1,5 +1,3 @@
-alter table compounds add column matches_snapshots boolean not null default false;
-
 create type face_alert_verdict as enum ('confirmed', 'dismissed');
 
 create table face_alerts (

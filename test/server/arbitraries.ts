@@ -43,14 +43,18 @@ function buildStringArbitrary(schema) {
   return fc.constantFrom('13900001234', '13900005678', '测试');
 }
 
-/** Values that mostly satisfy a JSON Schema. `getIdArbitrary` supplies existing IDs by field name. */
+/**
+ * Values that mostly satisfy a JSON Schema. `getIdArbitrary` supplies existing IDs by field name, and
+ * `fieldArbitraries` the values whose rules the schema does not express.
+ */
 export function buildSchemaArbitrary(
   schema,
-  getIdArbitrary,
+  { getIdArbitrary, fieldArbitraries = {} },
   fieldName = '',
 ): fc.Arbitrary<unknown> {
   const buildChild = (childSchema, childName = fieldName) =>
-    buildSchemaArbitrary(childSchema, getIdArbitrary, childName);
+    buildSchemaArbitrary(childSchema, { getIdArbitrary, fieldArbitraries }, childName);
+  if (fieldName in fieldArbitraries) return fieldArbitraries[fieldName];
   const alternatives = schema.anyOf ?? schema.oneOf;
   if (alternatives) return fc.oneof(...alternatives.map((alternative) => buildChild(alternative)));
   if (schema.enum) return fc.constantFrom(...schema.enum);

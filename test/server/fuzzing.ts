@@ -3,13 +3,37 @@ import fc from 'fast-check';
 import { seedIfEmpty } from '../../dev/seed';
 import { startSimulatedDoors } from '../../dev/simulated-doors';
 import { runSequentially } from '../repetition';
+import { toCoordinates } from './alarm-factories';
 import { createApiClient } from './api-client';
 import { buildSchemaArbitrary, mutateValue } from './arbitraries';
-import { requestGateUnitKey } from './credential-factories';
+import { ID_CARD_NUMBER, requestGateUnitKey } from './credential-factories';
 import { createIdLookup } from './id-lookup';
 import type { TestServer } from './test-server';
 
 const IDS_PER_TABLE = 4;
+
+/** No hostile value is a valid host or port, so the server can reach only the simulators. */
+function buildFieldArbitraries(simulatorConnections) {
+  const connection = fc.constantFrom(...simulatorConnections);
+  return {
+    connection,
+    streamUrl: connection.map(({ host, port }) => `rtsp://${host}:${port}/live`),
+    requestId: fc.uuid(),
+    cardNumber: fc.constant(ID_CARD_NUMBER),
+    email: fc.constant('resident@mail.example'),
+    timeZone: fc.constantFrom('Asia/Shanghai', 'Asia/Urumqi'),
+    fence: fc.constant(
+      [
+        [0, 0],
+        [200, 0],
+        [0, 200],
+      ].map((point) => toCoordinates(point)),
+    ),
+    urlTemplate: fc.constant('https://tiles.example/{z}/{x}/{y}.png'),
+    startsAt: fc.constant('2060-01-08T12:00:00.000Z'),
+    endsAt: fc.constant('2060-01-08T14:00:00.000Z'),
+  };
+}
 
 /** The demo data, and requests that are valid for it except in at most one value. */
 export async function createFuzzTarget(server: TestServer) {
@@ -17,6 +41,7 @@ export async function createFuzzTarget(server: TestServer) {
   const doors = await startSimulatedDoors(server.context);
   afterAll(() => Promise.all(doors.map((door) => door.simulator.stop())));
   const { compoundId } = people.admin;
+  const fieldArbitraries = buildFieldArbitraries(doors.map((door) => door.simulator.connection));
 
   async function createCaller(role: 'owner' | 'admin' | 'tenant') {
     const sessionToken = await createSession(server.context, people[role].userId, null);
@@ -53,7 +78,7 @@ export async function createFuzzTarget(server: TestServer) {
     }
 
     const parameters = operation.parameters ?? [];
-    const body = operation.requestBody?.content['application/json']?.schema;
+    const body = Object.values(operation.requestBody?.content ?? {})[0]?.schema;
     const fields = [
       ...parameters,
       ...(body ? [{ name: 'body', schema: body, required: true }] : []),
@@ -64,7 +89,7 @@ export async function createFuzzTarget(server: TestServer) {
         properties: Object.fromEntries(fields.map((field) => [field.name, field.schema])),
         required: fields.filter((field) => field.required).map((field) => field.name),
       },
-      getIdArbitrary,
+      { getIdArbitrary, fieldArbitraries },
     );
     const withBadBody = validRequest.chain((request) =>
       mutateValue(request.body).map((badBody) => ({ ...request, body: badBody })),
@@ -76,7 +101,6 @@ export async function createFuzzTarget(server: TestServer) {
     );
   }
 
-  /** Resolves with the status of each response. */
   async function sendRequests(route, requests) {
     const client = await createClientFor(route);
     return runSequentially(requests.length, async (index) => {
@@ -89,11 +113,12 @@ export async function createFuzzTarget(server: TestServer) {
           (parameter) => parameter.name === name && parameter.in === 'query',
         ),
       );
-      return (
-        await client[route.method](`${path}?${new URLSearchParams(query)}`, JSON.stringify(body))
-      ).status;
+      const url = `${path}?${new URLSearchParams(query)}`;
+      return route.operation.requestBody?.content['multipart/form-data']
+        ? client.uploadFile(url, Buffer.from(JSON.stringify({ body })))
+        : client[route.method](url, JSON.stringify(body));
     });
   }
 
-  return { createCaller, buildRequestArbitrary, sendRequests };
+  return { fieldArbitraries, createCaller, buildRequestArbitrary, sendRequests };
 }

@@ -2,6 +2,10 @@ import type { TestServer } from './test-server';
 
 const METHOD_ORDER = ['get', 'put', 'patch', 'post', 'delete'];
 
+function getRank({ method, path }) {
+  return METHOD_ORDER.indexOf(path.endsWith('/remove') ? 'delete' : method);
+}
+
 /** Every route of the OpenAPI document. Those that delete come last. */
 export function describeRoutes(server: TestServer) {
   return Object.entries(server.http.swagger().paths)
@@ -11,7 +15,5 @@ export function describeRoutes(server: TestServer) {
         return { name: `${method.toUpperCase()} ${path}`, method, path, operation };
       }),
     )
-    .sort(
-      (first, second) => METHOD_ORDER.indexOf(first.method) - METHOD_ORDER.indexOf(second.method),
-    );
+    .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -19,9 +19,11 @@ it.each(describeRoutes(server))('answers bad input to $name without a 500', asyn
     numRuns: REQUESTS_PER_ROUTE,
   });
 
-  const statuses = await target.sendRequests(route, requests);
+  const responses = await target.sendRequests(route, requests);
 
-  expect(requests.filter((_request, index) => statuses[index] === 500)).toEqual([]);
+  expect(requests.filter((_request, index) => responses[index].status === 500)).toEqual([]);
+  // The result means nothing if validation stopped every request before the handler.
+  expect(responses.filter(({ body }) => body.code !== 'invalidRequest')).not.toEqual([]);
 });
 
 it('never fails on a bad WebSocket message', async () => {

@@ -16,7 +16,8 @@ const SHARED_RECORD_PATTERN = /\{(noticeId|postId|productId|compoundId)\}/;
 
 jest.setTimeout(120_000);
 const server = await startTestServer();
-const demoOwner = await (await createFuzzTarget(server)).createCaller('owner');
+const { createCaller, fieldArbitraries } = await createFuzzTarget(server);
+const demoOwner = await createCaller('owner');
 const listIds = await createIdLookup(server, IDS_PER_TABLE);
 const recordRoutes = describeRoutes(server).filter(({ path }) =>
   path.replace(SCOPE_PATTERN, '').includes('Id}'),
@@ -37,7 +38,12 @@ async function listAcceptedPaths({ method, path, operation }, caller, scope, own
   const paths = expandPath(path.replace(SCOPE_PATTERN, scope.path));
   const bodySchema = operation.requestBody?.content['application/json']?.schema;
   const bodies = fc.sample(
-    bodySchema ? buildSchemaArbitrary(bodySchema, () => fc.constant(ownId)) : fc.constant(),
+    bodySchema
+      ? buildSchemaArbitrary(bodySchema, {
+          getIdArbitrary: () => fc.constant(ownId),
+          fieldArbitraries,
+        })
+      : fc.constant(),
     { seed: SEED, numRuns: paths.length },
   );
   const responses = await runSequentially(paths.length, (index) =>

@@ -11,6 +11,7 @@ import type { z } from 'zod';
 import type { Database } from '../../database/database';
 import { fetchPage } from '../../database/pagination';
 import { BINDING_ADDRESS, BINDING_HOUSEHOLD_NAME } from '../bindings/columns';
+import { selectResidenceAddress } from '../compounds/columns';
 
 // An entry stores no names, so they are looked up. IDs are unique across tables.
 const BILL_ID = sql`coalesce((details ->> 'billId')::uuid, subject_id)`;
@@ -25,15 +26,11 @@ const SUBJECT_NAME = sql<string | null>`coalesce(
   (select title from products where id = subject_id)
 )`;
 
+const RESIDENCE_ID = sql`coalesce((select residence_id from bills where id = ${BILL_ID}), subject_id)`;
+
 const SUBJECT_ADDRESS = sql<Address | null>`coalesce(
   (select ${BINDING_ADDRESS} from bindings where id = subject_id),
-  (
-    select json_build_object('buildingName', buildings.name, 'unitName', units.name, 'roomNumber', room_number)
-    from residences
-    join units on units.id = unit_id
-    join buildings on buildings.id = building_id
-    where residences.id = coalesce((select residence_id from bills where id = ${BILL_ID}), subject_id)
-  )
+  ${selectResidenceAddress(RESIDENCE_ID)}
 )`;
 
 const SUBJECT_BUILDING_NAME = sql<string | null>`(

@@ -1,26 +1,18 @@
 import type { addressedBillSchema, billSchema } from '@homeward/contracts/bills';
-import type { Address } from '@homeward/contracts/compounds';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/schema.generated';
+import { selectResidenceAddress } from '../compounds/columns';
 
 // Expressions for any query that has the table `bills` in scope.
 
 export type BillRow = z.output<typeof billSchema>;
 export type AddressedBillRow = z.output<typeof addressedBillSchema>;
 
-export const BILL_ADDRESS = sql<Address | null>`(
-  select json_build_object(
-    'buildingName', buildings.name, 'unitName', units.name, 'roomNumber', residences.room_number
-  )
-  from residences
-  join units on units.id = residences.unit_id
-  join buildings on buildings.id = units.building_id
-  where residences.id = coalesce(
-    bills.residence_id, (select residence_id from bindings where id = bills.buyer_binding_id)
-  )
-)`;
+export const BILL_ADDRESS = selectResidenceAddress(sql`coalesce(
+  bills.residence_id, (select residence_id from bindings where id = bills.buyer_binding_id)
+)`);
 
 export const IS_BILL_OPEN = sql<boolean>`bills.closed_at is null`;
 

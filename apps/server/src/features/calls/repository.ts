@@ -10,6 +10,7 @@ import {
 import type { Database } from '../../database/database';
 import { fetchPage } from '../../database/pagination';
 import type { Calls, DB } from '../../database/schema.generated';
+import { selectResidenceAddress } from '../compounds/columns';
 import type { CallResult, Participant } from './rules';
 
 export interface Call extends Selectable<Calls> {
@@ -23,11 +24,7 @@ type PastCall = CallResult &
 
 const IS_LIVE = sql<boolean>`calls.status <> 'ended'`;
 
-const CALL_ADDRESS = sql<Address | null>`(
-  select json_build_object('buildingName', buildings.name, 'unitName', units.name, 'roomNumber', room_number)
-  from residences join units on units.id = unit_id join buildings on buildings.id = building_id
-  where residences.id = calls.residence_id
-)`;
+const CALL_ADDRESS = selectResidenceAddress(sql.ref('calls.residenceId'));
 
 /** A binding that is suspended or removed during a call leaves it at once. */
 const CALL_PARTICIPANTS = sql<Participant[]>`array(

@@ -1,5 +1,4 @@
 import type { Page } from '@homeward/contracts/common';
-import type { Address } from '@homeward/contracts/compounds';
 import type {
   Residence,
   ResidenceContent,
@@ -11,6 +10,7 @@ import type { Database } from '../../database/database';
 import { toContainsPattern } from '../../database/expressions';
 import type { DB } from '../../database/schema.generated';
 import { parseResidentFilter } from '../residents/search-filter';
+import { RESIDENCE_ADDRESS } from '../compounds/columns';
 import { RESIDENCE_OWNERS } from './owner-repository';
 
 type ResidenceColumns = Omit<ResidenceContent, 'owners'>;
@@ -30,9 +30,7 @@ function selectResidences(
       'residences.unitId',
       'residences.floorAreaHundredths',
       'units.buildingId',
-      sql<Address>`json_build_object(
-        'buildingName', buildings.name, 'unitName', units.name, 'roomNumber', residences.room_number
-      )`.as('address'),
+      RESIDENCE_ADDRESS.as('address'),
       RESIDENCE_OWNERS.as('owners'),
       sql<number>`(
         select count(*)::integer from bindings

@@ -1,3 +1,4 @@
+import { raiseAlarm } from '@homeward/test/server/alarm-factories';
 import {
   publishNotice,
   publishPost,
@@ -215,6 +216,17 @@ describe('a staff member', () => {
     await assignee.delete('/account');
 
     expect(await findTablesContaining(server, '司马青')).toEqual([]);
+  });
+
+  it('is named in no table after accepting an alarm', async () => {
+    const guard = await createStaff(compound, 'guard', { displayName: '上官勇' });
+    const { id } = await raiseAlarm(await createResident(compound));
+    await guard.post(`${compound.path}/alarms/${id}/accept`);
+    expect(await findTablesContaining(server, '上官勇')).toContain('notifications');
+
+    await guard.delete('/account');
+
+    expect(await findTablesContaining(server, '上官勇')).toEqual([]);
   });
 
   it('returns assigned tickets to the queue', async () => {

@@ -4,14 +4,14 @@ import { requireFound } from '../../http/api-error';
 import { anonymizeOpenEvents } from '../access/erasure-repository';
 import { buildIdentityPattern, type ErasedAccount } from '../accounts/erased-account';
 import { deleteUser, lockAccount } from '../accounts/repository';
-import { anonymizeUserAlarms } from '../alarms/erasure';
+import { anonymizeAlarms } from '../alarms/erasure-service';
 import { eraseBindings, requireOtherAdmins } from '../bindings/erasure-service';
-import { anonymizeBills } from '../ledger/erasure';
+import { anonymizeBills } from '../ledger/erasure-service';
 import { eraseNotifications } from '../notifications/service';
 import { eraseUnattachedPhotos } from '../photos/service';
 import { revokeSession } from '../sessions/service';
 import { anonymizeOrders } from '../shop/order-service';
-import { eraseUserSpecialCare } from '../special-care/erasure';
+import { eraseCareNotifications } from '../special-care/erasure-service';
 import { anonymizeTickets } from '../tickets/erasure-service';
 import { listOwnedIds } from './repository';
 
@@ -32,10 +32,10 @@ const ERASE_FUNCTIONS: EraseFunction[] = [
   revokeSessions,
   anonymizeOpenEvents,
   anonymizeTickets,
-  anonymizeUserAlarms,
+  anonymizeAlarms,
   anonymizeOrders,
   anonymizeBills,
-  eraseUserSpecialCare,
+  eraseCareNotifications,
   eraseUnattachedPhotos,
   eraseNotifications,
   eraseBindings,

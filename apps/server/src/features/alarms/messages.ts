@@ -3,6 +3,7 @@ import { ALARM_TITLES } from '@homeward/contracts/alarms';
 import type { Language, Localized } from '@homeward/contracts/common';
 import { formatAddress, formatBuildingName } from '@homeward/contracts/compounds';
 import type { NotificationContent } from '@homeward/contracts/notifications';
+import type { NewNotification } from '../notifications/service';
 import type { AlarmRow } from './repository';
 
 type Audience = NotificationContent['audience'];
@@ -88,12 +89,13 @@ export function buildCallPrompt(alarm: AlarmRow): NotificationContent {
   });
 }
 
-export function buildAlarmAccepted(alarm: AlarmRow): NotificationContent {
-  const { acceptedByName } = alarm;
-  return buildContent(alarm, 'alarmAccepted', {
+export function buildAlarmAccepted(alarm: AlarmRow): NewNotification {
+  const { acceptedByName, acceptedByUserId } = alarm;
+  const content = buildContent(alarm, 'alarmAccepted', {
     zh: { title: '物业已接警', body: `${acceptedByName ?? STAFF_LABELS.zh}正在处理。` },
     en: { title: 'Alarm accepted', body: `${acceptedByName ?? STAFF_LABELS.en} is responding.` },
   });
+  return { ...content, mentionedUserId: acceptedByUserId ?? undefined };
 }
 
 export function buildAlarmClosed(alarm: AlarmRow): NotificationContent {

@@ -8,7 +8,6 @@ import {
 import { createResident, createStaff } from '@homeward/test/server/factories';
 import { connectApp } from '@homeward/test/server/realtime-client';
 import { startTestServer } from '@homeward/test/server/test-server';
-import { anonymizeUserAlarms } from './erasure';
 
 const server = await startTestServer();
 const MEDICAL_ALARM = { type: 'medical', position: buildPosition(61, 43) };
@@ -133,12 +132,12 @@ describe('a household member', () => {
   });
 });
 
-describe('anonymizeUserAlarms', () => {
+describe("deleting the sender's account", () => {
   it('keeps the alarm without identifying its sender', async () => {
     const guard = await createStaff(compound, 'guard');
     const { id } = await raiseAlarm(sender, MEDICAL_ALARM);
 
-    await anonymizeUserAlarms(server, sender);
+    await sender.delete('/account');
 
     expect((await guard.get(`/alarms/${id}`)).body).toMatchObject({
       type: 'medical',
@@ -153,7 +152,7 @@ describe('anonymizeUserAlarms', () => {
     const guard = await createStaff(compound, 'guard');
     await raiseAlarm(sender);
 
-    await anonymizeUserAlarms(server, sender);
+    await sender.delete('/account');
 
     const deliveries = server.database
       .selectFrom('notificationRecipients')

@@ -1,10 +1,9 @@
 import { ALARM_ESCALATION_DELAY_MS, type AlarmClosure } from '@homeward/contracts/alarms';
-import type { NotificationContent } from '@homeward/contracts/notifications';
 import { subMilliseconds } from 'date-fns';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
-import { notifyUsers } from '../notifications/service';
+import { type NewNotification, notifyUsers } from '../notifications/service';
 import {
   buildAlarmAccepted,
   buildAlarmClosed,
@@ -33,7 +32,7 @@ async function requireAlarmToHandle(
 async function reportProgress(
   transaction: AlarmContext,
   alarmId: string,
-  buildContent: (alarm: AlarmRow) => NotificationContent,
+  buildContent: (alarm: AlarmRow) => NewNotification,
 ): Promise<void> {
   const alarm = await getAlarmRow(transaction.database, alarmId);
   const recipients = await listRecipients(transaction, alarm);

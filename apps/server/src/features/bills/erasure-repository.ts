@@ -2,13 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { anyId } from '../../database/expressions';
 import type { ErasedAccount } from '../accounts/erased-account';
-
-export function redactColumn(
-  column: string,
-  { identityPattern }: ErasedAccount,
-): RawBuilder<string> {
-  return sql`regexp_replace(${sql.ref(column)}, ${identityPattern}, '*', 'gi')`;
-}
+import { redactColumn } from '../accounts/redaction';
 
 /** The bills of the person's residences and orders. */
 export function selectAccountBillIds({ bindingIds }: ErasedAccount): RawBuilder<string> {

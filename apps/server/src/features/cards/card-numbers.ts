@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { lockCompound } from '../compounds/repository';
-import { deleteCardOfRemovedBinding, listCardUses } from './repository';
+import { listCardUses } from './repository';
 
 export function hashCardNumber(
   { keyring }: Context<'keyring'>,
@@ -25,7 +25,6 @@ export async function requireAvailableCard(
   holderId?: string,
 ): Promise<void> {
   await lockCompound(database, compoundId);
-  await deleteCardOfRemovedBinding(database, cardHash);
   const uses = await listCardUses(database, cardHash, clock.now());
   if (uses.some((use) => use.usedBy === 'block'))
     throw new ApiError('cardBlocked', 'cardNumber is on the block list');

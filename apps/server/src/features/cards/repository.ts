@@ -29,12 +29,11 @@ export function listCards(database: Database, filter: CardFilter): Promise<Acces
     .execute();
 }
 
-export function lockCard(database: Database, filter: CardFilter): Promise<ChangedCard | undefined> {
+export function findCard(database: Database, filter: CardFilter): Promise<ChangedCard | undefined> {
   return database
     .selectFrom('cards')
     .select(CHANGED_CARD_COLUMNS)
     .where((eb) => eb.and(filter))
-    .forUpdate()
     .executeTakeFirst();
 }
 
@@ -62,20 +61,6 @@ export function deleteCard(
     .executeTakeFirst();
 }
 
-/** Frees the card of a resident who has left, so that it can be issued again. */
-export async function deleteCardOfRemovedBinding(
-  database: Database,
-  cardHash: Buffer,
-): Promise<void> {
-  await database
-    .deleteFrom('cards')
-    .using('bindings')
-    .whereRef('bindings.id', '=', 'cards.bindingId')
-    .where('cardHash', '=', cardHash)
-    .where('bindings.status', '=', 'removed')
-    .execute();
-}
-
 export interface CardUse {
   usedBy: 'resident' | PersonList;
   /** The binding or the person-list entry. */
@@ -92,7 +77,7 @@ export async function listCardUses(
   const { rows } = await sql<CardUse>`
     select 'resident' as used_by, bindings.id, phone_number
     from cards join bindings on bindings.id = binding_id join users on users.id = user_id
-    where card_hash = ${cardHash} and is_verified and status <> 'removed'
+    where card_hash = ${cardHash} and is_verified
     union all
     select list::text, id, phone_number from person_entries
     where card_hash = ${cardHash} and not is_removed and (list = 'allow' or ends_at is null or ends_at > ${now})

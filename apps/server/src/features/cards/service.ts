@@ -1,3 +1,4 @@
+// Every transaction locks in one order: the compound, the binding, then the card.
 import type { CardDecision } from '@homeward/contracts/cards';
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
@@ -10,7 +11,7 @@ import { type BindingContext, requireLockedBinding } from '../bindings/service';
 import { notifyUsers } from '../notifications/service';
 import { getLastFourCharacters, hashCardNumber, requireAvailableCard } from './card-numbers';
 import { buildCardReviewed } from './messages';
-import { deleteCard, insertCard, lockCard, updateCard } from './repository';
+import { deleteCard, findCard, insertCard, updateCard } from './repository';
 
 type CardContext = BindingContext & Context<'keyring'>;
 
@@ -89,15 +90,15 @@ export function reviewIdCard(
   const filter = { id: cardId, compoundId: staff.compoundId, isVerified: false };
   return runTransaction(context, async (transaction) => {
     const { database } = transaction;
-    const card = requireFound(await lockCard(database, filter), filter);
-    if (decision === 'approve') {
-      await requireAvailableCard(transaction, card);
-      await updateCard(database, filter, { isVerified: true });
-    } else {
-      await deleteCard(database, filter);
-    }
-
+    const card = requireFound(await findCard(database, filter), filter);
+    if (decision === 'approve') await requireAvailableCard(transaction, card);
     const holder = await requireLockedBinding(transaction, card);
+    const reviewedCard =
+      decision === 'approve'
+        ? await updateCard(database, filter, { isVerified: true })
+        : await deleteCard(database, filter);
+    requireFound(reviewedCard, filter);
+
     await notifyUsers(transaction, [holder.userId], buildCardReviewed(card.compoundId, decision));
     await publishCardsChanged(transaction, holder);
     await recordAuditEntry(transaction, staff, {
@@ -130,8 +131,10 @@ export function removeResidentCard(
 ): Promise<void> {
   const filter = { id: cardId, compoundId: staff.compoundId };
   return runTransaction(context, async (transaction) => {
-    const card = requireFound(await deleteCard(transaction.database, filter), filter);
-    await publishCardsChanged(transaction, await requireLockedBinding(transaction, card));
+    const card = requireFound(await findCard(transaction.database, filter), filter);
+    const holder = await requireLockedBinding(transaction, card);
+    requireFound(await deleteCard(transaction.database, filter), filter);
+    await publishCardsChanged(transaction, holder);
     await recordAuditEntry(transaction, staff, {
       action: 'cardRemoved',
       subjectId: card.bindingId,

@@ -4,8 +4,9 @@ import type { Database } from '../../database/database';
 import { anyId } from '../../database/expressions';
 import type { Refunds } from '../../database/schema.generated';
 import type { ErasedAccount } from '../accounts/erased-account';
+import { redactColumn } from '../accounts/redaction';
 import { getLocalDate } from '../bills/columns';
-import { redactColumn, selectAccountBillIds } from '../bills/erasure-repository';
+import { selectAccountBillIds } from '../bills/erasure-repository';
 
 export interface NewCredit {
   /** A credit whose key the compound already has is not recorded again. */

@@ -135,3 +135,15 @@ export async function deletePrivateNotifications(
       )
   `.execute(database);
 }
+
+/** Takes the notifications that the user received as the compound's staff off the user's list. */
+export async function deleteStaffDeliveries(
+  database: Database,
+  { compoundId, userId }: { compoundId: string; userId: string },
+): Promise<void> {
+  await sql`
+    delete from notification_recipients using notifications
+    where notifications.id = notification_id and user_id = ${userId}
+      and content ->> 'audience' = 'staff' and content ->> 'compoundId' = ${compoundId}
+  `.execute(database);
+}

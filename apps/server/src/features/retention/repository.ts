@@ -42,3 +42,31 @@ export async function listCallSnapshotIdsBefore(
     .execute();
   return calls.flatMap((call) => call.snapshotPhotoId ?? []);
 }
+
+export async function deleteDoorStatisticsBefore(database: Database, cutoff: Date): Promise<void> {
+  await database.deleteFrom('doorOutages').where('endedAt', '<', cutoff).execute();
+  await database
+    .deleteFrom('dailyEntryCounts')
+    .where('date', '<', sql<string>`${cutoff}::timestamptz::date`)
+    .execute();
+}
+
+export async function deleteExpiredHealthCodes(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('healthCodes').where('endsAt', '<=', now).execute();
+}
+
+/** Locks the bindings that have face data and expired before `cutoff`, so that a renewal waits. */
+export async function lockExpiredFaceBindingIds(
+  database: Database,
+  cutoff: Date,
+): Promise<string[]> {
+  const bindings = await database
+    .selectFrom('bindings')
+    .select('id')
+    .where('endsAt', '<', cutoff)
+    .where('id', 'in', database.selectFrom('facePhotos').select('bindingId'))
+    .forNoKeyUpdate()
+    .skipLocked()
+    .execute();
+  return bindings.map((binding) => binding.id);
+}

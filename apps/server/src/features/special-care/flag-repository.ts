@@ -32,8 +32,7 @@ function selectCareFlags(
       'careFlags.lastCheckInAt',
       sql<Date | null>`case when paused_until > ${now} then paused_until end`.as('pausedUntil'),
     ])
-    .where('careFlags.compoundId', '=', compoundId)
-    .where('bindings.status', '<>', 'removed');
+    .where('careFlags.compoundId', '=', compoundId);
 }
 
 export function listCareFlags(
@@ -82,13 +81,4 @@ export async function updateCareFlag(
 
 export async function deleteCareFlag(database: Database, bindingId: string): Promise<void> {
   await database.deleteFrom('careFlags').where('bindingId', '=', bindingId).execute();
-}
-
-/** Includes removed bindings, which can still have care records. */
-export function listUserCareKeys(database: Database, userId: string): Promise<CareKey[]> {
-  return database
-    .selectFrom('bindings')
-    .select(['id as bindingId', 'compoundId'])
-    .where('userId', '=', userId)
-    .execute();
 }

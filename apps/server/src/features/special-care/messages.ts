@@ -3,7 +3,7 @@ import { formatAddress } from '@homeward/contracts/compounds';
 import type { NotificationContent } from '@homeward/contracts/notifications';
 import type { WelfareCheckRow } from './welfare-check-repository';
 
-/** Each path names the binding, so that `eraseUserSpecialCare` can find its notifications. */
+/** Each path names the binding, so that `eraseCareNotifications` can find its notifications. */
 export function getCarePaths(bindingId: string): Record<'staff' | 'contact', string> {
   return {
     staff: `/special-care?member=${bindingId}`,

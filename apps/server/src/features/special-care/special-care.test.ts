@@ -8,7 +8,6 @@ import {
   tapDoor,
 } from '@homeward/test/server/factories';
 import { startTestServer } from '@homeward/test/server/test-server';
-import { eraseUserSpecialCare } from './erasure';
 import { createDueWelfareChecks } from './welfare-check-service';
 
 const server = await startTestServer();
@@ -184,7 +183,7 @@ describe('with consent', () => {
   it("leaves no flag or check after the user's data is erased", async () => {
     await listChecksAfter(24);
 
-    await eraseUserSpecialCare(server, resident);
+    await resident.delete('/account');
 
     expect(await listChecksAfter(24)).toEqual([]);
   });

@@ -108,7 +108,3 @@ export async function markWelfareCheckClosed(
     .executeTakeFirst();
   return numUpdatedRows > 0;
 }
-
-export async function deleteWelfareChecks(database: Database, bindingId: string): Promise<void> {
-  await database.deleteFrom('welfareChecks').where('bindingId', '=', bindingId).execute();
-}

@@ -11,7 +11,8 @@ import { lockFellowAdmins } from '../bindings/erasure-repository';
 import { type BindingChanges, insertBinding, updateBinding } from '../bindings/repository';
 import { type BindingContext, setBindingDoors } from '../bindings/service';
 import { requireCompoundDoors } from '../doors/service';
-import { unassignTickets } from '../tickets/erasure-repository';
+import { deleteStaffDeliveries } from '../notifications/repository';
+import { unassignTickets } from '../tickets/repository';
 import { findStaffMember } from './repository';
 
 async function publishStaffChanged(
@@ -30,7 +31,7 @@ async function changeStaffBinding(
   admin: Actor,
   bindingId: string,
   changes: BindingChanges,
-): Promise<void> {
+): Promise<{ userId: string }> {
   const { database } = transaction;
   const { compoundId } = admin;
   const key = { compoundId, bindingId };
@@ -42,6 +43,7 @@ async function changeStaffBinding(
   if (adminUserIds.length === 0)
     throw new ApiError('lastAdmin', `Binding ${bindingId} is the compound's last admin`);
   await publishStaffChanged(transaction, compoundId, userId);
+  return { userId };
 }
 
 /** A phone number without an account finds the binding at its first sign-in. */
@@ -105,7 +107,10 @@ export function removeStaffMember(
   bindingId: string,
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await changeStaffBinding(transaction, admin, bindingId, { status: 'removed' });
+    const { userId } = await changeStaffBinding(transaction, admin, bindingId, {
+      status: 'removed',
+    });
+    await deleteStaffDeliveries(transaction.database, { compoundId: admin.compoundId, userId });
     await unassignTickets(transaction.database, [bindingId]);
     await recordAuditEntry(transaction, admin, { action: 'staffRemoved', subjectId: bindingId });
   });

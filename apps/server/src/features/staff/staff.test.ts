@@ -1,4 +1,5 @@
 import { raiseAlarm } from '@homeward/test/server/alarm-factories';
+import { submitTicket } from '@homeward/test/server/content-factories';
 import {
   createCompound,
   createResident,
@@ -68,6 +69,16 @@ it('adds a removed staff member again', async () => {
   expect((await addGuard(phoneNumber)).status).toBe(200);
 });
 
+it("takes residents' alarms off the notification list of a removed guard only", async () => {
+  const guard = await createStaff(compound, 'guard');
+  await raiseAlarm(await createResident(compound));
+
+  await removeMember(admin, guard);
+
+  expect((await guard.get('/notifications')).body.items).toEqual([]);
+  expect((await admin.get('/notifications')).body.items).toHaveLength(1);
+});
+
 it.each(['staff', 'door-settings', 'default-doors', 'audit-entries', 'overview'])(
   'forbids %s to staff who are not admins',
   async (route) => {
@@ -103,6 +114,18 @@ describe.each([
 
   it("does not find a resident's binding", async () => {
     expect((await revokeRole(admin, await createResident(compound))).status).toBe(404);
+  });
+
+  it('returns a ticket in progress to the queue', async () => {
+    const assignee = await createStaff(compound, 'customerService');
+    const { id } = (await submitTicket(await createResident(compound))).body;
+    const ticketPath = `${compound.path}/tickets/${id}`;
+    await admin.put(`${ticketPath}/assignee`, { assigneeBindingId: assignee.bindingId });
+    await assignee.post(`${ticketPath}/status-changes`, { action: 'start' });
+
+    await revokeRole(admin, assignee);
+
+    expect((await admin.get(ticketPath)).body).toMatchObject({ status: 'open', assignee: null });
   });
 
   it('applies to the next request', async () => {

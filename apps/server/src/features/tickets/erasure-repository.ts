@@ -2,13 +2,12 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { anyId } from '../../database/expressions';
 import type { ErasedAccount } from '../accounts/erased-account';
+import { redactColumn } from '../accounts/redaction';
 
 /** Covers the tickets that the person wrote or, as staff, worked on, and every reply to them. */
-export async function redactTicketTexts(
-  database: Database,
-  { bindingIds, identityPattern }: ErasedAccount,
-): Promise<void> {
-  const text = sql<string>`regexp_replace(text, ${identityPattern}, '*', 'gi')`;
+export async function redactTicketTexts(database: Database, account: ErasedAccount): Promise<void> {
+  const { bindingIds } = account;
+  const text = redactColumn('text', account);
   const ticketIds = sql<string>`(
     select id from tickets where binding_id = ${anyId(bindingIds)}
     union select ticket_id from ticket_updates where staff_binding_id = ${anyId(bindingIds)}
@@ -35,16 +34,4 @@ export async function listAuthorPhotoIds(
     .where('uploaderUserId', '=', userId)
     .execute();
   return photos.map((photo) => photo.photoId);
-}
-
-export async function unassignTickets(
-  database: Database,
-  assigneeBindingIds: string[],
-): Promise<void> {
-  await database
-    .updateTable('tickets')
-    .set({ status: 'open', assigneeBindingId: null })
-    .where('assigneeBindingId', '=', anyId(assigneeBindingIds))
-    .where('status', '=', 'assigned')
-    .execute();
 }

@@ -1,7 +1,8 @@
 import type { Context } from '../../context';
 import type { ErasedAccount } from '../accounts/erased-account';
 import { deletePhotos } from '../photos/service';
-import { listAuthorPhotoIds, redactTicketTexts, unassignTickets } from './erasure-repository';
+import { listAuthorPhotoIds, redactTicketTexts } from './erasure-repository';
+import { unassignTickets } from './repository';
 
 /** Keeps the tickets. Deleting the bindings clears their `bindingId`. */
 export async function anonymizeTickets(

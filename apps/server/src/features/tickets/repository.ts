@@ -8,6 +8,7 @@ import type {
 import { type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
 import type { z } from 'zod';
 import type { Database } from '../../database/database';
+import { anyId } from '../../database/expressions';
 import { fetchPage } from '../../database/pagination';
 import type { Tickets } from '../../database/schema.generated';
 import type { Actor } from '../../http/authorization';
@@ -90,4 +91,17 @@ export function lockTicket(
     .where(isVisibleTo(actor))
     .forNoKeyUpdate()
     .executeTakeFirst();
+}
+
+/** Returns the assignees' unfinished tickets to the queue. */
+export async function unassignTickets(
+  database: Database,
+  assigneeBindingIds: string[],
+): Promise<void> {
+  await database
+    .updateTable('tickets')
+    .set({ status: 'open', assigneeBindingId: null })
+    .where('assigneeBindingId', '=', anyId(assigneeBindingIds))
+    .where(STATUS_CONDITIONS.unfinished)
+    .execute();
 }

@@ -93,7 +93,7 @@ export function changeSettings(
       subjectId: compoundId,
       details: { changes },
     });
-    await publishToCompound(
+    publishToCompound(
       transaction,
       compoundId,
       'compoundSettings',

@@ -27,7 +27,7 @@ export function publishPost(
     const publishedAt = transaction.clock.now();
     if (content.coverPhotoId) await attachPhotos(transaction, userId, [content.coverPhotoId]);
     await insertPost(transaction.database, { ...content, id, compoundId, publishedAt });
-    await publishToCompound(transaction, compoundId, 'posts');
+    publishToCompound(transaction, compoundId, 'posts');
   });
 }
 
@@ -55,7 +55,7 @@ export function editPost(
       const notification = buildEventChanged(compoundId, postId, content.title);
       await notifyUsers(transaction, await listAttendeeUserIds(database, postId), notification);
     }
-    await publishToCompound(transaction, compoundId, 'posts');
+    publishToCompound(transaction, compoundId, 'posts');
   });
 }
 
@@ -71,6 +71,6 @@ export function withdrawPost(context: PostContext, staff: Actor, postId: string)
       const notification = buildEventCancelled(staff.compoundId, post.title);
       await notifyUsers(transaction, await listAttendeeUserIds(database, postId), notification);
     }
-    await publishToCompound(transaction, staff.compoundId, 'posts');
+    publishToCompound(transaction, staff.compoundId, 'posts');
   });
 }

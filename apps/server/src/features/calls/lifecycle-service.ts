@@ -14,7 +14,7 @@ import { toGateCall, toIncomingCall } from './views';
 export type CallContext = Context<'database' | 'clock' | 'config' | 'realtimeBus'>;
 
 /** The events carry the call itself, so that a phone rings without another request. */
-export async function publishCall(transaction: CallContext, callId: string): Promise<Call> {
+async function publishCall(transaction: CallContext, callId: string): Promise<Call> {
   const { database, realtimeBus } = transaction;
   const call = requireFound(await findCall(database, callId), { callId });
 

@@ -82,7 +82,7 @@ export async function startDevelopmentStack(
   await seedIfEmpty(server.context);
   const doors = await startSimulatedDoors(server.context);
   const apiUrl = await server.listen();
-  await server.startWorkers();
+  server.startWorkers();
 
   return {
     server,

@@ -18,4 +18,4 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
 const { metricsAddress } = dependencies.config;
 if (metricsAddress) await startMetricsServer(server, metricsAddress);
 await server.listen();
-await server.startWorkers();
+server.startWorkers();

@@ -18,7 +18,7 @@ export interface Server {
   /** Resolves with the server's URL. */
   listen: () => Promise<string>;
   /** Starts the job queue and the periodic tasks. */
-  startWorkers: () => Promise<void>;
+  startWorkers: () => void;
   /** Finishes the requests and jobs in progress, then releases every connection. */
   close: () => Promise<void>;
 }
@@ -50,7 +50,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     http,
     context,
     listen: () => http.listen({ host: config.host, port: config.port }),
-    async startWorkers() {
+    startWorkers() {
       const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
       const periodicTasks = FEATURES.flatMap((feature) => feature.periodicTasks ?? []);
       workers.push(

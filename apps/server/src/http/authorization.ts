@@ -7,6 +7,7 @@ import {
 } from '@homeward/contracts/bindings';
 import { compoundParamsSchema } from '@homeward/contracts/compounds';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ControlledDoor } from '../ports/door-controller';
 import { ApiError } from './api-error';
 
 /**
@@ -24,6 +25,7 @@ export interface AuthenticatedGateUnit {
   id: string;
   compoundId: string;
   doorId: string;
+  door: ControlledDoor;
 }
 
 export interface AuthenticatedSession {

@@ -12,11 +12,15 @@ export async function readUploadedFile(
   maxByteCount: number,
   tooLargeErrorCode: ErrorCode,
 ): Promise<Buffer> {
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   try {
     const file = await request.file({ limits: { fileSize: maxByteCount, files: 1, fields: 0 } });
-    if (file) return await file.toBuffer();
+    const content = await file?.toBuffer();
+    // `toBuffer` misses a truncation that occurs after its last chunk.
+    if (file?.file.truncated) throw new RequestFileTooLargeError();
+    if (content) return content;
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+    if (error instanceof RequestFileTooLargeError) {
       throw new ApiError(tooLargeErrorCode, `The file must have at most ${maxByteCount} bytes`);
     }
     request.log.debug({ err: error }, 'Multipart body is malformed');

@@ -2,6 +2,16 @@ import type { DeviceFailure, DeviceHealth, DoorConnection } from '@homeward/cont
 
 export type { DoorConnection };
 
+/** What the server needs to reach a door's controller. */
+export interface ControlledDoor {
+  id: string;
+  compoundId: string;
+  name: string;
+  online: boolean;
+  encryptedConnection: Buffer;
+  authenticationFailureCount: number;
+}
+
 export type DoorCommandResult = 'accepted' | DeviceFailure;
 
 export interface DoorController<Connection = DoorConnection> {

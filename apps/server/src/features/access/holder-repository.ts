@@ -2,6 +2,10 @@
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/schema.generated';
+import type { ControlledDoor } from '../../ports/door-controller';
+import { CONTROLLED_DOOR_COLUMNS } from '../doors/controller-repository';
+import { selectStoredHealthCodes } from '../health-codes/repository';
+import { resolveHealthCode } from '../health-codes/rules';
 import {
   selectIsBindingBlocked,
   selectIsCardBlocked,
@@ -28,8 +32,8 @@ function selectBindingHolders(
       sql.lit('binding' as const).as('kind'),
       'bindings.id',
       'userId',
-      'status',
-      'endsAt',
+      'bindings.status',
+      'bindings.endsAt',
       'qrKeyVersion',
       selectIsBindingBlocked(now).as('isBlocked'),
       sql<boolean>`exists (
@@ -47,6 +51,42 @@ export function findBindingHolder(
   return selectBindingHolders(database, scope)
     .where('bindings.id', '=', bindingId)
     .executeTakeFirst();
+}
+
+export async function findHolderWithDoor(
+  database: Database,
+  scope: HolderScope,
+  bindingId: string,
+): Promise<{ holder: BindingHolderRow; door: ControlledDoor } | undefined> {
+  const row = await selectBindingHolders(database, scope)
+    .select(CONTROLLED_DOOR_COLUMNS.filter((column) => column !== 'doors.id'))
+    .where('bindings.id', '=', bindingId)
+    .where('doors.removedAt', 'is', null)
+    .executeTakeFirst();
+  return row && { holder: row, door: { ...row, id: scope.doorId } };
+}
+
+export async function findHealthCodeHolder(
+  database: Database,
+  scope: HolderScope,
+  bindingId: string,
+): Promise<BindingHolderRow | undefined> {
+  const row = await selectBindingHolders(database, scope)
+    .innerJoin(
+      selectStoredHealthCodes(database).where('bindings.id', '=', bindingId).as('code'),
+      (join) => join.onTrue(),
+    )
+    .select([
+      'code.isEnabled',
+      'code.endDate',
+      'code.status as codeStatus',
+      'code.endsAt as codeEndsAt',
+    ])
+    .where('bindings.id', '=', bindingId)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const storedCode = { ...row, status: row.codeStatus, endsAt: row.codeEndsAt };
+  return { ...row, healthCode: resolveHealthCode(storedCode, scope.now) };
 }
 
 /** Prefers a verified card to another resident's unverified claim of the same number. */

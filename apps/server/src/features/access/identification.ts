@@ -6,16 +6,17 @@ import type {
 } from '@homeward/contracts/access';
 import { parseToken, TOKEN_KINDS, type TokenSubject } from '@homeward/contracts/qr-codes';
 import type { Context } from '../../context';
+import type { ControlledDoor } from '../../ports/door-controller';
 import { hashCardNumber } from '../cards/card-numbers';
-import type { ControlledDoor } from '../doors/controller-repository';
 import { findApprovedFace } from '../faces/repository';
-import { getHealthCode } from '../health-codes/service';
+
 import { verifyPassword } from '../passwords/attempt-service';
 import { isRotatingTokenValid, isStaticTokenValid } from '../qr-codes/tokens';
 import {
   findAllowListHolder,
   findBindingHolder,
   findCardHolder,
+  findHealthCodeHolder,
   findPassHolder,
   type HolderScope,
 } from './holder-repository';
@@ -43,16 +44,10 @@ async function findRotatingTokenHolder(
   token: string,
   subject: TokenSubject,
 ): Promise<Holder | undefined> {
-  const holder = await findBindingHolder(context.database, getScope(context, reader), subject.id);
-  if (!holder || !isRotatingTokenValid(context, token, subject, holder)) return undefined;
-  if (subject.kind === TOKEN_KINDS.resident) return holder;
-  return {
-    ...holder,
-    healthCode: await getHealthCode(context, {
-      compoundId: reader.door.compoundId,
-      bindingId: holder.id,
-    }),
-  };
+  const findHolder =
+    subject.kind === TOKEN_KINDS.healthCode ? findHealthCodeHolder : findBindingHolder;
+  const holder = await findHolder(context.database, getScope(context, reader), subject.id);
+  return holder && isRotatingTokenValid(context, token, subject, holder) ? holder : undefined;
 }
 
 async function findTokenHolder(

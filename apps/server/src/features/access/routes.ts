@@ -15,7 +15,7 @@ import { getGateUnit, getSession } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
 import { createOpenDeadline } from './deadline';
 import { getStaffEventOfRequest } from './history-repository';
-import { openDoorByScan, toGateVerdict } from './scan-service';
+import { openDoorByScan, requireCompoundDoor, toGateVerdict } from './scan-service';
 import { openDoorByTap } from './tap-service';
 
 export function registerAccessRoutes(api: Api, context: ServerContext): void {
@@ -53,10 +53,10 @@ export function registerAccessRoutes(api: Api, context: ServerContext): void {
       schema: { body: gateScanSchema, response: { 200: gateVerdictSchema } },
     },
     async (request, reply) => {
-      const { id: requesterId, ...site } = getGateUnit(request);
+      const { id: requesterId, door } = getGateUnit(request);
       const deadline = createOpenDeadline(reply);
       return toGateVerdict(
-        await openDoorByScan(context, { ...request.body, ...site, requesterId, deadline }),
+        await openDoorByScan(context, { ...request.body, door, requesterId, deadline }),
       );
     },
   );
@@ -75,8 +75,8 @@ export function registerAccessRoutes(api: Api, context: ServerContext): void {
       const key = { requesterId: getSession(request).userId, requestId: request.body.requestId };
       await openDoorByScan(context, {
         ...request.body,
-        ...request.params,
         ...key,
+        door: await requireCompoundDoor(context, { ...request.body, ...request.params }),
         deadline: createOpenDeadline(reply),
       });
       return getStaffEventOfRequest(context.database, key);

@@ -5,6 +5,7 @@ import {
 } from '@homeward/contracts/access';
 import type { Context } from '../../context';
 import { requireFound } from '../../http/api-error';
+import type { ControlledDoor } from '../../ports/door-controller';
 import { findControlledDoor } from '../doors/controller-repository';
 import type { OpenDeadline } from './deadline';
 import { identifyCredential } from './identification';
@@ -12,25 +13,25 @@ import type { RequestKey } from './open-event-repository';
 import { type OpenContext, openDoor, type OpenOutcome } from './open-service';
 
 interface Scan extends RequestKey {
-  /** The compound of the gate unit or guard. */
-  compoundId: string;
-  doorId: string;
+  door: ControlledDoor;
   credential: Credential;
   deadline: OpenDeadline;
 }
 
+export async function requireCompoundDoor(
+  { database }: Context<'database'>,
+  { compoundId, doorId }: { compoundId: string; doorId: string },
+): Promise<ControlledDoor> {
+  const door = await findControlledDoor(database, doorId);
+  return requireFound(door?.compoundId === compoundId ? door : undefined, { doorId });
+}
+
 export async function openDoorByScan(
   context: OpenContext & Context<'realtimeBus'>,
-  scan: Scan,
+  { credential, ...request }: Scan,
 ): Promise<OpenOutcome> {
-  const { compoundId, doorId, credential, ...request } = scan;
-  const foundDoor = await findControlledDoor(context.database, doorId);
-  const door = requireFound(foundDoor?.compoundId === compoundId ? foundDoor : undefined, {
-    doorId,
-  });
-
-  const identification = await identifyCredential(context, { ...request, door }, credential);
-  return openDoor(context, { ...request, ...identification, door });
+  const identification = await identifyCredential(context, request, credential);
+  return openDoor(context, { ...request, ...identification });
 }
 
 export function toGateVerdict(outcome: OpenOutcome): GateVerdict {

@@ -3,7 +3,7 @@ import type { CallContext } from '../calls/lifecycle-service';
 import { recordDoorOpened, requireLiveCallAtDoor } from '../calls/phone-service';
 import { findControlledDoor } from '../doors/controller-repository';
 import type { OpenDeadline } from './deadline';
-import { findBindingHolder } from './holder-repository';
+import { findHolderWithDoor } from './holder-repository';
 import { type OpenContext, openDoor, type OpenOutcome } from './open-service';
 
 interface Tap {
@@ -21,14 +21,17 @@ export async function openDoorByTap(
 ): Promise<OpenOutcome> {
   const { userId, doorId, callId, requestId, deadline } = tap;
   if (callId) await requireLiveCallAtDoor(context, { callId, userId }, doorId);
-  const [door, binding] = await Promise.all([
-    findControlledDoor(context.database, doorId),
-    findBindingHolder(context.database, { doorId, now: context.clock.now() }, tap.bindingId),
-  ]);
+  const match = await findHolderWithDoor(
+    context.database,
+    { doorId, now: context.clock.now() },
+    tap.bindingId,
+  );
+  // A request with an unknown binding is logged at its door too.
+  const door = match?.door ?? (await findControlledDoor(context.database, doorId));
 
   const outcome = await openDoor(context, {
     door: requireFound(door, { doorId }),
-    holder: binding?.userId === userId ? binding : undefined,
+    holder: match?.holder.userId === userId ? match.holder : undefined,
     method: callId ? 'video' : 'tap',
     requesterId: userId,
     requestId,

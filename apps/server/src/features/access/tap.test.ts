@@ -193,7 +193,7 @@ describe('an old command', () => {
     });
     server.clock.advanceBy({ minutes: 1 });
 
-    await (await server.startOtherInstance()).startWorkers();
+    (await server.startOtherInstance()).startWorkers();
     await waitForEventWithResult('timeout');
 
     expect(door.simulator.openCount).toBe(0);

@@ -147,7 +147,7 @@ describe('escalation', () => {
     await firstInstance.close();
     server.clock.advanceBy({ seconds: 60 });
 
-    await (await server.startOtherInstance()).startWorkers();
+    (await server.startOtherInstance()).startWorkers();
 
     const escalatedAt = await waitUntil(
       async () => (await readAlarm(resident, waitingAlarm)).escalatedAt,

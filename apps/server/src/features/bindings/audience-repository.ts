@@ -1,17 +1,13 @@
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database';
 import { anyId, ROW_COUNT } from '../../database/expressions';
 import type { DB } from '../../database/schema.generated';
+import { isBindingActive } from './active-condition';
 
 export interface Audience {
   compoundId: string;
   /** Empty or absent for the whole compound. */
   buildingIds?: string[];
-}
-
-/** A condition for any query that has the table `bindings` in scope. */
-export function isBindingActiveAt(now: Date): RawBuilder<boolean> {
-  return sql`(bindings.status = 'active' and (bindings.ends_at is null or bindings.ends_at > ${now}))`;
 }
 
 /** Selects each active resident once. */
@@ -26,7 +22,7 @@ function selectAudience(
     .select('userId')
     .distinct()
     .where('bindings.compoundId', '=', compoundId)
-    .where(isBindingActiveAt(now))
+    .where(isBindingActive('bindings', now))
     .$if(buildingIds.length > 0, (query) => query.where('buildingId', '=', anyId(buildingIds)));
 }
 
@@ -62,7 +58,7 @@ export async function filterCompoundUsers(
     .distinct()
     .where('compoundId', '=', compoundId)
     .where('userId', '=', anyId(userIds))
-    .where(isBindingActiveAt(now))
+    .where(isBindingActive('bindings', now))
     .execute();
   return users.map((user) => user.userId);
 }

@@ -8,9 +8,9 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
+import { publishToCompound } from '../../realtime/realtime-bus';
 import { upsertUser } from '../accounts/repository';
 import { recordAuditEntry } from '../audit-log/service';
-import { publishToCompound } from '../bindings/audience-service';
 import { insertBinding } from '../bindings/repository';
 import { type CompoundProfile, lockCompound } from '../compounds/repository';
 import {

@@ -2,25 +2,20 @@ import type { DefaultDoorChange } from '@homeward/contracts/door-settings';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
-import { publishDataChanged } from '../../realtime/realtime-bus';
+import { publishToCompound } from '../../realtime/realtime-bus';
 import { recordAuditEntry } from '../audit-log/service';
 import {
   grantUnitDoors,
   lockApplications,
   revokeUnitDoors,
 } from '../bindings/bulk-grant-repository';
-import { listCompoundUserIds } from '../bindings/compound-user-repository';
 import type { BindingContext } from '../bindings/service';
 import { requireCompoundDoors } from '../doors/service';
 import { addDefaultDoors, deleteDefaultDoors, listUnitDoors } from './default-door-repository';
 import { lockDoorSettings } from './repository';
 
-export async function publishDoorsChanged(
-  context: BindingContext,
-  compoundId: string,
-): Promise<void> {
-  const userIds = await listCompoundUserIds(context.database, compoundId);
-  publishDataChanged(context, userIds, ['doors', 'household', 'residents', 'map']);
+export function publishDoorsChanged(context: BindingContext, compoundId: string): void {
+  publishToCompound(context, compoundId, 'doors', 'household', 'residents', 'map');
 }
 
 async function requireCompoundUnits(
@@ -68,6 +63,6 @@ export function changeDefaultDoors(
         details: { unitIds: change.unitIds, isAdded: change.addedDoorIds.includes(doorId) },
       });
     }
-    await publishDoorsChanged(transaction, compoundId);
+    publishDoorsChanged(transaction, compoundId);
   });
 }

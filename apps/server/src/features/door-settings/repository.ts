@@ -2,7 +2,7 @@ import type { doorSchema } from '@homeward/contracts/doors';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Database } from '../../database/database';
-import type { ControlledDoor } from '../doors/controller-repository';
+import type { ControlledDoor } from '../../ports/door-controller';
 
 export type DoorRow = ControlledDoor & z.output<typeof doorSchema> & { unitIds: string[] };
 

@@ -58,7 +58,7 @@ export function addDoor(
       subjectId: doorId,
       details: { unitIds, isGrantedToStaff },
     });
-    await publishDoorsChanged(transaction, compoundId);
+    publishDoorsChanged(transaction, compoundId);
     return { id: doorId };
   });
 }
@@ -98,7 +98,7 @@ export function editDoor(
       subjectId: doorId,
       details: { unitIds },
     });
-    await publishDoorsChanged(transaction, compoundId);
+    publishDoorsChanged(transaction, compoundId);
   });
 }
 
@@ -135,6 +135,6 @@ export function removeDoor(
     });
 
     await recordAuditEntry(transaction, admin, { action: 'doorRemoved', subjectId: doorId });
-    await publishDoorsChanged(transaction, compoundId);
+    publishDoorsChanged(transaction, compoundId);
   });
 }

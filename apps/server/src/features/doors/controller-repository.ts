@@ -1,18 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { anyId } from '../../database/expressions';
+import type { ControlledDoor } from '../../ports/door-controller';
 
-/** What the server needs to reach a door's controller. */
-export interface ControlledDoor {
-  id: string;
-  compoundId: string;
-  name: string;
-  online: boolean;
-  encryptedConnection: Buffer;
-  authenticationFailureCount: number;
-}
-
-const CONTROLLED_DOOR_COLUMNS = [
+export const CONTROLLED_DOOR_COLUMNS = [
   'doors.id',
   'doors.compoundId',
   'doors.name',

@@ -4,12 +4,8 @@ import {
   doorConnectionSchema,
 } from '@homeward/contracts/doors';
 import type { Context } from '../../context';
-import type { DoorCommandResult } from '../../ports/door-controller';
-import {
-  type ControlledDoor,
-  listControlledDoors,
-  recordAuthenticationResult,
-} from './controller-repository';
+import type { ControlledDoor, DoorCommandResult } from '../../ports/door-controller';
+import { listControlledDoors, recordAuthenticationResult } from './controller-repository';
 import { hasRejectedCredentials } from './rules';
 
 export function encryptConnection(

@@ -4,11 +4,11 @@ import pMap from 'p-map';
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { publishDataChanged } from '../../realtime/realtime-bus';
+import type { ControlledDoor } from '../../ports/door-controller';
 import { listStaffUserIds } from '../bindings/actor-repository';
 import { notifyUsers } from '../notifications/service';
 import {
   claimUnreportedOutages,
-  type ControlledDoor,
   listControlledDoors,
   setDoorOnline,
 } from './controller-repository';

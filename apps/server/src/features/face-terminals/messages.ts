@@ -1,5 +1,5 @@
 import type { NotificationContent } from '@homeward/contracts/notifications';
-import type { ControlledDoor } from '../doors/controller-repository';
+import type { ControlledDoor } from '../../ports/door-controller';
 
 export function buildTerminalMisconfigured({
   compoundId,

@@ -1,7 +1,7 @@
 import { isFaceTerminal } from '@homeward/contracts/doors';
 import type { Context } from '../../context';
 import type { TerminalConnection } from '../../ports/face-terminal';
-import type { ControlledDoor } from '../doors/controller-repository';
+import type { ControlledDoor } from '../../ports/door-controller';
 import { decryptConnection } from '../doors/controller-service';
 
 export const EVENT_ROUTE_PREFIX = '/terminal-events';

@@ -2,6 +2,7 @@ import { type Insertable, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { GateUnits } from '../../database/schema.generated';
 import type { AuthenticatedGateUnit } from '../../http/authorization';
+import { CONTROLLED_DOOR_COLUMNS } from '../doors/controller-repository';
 
 export function insertGateUnit(
   database: Database,
@@ -36,15 +37,20 @@ export function redeemPairingCode(
     .executeTakeFirst();
 }
 
-export function findGateUnitByKeyHash(
+export async function findGateUnitByKeyHash(
   database: Database,
   keyHash: Buffer,
 ): Promise<AuthenticatedGateUnit | undefined> {
-  return database
+  const row = await database
     .selectFrom('gateUnits')
-    .select(['id', 'compoundId', 'doorId'])
+    .innerJoin('doors', 'doors.id', 'gateUnits.doorId')
+    .select(['gateUnits.id as gateUnitId', ...CONTROLLED_DOOR_COLUMNS])
     .where('keyHash', '=', keyHash)
+    .where('doors.removedAt', 'is', null)
     .executeTakeFirst();
+  if (!row) return undefined;
+  const { gateUnitId, ...door } = row;
+  return { id: gateUnitId, compoundId: door.compoundId, doorId: door.id, door };
 }
 
 export function listPairedGateUnits(

@@ -1,13 +1,11 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database';
-import type { HealthCodes } from '../../database/schema.generated';
+import type { DB, HealthCodes } from '../../database/schema.generated';
 import type { StoredHealthCode } from './rules';
 
-/** Returns undefined when the compound has no such binding. */
-export function findStoredHealthCode(
+export function selectStoredHealthCodes(
   database: Database,
-  { compoundId, bindingId }: { compoundId: string; bindingId: string },
-): Promise<StoredHealthCode | undefined> {
+): SelectQueryBuilder<Pick<DB, 'bindings'>, 'bindings', StoredHealthCode> {
   return database
     .selectFrom('bindings')
     .innerJoin('compounds', 'compounds.id', 'bindings.compoundId')
@@ -21,9 +19,17 @@ export function findStoredHealthCode(
       'healthCodes.status',
       'healthCodes.endDate',
       'healthCodes.endsAt',
-    ])
+    ]);
+}
+
+/** Returns undefined when the compound has no such binding. */
+export function findStoredHealthCode(
+  database: Database,
+  { compoundId, bindingId }: { compoundId: string; bindingId: string },
+): Promise<StoredHealthCode | undefined> {
+  return selectStoredHealthCodes(database)
     .where('bindings.id', '=', bindingId)
-    .where('compounds.id', '=', compoundId)
+    .where('bindings.compoundId', '=', compoundId)
     .executeTakeFirst();
 }
 

@@ -2,9 +2,8 @@ import type { MapUpdate } from '@homeward/contracts/map-editor';
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import type { Actor } from '../../http/authorization';
-import { publishDataChanged } from '../../realtime/realtime-bus';
+import { publishToCompound } from '../../realtime/realtime-bus';
 import { recordAuditEntry } from '../audit-log/service';
-import { listCompoundUserIds } from '../bindings/compound-user-repository';
 import { listCompoundDoors } from '../doors/repository';
 import { replaceCompoundMap } from './editor-repository';
 
@@ -21,6 +20,6 @@ export function saveCompoundMap(
     const gates = update.gates.filter((gate) => doors.some((door) => door.id === gate.id));
     await replaceCompoundMap(database, compoundId, { ...update, gates });
     await recordAuditEntry(transaction, admin, { action: 'mapUpdated', subjectId: compoundId });
-    publishDataChanged(transaction, await listCompoundUserIds(database, compoundId), ['map']);
+    publishToCompound(transaction, compoundId, 'map');
   });
 }

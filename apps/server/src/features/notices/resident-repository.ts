@@ -7,7 +7,7 @@ import type { Database } from '../../database/database';
 import { ROW_COUNT } from '../../database/expressions';
 import { fetchRankedPage } from '../../database/ranked-pagination';
 import type { DB } from '../../database/schema.generated';
-import { isBindingActiveAt } from '../bindings/audience-repository';
+import { isBindingActive } from '../bindings/active-condition';
 import { NOTICE_COLUMNS, NOTICE_ORDER } from './columns';
 
 /** An older notice counts as read, so a new resident does not start with years of them. */
@@ -26,7 +26,7 @@ function selectVisibleNotices(
 ): SelectQueryBuilder<DB, 'notices', object> {
   const ownBuildingIds = sql`array(
     select units.building_id from bindings join units on units.id = bindings.unit_id
-    where bindings.user_id = ${userId} and ${isBindingActiveAt(now)}
+    where bindings.user_id = ${userId} and ${isBindingActive('bindings', now)}
   )`;
   return database
     .selectFrom('notices')

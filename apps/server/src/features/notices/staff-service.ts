@@ -8,10 +8,9 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
-import { publishDataChanged } from '../../realtime/realtime-bus';
+import { publishDataChanged, publishToCompound } from '../../realtime/realtime-bus';
 import { listStaffUserIds } from '../bindings/actor-repository';
 import { type Audience, countAudience, listAudienceUserIds } from '../bindings/audience-repository';
-import { publishToCompound } from '../bindings/audience-service';
 import { notifyUsers, retractNotifications, reviseNotifications } from '../notifications/service';
 import { createOnce } from '../submissions/service';
 import { buildNoticePublished, getNoticePath, type PublishedNotice } from './messages';
@@ -110,7 +109,7 @@ export function editNotice(
     } else {
       await updateAudience(transaction, notice, formerAudience);
     }
-    await publishToCompound(transaction, compoundId, 'notices');
+    publishToCompound(transaction, compoundId, 'notices');
   });
 }
 
@@ -119,6 +118,6 @@ export function withdrawNotice(context: NoticeContext, key: NoticeKey): Promise<
     requireFound(await lockPublishedNotice(transaction.database, key), key);
     await updateNotice(transaction.database, key.noticeId, { isWithdrawn: true, isPinned: false });
     await retractNotifications(transaction, getNoticePath(key.noticeId));
-    await publishToCompound(transaction, key.compoundId, 'notices', 'notifications');
+    publishToCompound(transaction, key.compoundId, 'notices', 'notifications');
   });
 }

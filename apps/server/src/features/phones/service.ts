@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Context } from '../../context';
 import { requireFound } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
-import { publishToCompound } from '../bindings/audience-service';
+import { publishToCompound } from '../../realtime/realtime-bus';
 import { createOnce } from '../submissions/service';
 import {
   deletePhoneEntry,
@@ -22,7 +22,7 @@ export function addPhoneEntry(
   const { requestId, ...content } = newEntry;
   return createOnce(context, staff, newEntry, async (transaction, id) => {
     await insertPhoneEntry(transaction.database, { ...content, id, compoundId: staff.compoundId });
-    await publishToCompound(transaction, staff.compoundId, 'phones');
+    publishToCompound(transaction, staff.compoundId, 'phones');
   });
 }
 
@@ -32,10 +32,10 @@ export async function editPhoneEntry(
   content: PhoneEntryContent,
 ): Promise<void> {
   requireFound(await updatePhoneEntry(context.database, key, content), key);
-  await publishToCompound(context, key.compoundId, 'phones');
+  publishToCompound(context, key.compoundId, 'phones');
 }
 
 export async function removePhoneEntry(context: PhoneContext, key: PhoneEntryKey): Promise<void> {
   requireFound(await deletePhoneEntry(context.database, key), key);
-  await publishToCompound(context, key.compoundId, 'phones');
+  publishToCompound(context, key.compoundId, 'phones');
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { requireFound } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
-import { publishToCompound } from '../bindings/audience-service';
+import { publishToCompound } from '../../realtime/realtime-bus';
 import { notifyUsers } from '../notifications/service';
 import { attachPhotos, deletePhotos } from '../photos/service';
 import { createOnce } from '../submissions/service';

@@ -4,8 +4,8 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
+import { publishToCompound } from '../../realtime/realtime-bus';
 import { recordAuditEntry } from '../audit-log/service';
-import { publishToCompound } from '../bindings/audience-service';
 import { attachPhotos, deletePhotos, readPhoto } from '../photos/service';
 import { createOnce } from '../submissions/service';
 import {
@@ -40,7 +40,7 @@ async function saveVendor(
     subjectId: id,
     details: { isApproved },
   });
-  await publishToCompound(transaction, compoundId, 'shop');
+  publishToCompound(transaction, compoundId, 'shop');
 }
 
 export function addVendor(
@@ -90,7 +90,7 @@ async function saveProduct(
     subjectId: id,
     details: { priceMinor: content.priceMinor, isListed: content.isListed, stockChange },
   });
-  await publishToCompound(transaction, staff.compoundId, 'shop');
+  publishToCompound(transaction, staff.compoundId, 'shop');
 }
 
 export function addProduct(

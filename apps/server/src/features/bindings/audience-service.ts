@@ -1,1 +1,0 @@
-export { publishToCompound } from '../../realtime/realtime-bus';

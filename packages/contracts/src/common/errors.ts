@@ -49,6 +49,7 @@ export const ERROR_STATUS_CODES = {
   cameraGatewayUnavailable: 503,
   alarmAlreadyAccepted: 409,
   alarmClosed: 409,
+  alarmStillOpen: 409,
   careConsentRequired: 409,
   welfareCheckClosed: 409,
   alreadySubmitted: 409,

@@ -49,7 +49,11 @@ describe('an owner who has used every feature', () => {
         `${owner.path}/visitor-passes`,
         buildPassRequest(compound, { visitorName: `${NAME}的朋友` }),
       ),
-    (owner) => owner.post(`${owner.path}/alarms`, { requestId: owner.bindingId, type: 'medical' }),
+    async (owner) => {
+      const { id } = await raiseAlarm(owner);
+      await admin.post(`${compound.path}/alarms/${id}/accept`);
+      return admin.post(`${compound.path}/alarms/${id}/close`, { outcome: 'resolved' });
+    },
     async () =>
       (await createGateUnit(compound, admin)).post('/gate-unit/calls', {
         residence: { unitId: compound.unitId, roomNumber: '1203' },

@@ -121,7 +121,6 @@ describe('a household member', () => {
   it.each([
     ['being deselected', () => selectContact(sender, tenant, false)],
     ['the tenancy has expired', () => server.clock.advanceBy({ days: 2 })],
-    ["the sender's account is deleted", () => sender.delete('/account')],
   ])('cannot read the alarm after %s', async (_description, endContact) => {
     await selectContact(sender, tenant);
     const { id } = await raiseAlarm(sender);
@@ -133,9 +132,16 @@ describe('a household member', () => {
 });
 
 describe("deleting the sender's account", () => {
+  it('is refused while a recent alarm is open', async () => {
+    await raiseAlarm(sender);
+
+    expect((await sender.delete('/account')).body.code).toBe('alarmStillOpen');
+  });
+
   it('keeps the alarm without identifying its sender', async () => {
     const guard = await createStaff(compound, 'guard');
     const { id } = await raiseAlarm(sender, MEDICAL_ALARM);
+    server.clock.advanceBy({ days: 1 });
 
     await sender.delete('/account');
 
@@ -151,6 +157,7 @@ describe("deleting the sender's account", () => {
   it('deletes the notifications that name the sender', async () => {
     const guard = await createStaff(compound, 'guard');
     await raiseAlarm(sender);
+    server.clock.advanceBy({ days: 1 });
 
     await sender.delete('/account');
 

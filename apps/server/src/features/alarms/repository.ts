@@ -137,7 +137,10 @@ export function claimUnacceptedAlarms(
 }
 
 /** Also clears the closing note, which is free text about the sender. */
-export function clearAlarmSender(database: Database, userId: string): Promise<{ id: string }[]> {
+export function clearAlarmSender(
+  database: Database,
+  userId: string,
+): Promise<{ id: string; createdAt: Date; closedAt: Date | null }[]> {
   return database
     .updateTable('alarms')
     .set({ bindingId: null, address: null, position: null, insideFence: null, closingNote: null })
@@ -146,6 +149,6 @@ export function clearAlarmSender(database: Database, userId: string): Promise<{ 
       'in',
       database.selectFrom('bindings').select('id').where('userId', '=', userId),
     )
-    .returning('id')
+    .returning(['id', 'createdAt', 'closedAt'])
     .execute();
 }

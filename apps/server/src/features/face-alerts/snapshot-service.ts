@@ -69,7 +69,7 @@ async function raiseAlert(
 /** Stores the snapshot only if it matches. The result never affects a door. */
 export async function matchSnapshot(
   context: RecognitionContext,
-  { id, compoundId, doorId }: AuthenticatedGateUnit,
+  { id, compoundId, doorId }: Omit<AuthenticatedGateUnit, 'door'>,
   snapshot: Buffer,
 ): Promise<void> {
   const { matchesSnapshots } = await getSnapshotMatching(context.database, compoundId);

@@ -8,6 +8,9 @@ import { LOOPBACK_HOST } from './simulators/listen';
 const HEALTH_POLL_INTERVAL_MS = 100;
 const ENTRY_PATH = fileURLToPath(new URL('../apps/server/src/main.ts', import.meta.url));
 
+/** Those of `npm start`. The smaller semi-space lowers the server's memory. */
+export const PRODUCTION_NODE_OPTIONS = ['--max-semi-space-size=8', '--import', 'tsx'];
+
 export interface ProductionProcess {
   url: string;
   hasExited: () => boolean;
@@ -26,7 +29,7 @@ export async function startProductionProcess(
   const port = variables.PORT ?? String(await getFreePort());
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const logLevel = process.env.LOG_LEVEL ?? 'silent';
-  const subprocess = execa(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
+  const subprocess = execa(process.execPath, [...PRODUCTION_NODE_OPTIONS, ENTRY_PATH], {
     env: {
       ...DEVELOPMENT_VARIABLES,
       LOG_LEVEL: logLevel,

@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { addFacePhoto } from '@homeward/server/features/faces/service';
 import sharp from 'sharp';
 import { PORTRAIT_SVG } from '../../dev/pictures/portrait';
 import { test } from '../support/fixtures';
 
 test('notifications and account settings', async ({ openPhone }) => {
-  const phone = await openPhone('owner', { path: '/me' });
+  const phone = await openPhone('owner', { path: `/notifications/${randomUUID()}` });
+  await phone.captureScreen('notification-link-not-found', 'common.notFound');
+  await phone.openPath('/me');
   await phone.tapButton('notifications.title');
   await phone.captureScreen('notifications', 'notifications.readAll');
   await phone.tapButton('common.back');

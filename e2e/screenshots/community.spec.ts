@@ -57,4 +57,11 @@ test('publishing', async ({ openPhone }) => {
   await phone.captureScreen('staff-phones', '南门门岗');
   await phone.tapButton('南门门岗');
   await phone.captureScreen('phone-form', 'phones.form.edit');
+  await phone.openPath('/staff-phones/new');
+  await phone.tapButton('common.save');
+  await phone.captureScreen('phone-form-errors', 'common.checkFields');
+  await phone.openPath('/staff-notices/new');
+  await phone.captureScreen('notice-new', 'notices.form.audience');
+  await phone.openPath('/staff-posts/new?kind=event');
+  await phone.captureScreen('event-new', 'posts.form.venue');
 });

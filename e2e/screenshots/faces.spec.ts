@@ -13,7 +13,7 @@ import {
 } from '../support/faces';
 import { test } from '../support/fixtures';
 import { openGateUnit } from '../support/gate-unit';
-import { saveScreenshot } from '../support/phone';
+import { saveScreenshot } from '../support/screenshots';
 
 test('face enrollment', async ({ openPhone, backend }) => {
   const owner = await connectToFaceCompound(backend, 'owner');

@@ -17,7 +17,7 @@ test('sending an alarm', async ({ openPhone, backend }) => {
   const phone = await openPhone('owner', { path: '/alarm', ...locatePhone() });
   await phone.getControl('radio', 'alarms.types.medical').click();
   await phone.captureScreen('alarm', 'alarms.location.ready');
-  await pressAlarmButton(phone, 'alarms.send');
+  await pressAlarmButton(phone, `SOS ${phone.t('alarms.hold.prompt')}`);
   await phone.captureScreen('alarm-holding', 'alarms.hold.keepHolding');
   await phone.waitForText('alarms.headlines.raised');
   await phone.page.mouse.up();

@@ -50,7 +50,10 @@ test('ticket forms', async ({ openPhone }) => {
   await phone.tapButton('photos.camera');
   await phone.captureScreen('photo-source-denied', 'photos.cameraDenied');
 
-  const otherPhone = await openPhone('owner', { path: '/complaints/new' });
+  const otherPhone = await openPhone('owner', { path: '/complaints' });
+  await otherPhone.page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await otherPhone.captureScreen('complaints', 'tickets.complaints.create');
+  await otherPhone.tapButton('tickets.complaints.create');
   await otherPhone.getControl('switch', 'tickets.form.anonymous').click();
   await otherPhone.captureScreen('complaint-form');
 });
@@ -63,6 +66,9 @@ test('ticket queue', async ({ openPhone }) => {
   await phone.tapButton('common.back');
   await phone.getText('厨房水槽').click();
   await phone.captureScreen('staff-ticket', 'tickets.staff.assignee');
+  await phone.tapButton('tickets.reply.action');
+  await phone.captureScreen('staff-ticket-reply', 'tickets.reply.label');
+  await phone.tapButton('common.back');
   await phone.tapButton('tickets.staff.assignee');
   await phone.captureScreen('staff-ticket-assign', '李明华');
 

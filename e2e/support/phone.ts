@@ -1,13 +1,15 @@
-import { createRequire } from 'node:module';
 import type { Language } from '@homeward/contracts/common';
 import { expect, type Page } from '@playwright/test';
 import { createInstance } from 'i18next';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { saveScreenshot } from './screenshots';
 
-// Playwright compiles the app's workspace as CommonJS.
-const require = createRequire(import.meta.url);
-const { CATALOG } = require('../../apps/mobile/src/i18n/catalog');
-const { selectLanguage } = require('../../apps/mobile/src/i18n/messages');
+// Playwright compiles the app as CommonJS, which cannot require the contracts' ES modules.
+const { CATALOG } = requireTypeScript('../../apps/mobile/src/i18n/catalog', import.meta.url);
+const { selectLanguage } = requireTypeScript(
+  '../../apps/mobile/src/i18n/messages',
+  import.meta.url,
+);
 
 /** Drives the app by role and label. A `text` is a message key, or literal text that is no key. */
 export async function createPhone(page: Page, language: Language) {

@@ -60,6 +60,8 @@
 
 .start nav button {
   flex: 1;
+  min-height: 0;
+  padding-block: 0;
   border-radius: 1.4rem;
   font-size: 1.5rem;
 }

@@ -18,7 +18,7 @@ import { NativeQrScanner } from './qr-scanner';
 import { createNativeQuickActions } from './quick-actions';
 import { nativeSecureStorage } from './secure-storage';
 import { nativeSharing } from './sharing';
-import { nativeSoundPlayer } from './sound-player';
+import { createNativeSoundPlayer } from './sound-player';
 import { NativeStreamPlayer } from './stream-player';
 import { nativeWakeLock } from './wake-lock';
 import { NativeWebView } from './web-view';
@@ -40,7 +40,7 @@ export function createNativeDependencies(config: AppConfig): AppDependencies {
     quickActions: createNativeQuickActions(),
     secureStorage: nativeSecureStorage,
     sharing: nativeSharing,
-    soundPlayer: nativeSoundPlayer,
+    soundPlayer: createNativeSoundPlayer(),
     storage: AsyncStorage,
     wakeLock: nativeWakeLock,
     CallVideo: NativeCallVideo,

@@ -1,5 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
-import { nativeSoundPlayer } from './sound-player';
+import { Vibration } from 'react-native';
+import { createNativeSoundPlayer } from './sound-player';
 
 const mockPlayer = { play: jest.fn(), pause: jest.fn(), release: jest.fn() };
 jest.mock('expo-audio', () => ({
@@ -7,6 +8,7 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
 }));
 jest.useFakeTimers();
+const cancelVibration = jest.spyOn(Vibration, 'cancel');
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -14,7 +16,7 @@ beforeEach(() => {
 });
 
 it('asks to play in silent mode', () => {
-  nativeSoundPlayer.loopSound('alarm');
+  createNativeSoundPlayer().loopSound('alarm');
 
   expect(setAudioModeAsync.mock.lastCall[0].playsInSilentMode).toBe(true);
 });
@@ -22,17 +24,35 @@ it('asks to play in silent mode', () => {
 it('plays when the audio mode is refused', async () => {
   setAudioModeAsync.mockRejectedValue(new Error('A phone call is active'));
 
-  nativeSoundPlayer.loopSound('alarm');
+  createNativeSoundPlayer().loopSound('alarm');
   await jest.advanceTimersByTimeAsync(0);
 
   expect(mockPlayer.play).toHaveBeenCalledTimes(1);
 });
 
 it('does not start a player that was released in the meantime', async () => {
-  const stopSound = nativeSoundPlayer.loopSound('alarm');
+  const stopSound = createNativeSoundPlayer().loopSound('alarm');
 
   stopSound();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(mockPlayer.play).not.toHaveBeenCalled();
+});
+
+it('keeps vibrating for an alarm when the ringtone stops', () => {
+  const soundPlayer = createNativeSoundPlayer();
+  soundPlayer.loopSound('alarm');
+  const stopRingtone = soundPlayer.loopSound('ringtone');
+
+  stopRingtone();
+
+  expect(cancelVibration).not.toHaveBeenCalled();
+});
+
+it('stops vibrating when the last sound stops', () => {
+  const stopSound = createNativeSoundPlayer().loopSound('alarm');
+
+  stopSound();
+
+  expect(cancelVibration).toHaveBeenCalledTimes(1);
 });

@@ -39,6 +39,8 @@ export function NativeWebView({
       onRenderProcessGone={onError}
       onContentProcessDidTerminate={onError}
       automaticallyAdjustContentInsets={false}
+      // Android scales a page's text with the system font, which would misplace the map's labels.
+      textZoom={'html' in source ? 100 : undefined}
       bounces={false}
       style={styles.page}
     />

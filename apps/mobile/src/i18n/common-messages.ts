@@ -21,7 +21,7 @@ export const commonMessages = {
   done: { zh: '完成', en: 'Done' },
   phoneNumber: { zh: '手机号', en: 'Phone number' },
   call: { zh: '电话', en: 'Call' },
-  callPerson: { zh: '给{{name}}打电话', en: 'Call {{name}}' },
+  callPerson: { zh: '电话：{{name}}', en: 'Call {{name}}' },
   callProperty: { zh: '联系物业', en: 'Call property' },
   dialerUnavailable: {
     zh: '这台设备无法拨号，请用电话拨打。',

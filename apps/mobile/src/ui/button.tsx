@@ -69,6 +69,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   background?: ColorName;
+  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -77,16 +78,18 @@ export function IconButton({
   onPress,
   color,
   background = 'transparent',
+  isDisabled,
 }: IconButtonProps): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.iconButton, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} color={color} size={sizes.icon + 2} />
+      <Icon name={icon} color={isDisabled ? 'outline' : color} size={sizes.icon + 2} />
     </Touchable>
   );
 }

@@ -67,6 +67,7 @@ export function ChipTabs<Value extends string>({
       ref={scrollViewRef}
       horizontal
       role="tablist"
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.tabs}
       contentContainerStyle={styles.tabContent}

@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Button } from './button';
-import { RowGroup } from './card';
 import type { Option } from './chip';
-import { RadioRow } from './list-row';
-import { Sheet } from './sheet';
+import { OptionSheet } from './option-sheet';
 
 interface OptionPickerProps<Value> {
   title: string;
@@ -24,11 +22,6 @@ export function OptionPicker<Value extends string | undefined>({
   const selectedLabel =
     value === undefined ? undefined : options.find((option) => option.value === value)?.label;
 
-  function selectValue(newValue: Value): void {
-    setIsVisible(false);
-    onChange(newValue);
-  }
-
   return (
     <>
       <Button
@@ -39,18 +32,14 @@ export function OptionPicker<Value extends string | undefined>({
         accessibilityLabel={selectedLabel ? `${title}, ${selectedLabel}` : title}
         onPress={() => setIsVisible(true)}
       />
-      <Sheet isVisible={isVisible} onClose={() => setIsVisible(false)} title={title}>
-        <RowGroup>
-          {options.map((option) => (
-            <RadioRow
-              key={String(option.value)}
-              title={option.label}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <OptionSheet
+        isVisible={isVisible}
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsVisible(false)}
+      />
     </>
   );
 }

@@ -40,7 +40,7 @@ export function PermissionGate({
       title={t(`common.permissions.${name}.${status}`)}
       message={reason}
     >
-      <Column gap={4}>
+      <Column gap={10}>
         {status === 'denied' ? (
           <Button
             label={t('common.permissions.openSettings')}

@@ -1,12 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconBox, type IconName } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 import { CARD_GAP, createStyles, MAX_CONTENT_WIDTH, RADII, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -31,6 +32,12 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(isVisible ? title : undefined);
+
+  // An open keyboard would cover the sheet.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   return (
     <Portal>
@@ -61,7 +68,7 @@ export function Sheet({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, dark }) => ({
   frame: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
     width: '100%',
@@ -69,6 +76,9 @@ const useStyles = createStyles(({ colors }) => ({
     maxHeight: '94%',
     alignSelf: 'center',
     backgroundColor: colors.background,
+    // The backdrop barely dims a dark screen, so the sheet needs an edge.
+    borderTopWidth: dark ? 1.5 : 0,
+    borderColor: colors.outlineVariant,
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
   },

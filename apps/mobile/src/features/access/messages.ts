@@ -52,11 +52,12 @@ export const accessMessages = {
     opened: { zh: '已开门', en: 'Opened' },
     failed: { zh: '重试', en: 'Retry' },
   },
+  // Each contains its button's visible text, which is what a voice control user says.
   actionLabels: {
-    idle: { zh: '打开{{doorName}}', en: 'Open {{doorName}}' },
-    opening: { zh: '正在打开{{doorName}}', en: 'Opening {{doorName}}' },
-    opened: { zh: '{{doorName}}已打开', en: '{{doorName}} opened' },
-    failed: { zh: '重试打开{{doorName}}', en: 'Retry {{doorName}}' },
+    idle: { zh: '开门，{{doorName}}', en: 'Open {{doorName}}' },
+    opening: { zh: '开门中，{{doorName}}', en: 'Opening {{doorName}}' },
+    opened: { zh: '已开门，{{doorName}}', en: '{{doorName}} opened' },
+    failed: { zh: '重试，{{doorName}}', en: 'Retry {{doorName}}' },
   },
   failure: {
     title: { zh: '{{doorName}}没有打开', en: '{{doorName}} didn’t open' },
@@ -73,7 +74,7 @@ export const accessMessages = {
     visitor: { zh: '访客 {{name}}', en: 'Visitor: {{name}}' },
     emptyTitle: { zh: '还没有开门记录', en: 'No doors opened yet' },
     emptyMessage: {
-      zh: '每次开门都会记在这里，家人和业主都看不到。',
+      zh: '您的开门记录，家人和业主看不到。',
       en: 'Each door that you open is listed here. Your household can’t see it.',
     },
   },

@@ -46,7 +46,6 @@ export function AlarmScreen(): ReactElement {
         <AlarmTypePicker value={type} onChange={setType} />
         <AlarmTrigger
           type={type}
-          label={t('alarms.send')}
           style={[styles.trigger, windowHeight >= TALL_WINDOW_HEIGHT && styles.spacious]}
         >
           {(holdState) => <SosDial size={dialSize} {...holdState} />}

@@ -12,7 +12,8 @@ const PRESS_RETENTION_OFFSET = 60;
 
 interface AlarmTriggerProps {
   type: AlarmType;
-  label: string;
+  /** Replaces the visible text for screen readers. */
+  label?: string;
   style: StyleProp<ViewStyle>;
   onTap?: () => void;
   children: (holdState: HoldState) => ReactNode;
@@ -46,6 +47,7 @@ export function AlarmTrigger({
       <Pressable
         role="button"
         aria-label={label}
+        accessibilityHint={t('alarms.send')}
         // TalkBack sends the `activate` action, and VoiceOver an accessibility tap.
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => setIsConfirming(true)}

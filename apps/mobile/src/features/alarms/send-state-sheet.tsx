@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import type { IconName } from '../../ui/icon';
 import { Sheet } from '../../ui/sheet';
-import { useAnnouncement } from '../../ui/use-announcement';
 import { CallPropertyButton, EmergencyNumbers } from './call-buttons';
 import type { AlarmSender, SendState } from './use-alarm-sender';
 
@@ -17,9 +16,7 @@ const STATE_ICONS: Record<SendState, IconName> = {
 export function SendStateSheet({ sender }: { sender: AlarmSender }): ReactElement {
   const { t } = useTranslation();
   const { state, isStateVisible, hideState, resendAlarm } = sender;
-  const title = t(`alarms.sendStates.${state}.title`);
   const isSending = state === 'sending';
-  useAnnouncement(isStateVisible ? title : undefined);
 
   return (
     <Sheet
@@ -27,7 +24,7 @@ export function SendStateSheet({ sender }: { sender: AlarmSender }): ReactElemen
       onClose={hideState}
       tone="error"
       icon={STATE_ICONS[state]}
-      title={title}
+      title={t(`alarms.sendStates.${state}.title`)}
       message={t(`alarms.sendStates.${state}.message`)}
     >
       <CallPropertyButton />

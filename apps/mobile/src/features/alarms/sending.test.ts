@@ -57,7 +57,7 @@ describe('sending an alarm', () => {
     await tapControl('SOS alarm');
     await tapControl('Fire', 'radio');
 
-    await holdAlarmButton(2_000, 'Send alarm');
+    await holdAlarmButton(2_000, /Hold for 2 s/);
 
     expect(getBodies(phone, SEND_ROUTE)).toMatchObject([{ type: 'fire' }]);
   });

@@ -1,7 +1,8 @@
 import type { AlarmType } from '@homeward/contracts/alarms';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useServices } from '../../services/services';
+import { useTimeout } from '../../services/use-timeout';
 import { useBinding } from '../bindings/binding-selection';
 import { OutgoingAlarm, type SendFailure } from './outgoing-alarm';
 import { cacheAlarm } from './queries';
@@ -32,11 +33,8 @@ export function useAlarmSender(type: AlarmType): AlarmSender {
   const [state, setState] = useState<SendState>('sending');
   const [isStateVisible, setIsStateVisible] = useState(false);
 
-  useEffect(() => {
-    if (state !== 'sending' || !isStateVisible) return undefined;
-    const timer = setTimeout(() => setState('unconfirmed'), CONFIRMATION_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [state, isStateVisible]);
+  const isWaiting = state === 'sending' && isStateVisible;
+  useTimeout(isWaiting ? CONFIRMATION_TIMEOUT_MS : null, () => setState('unconfirmed'));
 
   async function sendUnconfirmedAlarm(): Promise<void> {
     const outgoingAlarm = unconfirmedAlarm.current;

@@ -84,7 +84,7 @@ export const billMessages = {
       en: 'Paste each into your banking app. The reference goes in the memo.',
     },
     copy: { zh: '复制', en: 'Copy' },
-    copyField: { zh: '复制{{name}}', en: 'Copy {{name}}' },
+    copyField: { zh: '复制：{{name}}', en: 'Copy {{name}}' },
     copied: { zh: '已复制', en: 'Copied' },
     waiting: {
       zh: '到账后，这里会自动显示收据',

@@ -28,7 +28,7 @@ function CopyRow({ name, value }: { name: string; value: string }): ReactElement
           isCompact
           tone={isCopied ? 'neutral' : 'primary'}
           label={t(isCopied ? 'bills.checkout.copied' : 'bills.checkout.copy')}
-          accessibilityLabel={t('bills.checkout.copyField', { name })}
+          accessibilityLabel={isCopied ? undefined : t('bills.checkout.copyField', { name })}
           onPress={() =>
             void clipboard.copyText(value).then(() => setIsCopied(true), showErrorToast)
           }

@@ -1,9 +1,9 @@
 import { type Binding, hasStaffRole, type StaffRole } from '@homeward/contracts/bindings';
-import { useDialer } from '../../ui/use-dialer';
 import type { NotificationContent } from '@homeward/contracts/notifications';
 import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { Portal } from 'react-native-paper';
 import { usePreference } from '../../services/services';
+import { useDialer } from '../../ui/use-dialer';
 import { useBindings } from './queries';
 
 const BindingContext = createContext<Binding | null>(null);

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getLoadedItems } from '../../api/query-types';
 import { useIsScreenVisible } from '../../services/use-is-screen-visible';
 import { Button } from '../../ui/button';
 import { QueryErrorState, StaleDataBanner, useRefreshControl } from '../../ui/query-states';
@@ -87,7 +88,7 @@ export function CameraWall(): ReactElement {
   const refreshControl = useRefreshControl();
   const contentPadding = useContentPadding();
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
-  const cameras = camerasQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const cameras = getLoadedItems(camerasQuery.data);
   if (cameras.length === 0)
     return (
       <ScrollContent>

@@ -13,7 +13,7 @@ export const cardMessages = {
   remove: {
     action: { zh: '移除', en: 'Remove' },
     label: {
-      zh: '移除尾号 {{characters}} 的卡',
+      zh: '移除：尾号 {{characters}} 的卡',
       en: 'Remove the card that ends in {{characters}}',
     },
     title: { zh: '移除这张卡？', en: 'Remove this card?' },

@@ -1,11 +1,8 @@
-import { formatBuildingName } from '@homeward/contracts/compounds';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { OptionPicker } from '../../ui/option-picker';
 import { QueryList } from '../../ui/query-list';
 import { FixedContent, Screen } from '../../ui/screen';
 import { SearchBar, useDebouncedSearch } from '../../ui/search-bar';
@@ -15,41 +12,27 @@ import { useTabParameter } from '../../ui/use-tab-parameter';
 import { AddressedBillRow } from '../bills/bill-rows';
 import { useCompoundBills } from '../bills/queries';
 import { useCompoundPath } from '../bindings/binding-selection';
+import { BuildingFilter } from '../compounds/building-filter';
 import { useCompound } from '../compounds/queries';
 import { ReminderButton } from './reminder-button';
 
 const FILTERS = ['unpaid', 'overdue', 'paid', 'all'] as const;
 
-function BuildingFilter({ buildingId }: { buildingId: string | undefined }): ReactElement {
-  const { t } = useTranslation();
-  const { language } = useFormat();
-  const buildings = useCompound(useCompoundPath().compoundId).data?.buildings ?? [];
-  return (
-    <OptionPicker
-      title={t('finance.building')}
-      options={[
-        { value: undefined, label: t('common.all') },
-        ...buildings.map(({ id, name }) => ({
-          value: id,
-          label: formatBuildingName(name, language),
-        })),
-      ]}
-      value={buildingId}
-      onChange={(value) => router.setParams({ buildingId: value })}
-    />
-  );
-}
-
 export function StaffBillListScreen(): ReactElement {
   const { t } = useTranslation();
   const { buildingId } = useLocalSearchParams<{ buildingId?: string }>();
+  const buildings = useCompound(useCompoundPath().compoundId).data?.buildings ?? [];
   const [filter, setFilter] = useTabParameter(FILTERS);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
   const actions = (
     <Row gap={6}>
       {filter === 'overdue' && search === '' && <ReminderButton scope={{ buildingId }} />}
-      <BuildingFilter buildingId={buildingId} />
+      <BuildingFilter
+        buildings={buildings}
+        buildingId={buildingId}
+        onChange={(value) => router.setParams({ buildingId: value })}
+      />
     </Row>
   );
 

@@ -23,7 +23,7 @@ export const gateUnitMessages = {
   },
   revoke: {
     action: { zh: '停用', en: 'Revoke' },
-    label: { zh: '停用{{doorName}}的门口机', en: 'Revoke the gate unit at {{doorName}}' },
+    label: { zh: '停用：{{doorName}}的门口机', en: 'Revoke the gate unit at {{doorName}}' },
     title: { zh: '停用这台门口机？', en: 'Revoke this gate unit?' },
     message: {
       zh: '它会立即不能开门，再次使用需要重新配对。',

@@ -1,13 +1,15 @@
 import { findFenceProblem } from '@homeward/contracts/map-editor';
 import type { CompoundMap, Coordinates, MapTiles } from '@homeward/contracts/maps';
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBanner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { DiscardGuard } from '../../ui/form/discard-guard';
 import { FieldError } from '../../ui/form/field-frame';
+import { Column } from '../../ui/layout';
 import { QueryGate } from '../../ui/query-content';
-import { ButtonRow, Screen } from '../../ui/screen';
+import { FixedContent, Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { isMapEmpty } from '../maps/compound-map-view';
 import { useCompoundMap } from '../maps/queries';
@@ -17,9 +19,11 @@ import { StartPointScreen } from './start-point-screen';
 import { TileSettingsForm } from './tile-settings-form';
 import { type MapDraft, useMapDraft } from './use-map-draft';
 
-function EditorFooter({ draft }: { draft: MapDraft }): ReactElement {
+/** Its actions are in the header, because a footer would leave a small phone little room for the map. */
+function DraftScreen({ draft, children }: PropsWithChildren<{ draft: MapDraft }>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
+  const insets = useSafeAreaInsets();
   const saveMap = useSaveMap();
   const [refusedMap, setRefusedMap] = useState<CompoundMap>();
   const { map } = draft;
@@ -37,24 +41,37 @@ function EditorFooter({ draft }: { draft: MapDraft }): ReactElement {
     else saveMap.mutate(map, { onSuccess: handleSaved });
   }
 
-  return (
+  const actions = (
     <>
-      {visibleProblem ? (
-        <FieldError error={t(`validation.${visibleProblem}`)} />
-      ) : (
-        <ErrorBanner error={saveMap.error} />
-      )}
-      <ButtonRow>
-        <Button
-          tone="neutral"
-          icon="undo"
-          label={t('mapEditor.undo')}
-          isDisabled={!draft.canUndo}
-          onPress={draft.undoEdit}
-        />
-        <Button fill label={t('common.save')} isLoading={saveMap.isPending} onPress={submitMap} />
-      </ButtonRow>
+      <IconButton
+        icon="undo"
+        label={t('mapEditor.undo')}
+        isDisabled={!draft.canUndo}
+        onPress={draft.undoEdit}
+      />
+      <Button
+        isCompact
+        label={t('common.save')}
+        isLoading={saveMap.isPending}
+        onPress={submitMap}
+      />
     </>
+  );
+  return (
+    <Screen title={t('mapEditor.title')} actions={actions}>
+      <Column fill style={{ paddingBottom: insets.bottom }}>
+        {children}
+        {(visibleProblem !== null || saveMap.isError) && (
+          <FixedContent>
+            {visibleProblem ? (
+              <FieldError error={t(`validation.${visibleProblem}`)} />
+            ) : (
+              <ErrorBanner error={saveMap.error} />
+            )}
+          </FixedContent>
+        )}
+      </Column>
+    </Screen>
   );
 }
 
@@ -72,30 +89,26 @@ function MapEditor({ savedMap }: { savedMap: CompoundMap }): ReactElement {
   }
 
   return (
-    <Screen
-      title={t('mapEditor.title')}
-      actions={
-        !isEditingTiles && (
-          <IconButton
-            icon="layers-outline"
-            label={t('mapEditor.tiles.title')}
-            onPress={() => setIsEditingTiles(true)}
-          />
-        )
-      }
-      footer={!isEditingTiles && <EditorFooter draft={draft} />}
-    >
+    <>
       {isEditingTiles ? (
-        <TileSettingsForm
-          tiles={draft.map.tiles}
-          onChange={changeTiles}
-          onCancel={() => setIsEditingTiles(false)}
-        />
+        <Screen title={t('mapEditor.title')}>
+          <TileSettingsForm
+            tiles={draft.map.tiles}
+            onChange={changeTiles}
+            onCancel={() => setIsEditingTiles(false)}
+          />
+        </Screen>
       ) : (
-        <MapWorkspace draft={draft} initialCenter={initialCenter} />
+        <DraftScreen draft={draft}>
+          <MapWorkspace
+            draft={draft}
+            initialCenter={initialCenter}
+            onEditTiles={() => setIsEditingTiles(true)}
+          />
+        </DraftScreen>
       )}
       <DiscardGuard isEnabled={draft.isDirty} />
-    </Screen>
+    </>
   );
 }
 

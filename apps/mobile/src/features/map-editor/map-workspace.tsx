@@ -2,7 +2,7 @@ import type { Coordinates, Position } from '@homeward/contracts/maps';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { ChipTabs } from '../../ui/chip';
 import { Column, Row } from '../../ui/layout';
 import { FixedContent } from '../../ui/screen';
@@ -54,9 +54,14 @@ function ToolPanel({
 interface MapWorkspaceProps {
   draft: MapDraft;
   initialCenter: Coordinates | null;
+  onEditTiles: () => void;
 }
 
-export function MapWorkspace({ draft, initialCenter }: MapWorkspaceProps): ReactElement {
+export function MapWorkspace({
+  draft,
+  initialCenter,
+  onEditTiles,
+}: MapWorkspaceProps): ReactElement {
   const { t } = useTranslation();
   const ownPosition = useOwnPosition();
   const candidates = useLandmarkCandidates();
@@ -71,11 +76,21 @@ export function MapWorkspace({ draft, initialCenter }: MapWorkspaceProps): React
   return (
     <>
       <FixedContent>
-        <SegmentedControl
-          options={LAYERS.map((value) => ({ value, label: t(`mapEditor.layers.${value}`) }))}
-          value={layer}
-          onChange={setLayer}
-        />
+        <Row gap={8}>
+          <Column fill>
+            <SegmentedControl
+              options={LAYERS.map((value) => ({ value, label: t(`mapEditor.layers.${value}`) }))}
+              value={layer}
+              onChange={setLayer}
+            />
+          </Column>
+          <IconButton
+            icon="layers-outline"
+            background="surface"
+            label={t('mapEditor.tiles.title')}
+            onPress={onEditTiles}
+          />
+        </Row>
       </FixedContent>
       {tool.selection && <ChipTabs key={layer} {...tool.selection} />}
       <Column fill style={styles.canvas}>

@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../services/use-permission';
 import { Button } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
-import { EnableLocationButton } from '../maps/enable-location-button';
+import { LocationPermissionSheet } from '../maps/location-permission-sheet';
 
 interface OwnPositionButtonProps {
   label: string;
@@ -38,16 +37,11 @@ export function OwnPositionButton({
         isDisabled={isLocating}
         onPress={handlePress}
       />
-      <Sheet
+      <LocationPermissionSheet
         isVisible={isAsking && !isGranted}
+        reason={t('mapEditor.permissionReason')}
         onClose={() => setIsAsking(false)}
-        icon="map-marker-outline"
-        title={t('common.permissions.location.undetermined')}
-        message={t('mapEditor.permissionReason')}
-      >
-        <EnableLocationButton />
-        <Button tone="neutral" label={t('maps.notNow')} onPress={() => setIsAsking(false)} />
-      </Sheet>
+      />
     </>
   );
 }

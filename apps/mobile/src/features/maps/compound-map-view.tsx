@@ -1,4 +1,5 @@
 import type { CompoundMap } from '@homeward/contracts/maps';
+import { router } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -7,6 +8,7 @@ import { Column } from '../../ui/layout';
 import { FixedContent } from '../../ui/screen';
 import { Spinner } from '../../ui/spinner';
 import { useAppTheme } from '../../ui/theme';
+import { useHasStaffRole } from '../bindings/binding-selection';
 import { type MapContentProps, MapPage } from './map-page';
 import { useCompoundMap } from './queries';
 
@@ -14,24 +16,37 @@ export function isMapEmpty({ fence, buildings, gates }: CompoundMap): boolean {
   return !fence && buildings.length === 0 && gates.length === 0;
 }
 
-function MapNotice({ isEmpty, onRetry }: { isEmpty: boolean; onRetry: () => void }): ReactElement {
+function EmptyMapBanner(): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useHasStaffRole('admin');
+  const drawAction = { label: t('maps.draw'), onPress: () => router.push('/map-editor') };
+  return (
+    <Banner
+      tone="info"
+      icon="map-outline"
+      title={t('maps.notDrawn')}
+      message={t('maps.listInstead')}
+      action={isAdmin ? drawAction : undefined}
+    />
+  );
+}
+
+function MapErrorBanner({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <FixedContent>
-      <Banner
-        tone={isEmpty ? 'info' : 'warning'}
-        icon="map-outline"
-        title={isEmpty ? t('maps.notDrawn') : t('maps.loadFailed')}
-        message={t('maps.listInstead')}
-        action={isEmpty ? undefined : { label: t('common.retry'), onPress: onRetry }}
-      />
-    </FixedContent>
+    <Banner
+      tone="warning"
+      icon="map-outline"
+      title={t('maps.loadFailed')}
+      message={t('maps.listInstead')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
   );
 }
 
 interface CompoundMapViewProps extends MapContentProps {
   style: StyleProp<ViewStyle>;
-  /** Replaces the notice that appears when there is no map to show. */
+  /** Replaces the banner that appears when there is no map to show. */
   fallback?: ReactNode;
 }
 
@@ -53,7 +68,12 @@ export function CompoundMapView({
   }
 
   if (isEmpty || isLoadingError || hasPageFailed) {
-    return fallback === undefined ? <MapNotice isEmpty={isEmpty} onRetry={reloadMap} /> : fallback;
+    if (fallback !== undefined) return fallback;
+    return (
+      <FixedContent>
+        {isEmpty ? <EmptyMapBanner /> : <MapErrorBanner onRetry={reloadMap} />}
+      </FixedContent>
+    );
   }
   return (
     <Column justify="center" style={[{ backgroundColor: colors.surfaceVariant }, style]}>

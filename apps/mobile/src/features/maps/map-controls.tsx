@@ -3,11 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../services/use-permission';
-import { Button, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
-import { Sheet } from '../../ui/sheet';
 import { useToast } from '../../ui/toast';
-import { EnableLocationButton } from './enable-location-button';
+import { LocationPermissionSheet } from './location-permission-sheet';
 
 interface MapControlsProps {
   ownPosition: Coordinates | null;
@@ -43,16 +42,11 @@ export function MapControls({ ownPosition, onCenterChange }: MapControlsProps): 
         label={t('maps.ownPosition')}
         onPress={showOwnPosition}
       />
-      <Sheet
+      <LocationPermissionSheet
         isVisible={isAsking && !isGranted}
+        reason={t('maps.permissionReason')}
         onClose={() => setIsAsking(false)}
-        icon="map-marker-outline"
-        title={t('common.permissions.location.undetermined')}
-        message={t('maps.permissionReason')}
-      >
-        <EnableLocationButton />
-        <Button tone="neutral" label={t('maps.notNow')} onPress={() => setIsAsking(false)} />
-      </Sheet>
+      />
     </Column>
   );
 }

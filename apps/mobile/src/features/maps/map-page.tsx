@@ -1,9 +1,10 @@
 import { parseJson } from '@homeward/contracts/common';
 import type { CompoundMap, Coordinates, Position } from '@homeward/contracts/maps';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WebViewHandle } from '../../ports/web-view';
 import { useServices } from '../../services/services';
+import { useTimeout } from '../../services/use-timeout';
 import pageSource from './map-page.generated.json';
 import {
   type FenceStyle,
@@ -50,13 +51,8 @@ export function MapPage({
   // A count, because a page that reloads needs its scene again.
   const [loadCount, setLoadCount] = useState(0);
   const scene = useMapScene(compoundMap, markers, ownPosition, fenceStyle);
-  const handleTimeout = useEffectEvent(onError);
 
-  useEffect(() => {
-    if (loadCount > 0) return undefined;
-    const timer = setTimeout(() => handleTimeout(), LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [loadCount]);
+  useTimeout(loadCount === 0 ? LOAD_TIMEOUT_MS : null, onError);
 
   useEffect(() => {
     if (loadCount > 0)

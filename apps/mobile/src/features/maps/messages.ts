@@ -13,6 +13,7 @@ export const mapMessages = {
   openSettings: { zh: '去设置', en: 'Settings' },
   notNow: { zh: '暂不开启', en: 'Not now' },
   notDrawn: { zh: '物业还没有绘制小区地图', en: 'This compound has no map yet' },
+  draw: { zh: '去绘制', en: 'Draw it' },
   loadFailed: { zh: '地图加载失败', en: 'The map didn’t load' },
   listInstead: { zh: '正在处理的报警会列在下方。', en: 'Active alarms are listed below.' },
 } satisfies Messages;

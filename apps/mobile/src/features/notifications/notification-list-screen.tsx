@@ -45,7 +45,7 @@ function NotificationRow({ notification }: { notification: ReceivedNotification 
 
 function ReadAllButton(): ReactElement {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const markRead = useMarkNotificationsRead();
 
   return (
@@ -54,7 +54,7 @@ function ReadAllButton(): ReactElement {
       tone="plain"
       label={t('notifications.readAll')}
       isLoading={markRead.isPending}
-      onPress={() => markRead.mutate({}, { onError: showError })}
+      onPress={() => markRead.mutate({}, { onError: showErrorToast })}
     />
   );
 }

@@ -20,7 +20,7 @@ function PreferenceRow({
   isLocked,
 }: NotificationPreference): ReactElement {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const setEnabled = useSetEmailEnabled(category);
 
   return (
@@ -31,7 +31,7 @@ function PreferenceRow({
       isDisabled={isLocked || setEnabled.isPending}
       field={{
         value: setEnabled.isPending ? setEnabled.variables : isEmailEnabled,
-        onChange: (isEnabled) => setEnabled.mutate(isEnabled, { onError: showError }),
+        onChange: (isEnabled) => setEnabled.mutate(isEnabled, { onError: showErrorToast }),
       }}
     />
   );

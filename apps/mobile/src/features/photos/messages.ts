@@ -4,7 +4,7 @@ export const photoMessages = {
   add: { zh: '添加照片', en: 'Add photo' },
   numbered: { zh: '第 {{number}} 张照片', en: 'Photo {{number}}' },
   remove: { zh: '删除第 {{number}} 张照片', en: 'Remove photo {{number}}' },
-  retry: { zh: '重新上传第 {{number}} 张照片', en: 'Upload photo {{number}} again' },
+  retry: { zh: '重试：上传第 {{number}} 张照片', en: 'Retry uploading photo {{number}}' },
   progress: {
     zh: '正在上传，已完成 {{uploadedCount}} / {{photoCount}}',
     en: 'Uploading: {{uploadedCount}} of {{photoCount}} done',

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useServices } from '../../services/services';
 import { ErrorBanner } from '../../ui/banner';
 import { FieldFrame, type FieldFrameProps } from '../../ui/form/field-frame';
@@ -39,11 +38,6 @@ export function PhotoField({
   const uploadedCount = uploadStates.filter((state) => !state?.isPending && !state?.error).length;
   const limitHint = t(remainingCount > 0 ? 'photos.limit' : 'photos.limitReached', { maxCount });
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   function addPhotos(uris: string[]): void {
     const acceptedUris = uris.slice(0, remainingCount);
     for (const uri of uris.slice(remainingCount)) localFiles.deleteFile(uri);
@@ -65,7 +59,11 @@ export function PhotoField({
           />
         ))}
         {remainingCount > 0 && (
-          <Touchable aria-label={t('photos.add')} onPress={openSheet} style={styles.addButton}>
+          <Touchable
+            aria-label={t('photos.add')}
+            onPress={() => setIsSheetVisible(true)}
+            style={styles.addButton}
+          >
             <Icon name="camera-plus-outline" color="primary" size={28} />
             <Text
               variant="captionStrong"

@@ -55,7 +55,7 @@ export function AttendanceButton({
 }: AttendanceButtonProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const joinEvent = useJoinEvent(postId);
   const leaveEvent = useLeaveEvent(postId);
   const state = getAttendanceState(event);
@@ -63,7 +63,7 @@ export function AttendanceButton({
   function handleJoin(): void {
     joinEvent.mutate(undefined, {
       onSuccess: () => showToast({ title: t('posts.attendance.joinedToast') }),
-      onError: showError,
+      onError: showErrorToast,
     });
   }
 

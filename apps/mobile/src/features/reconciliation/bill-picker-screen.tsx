@@ -2,7 +2,6 @@ import type { AddressedBill } from '@homeward/contracts/bills';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { QueryList } from '../../ui/query-list';
 import { FixedContent, Screen } from '../../ui/screen';
 import { SearchBar, useDebouncedSearch } from '../../ui/search-bar';
@@ -18,11 +17,6 @@ export function BillPickerScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [selectedBill, setSelectedBill] = useState<AddressedBill | null>(null);
 
-  function selectBill(bill: AddressedBill): void {
-    Keyboard.dismiss();
-    setSelectedBill(bill);
-  }
-
   return (
     <Screen title={t('reconciliation.chooseBill')}>
       <FixedContent>
@@ -30,7 +24,9 @@ export function BillPickerScreen(): ReactElement {
       </FixedContent>
       <QueryList
         query={useCompoundBills({ filter: 'unpaid', search: useDebouncedSearch(searchText) })}
-        renderItem={(bill) => <AddressedBillRow bill={bill} onPress={() => selectBill(bill)} />}
+        renderItem={(bill) => (
+          <AddressedBillRow bill={bill} onPress={() => setSelectedBill(bill)} />
+        )}
         emptyState={
           <StateView
             icon="text-search"

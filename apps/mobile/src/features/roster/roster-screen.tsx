@@ -1,4 +1,4 @@
-import { formatBuildingName, formatUnitAddress } from '@homeward/contracts/compounds';
+import { formatUnitAddress } from '@homeward/contracts/compounds';
 import { formatFloorArea, type Residence, type RosterBuilding } from '@homeward/contracts/roster';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -8,12 +8,12 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-import { OptionPicker } from '../../ui/option-picker';
 import { QueryGate } from '../../ui/query-content';
 import { QueryList } from '../../ui/query-list';
 import { ButtonRow, FixedContent, Screen, ScrollContent } from '../../ui/screen';
 import { SearchBar, useDebouncedSearch } from '../../ui/search-bar';
 import { StateView } from '../../ui/state-view';
+import { BuildingFilter } from '../compounds/building-filter';
 import { useBuildings } from './building-queries';
 import { countResidences } from './residence-counts';
 import { useResidences } from './residence-queries';
@@ -74,16 +74,9 @@ function ResidenceListScreen({ buildings }: { buildings: RosterBuilding[] }): Re
   }
 
   const buildingFilter = (
-    <OptionPicker
-      title={t('roster.buildings.filter')}
-      options={[
-        { value: undefined, label: t('common.all') },
-        ...buildings.map(({ id, name }) => ({
-          value: id,
-          label: formatBuildingName(name, language),
-        })),
-      ]}
-      value={buildingId}
+    <BuildingFilter
+      buildings={buildings}
+      buildingId={buildingId}
       onChange={setSelectedBuildingId}
     />
   );

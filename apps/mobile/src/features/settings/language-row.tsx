@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../../services/services';
-import { RowGroup } from '../../ui/card';
-import { ListRow, RadioRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
+import { ListRow } from '../../ui/list-row';
+import { OptionSheet } from '../../ui/option-sheet';
 
 const LANGUAGE_OPTIONS = [null, 'zh', 'en'] as const;
 
@@ -11,11 +10,6 @@ export function LanguageRow(): ReactElement {
   const { t } = useTranslation();
   const [language, setLanguage] = usePreference('language');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function selectLanguage(option: typeof language): void {
-    setLanguage(option);
-    setIsSheetVisible(false);
-  }
 
   return (
     <>
@@ -26,22 +20,17 @@ export function LanguageRow(): ReactElement {
         value={t(`settings.languages.${language ?? 'system'}`)}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
+      <OptionSheet
         isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
         title={t('settings.language')}
-      >
-        <RowGroup>
-          {LANGUAGE_OPTIONS.map((option) => (
-            <RadioRow
-              key={option}
-              title={t(`settings.languages.${option ?? 'system'}`)}
-              isSelected={option === language}
-              onPress={() => selectLanguage(option)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+        options={LANGUAGE_OPTIONS.map((value) => ({
+          value,
+          label: t(`settings.languages.${value ?? 'system'}`),
+        }))}
+        value={language}
+        onChange={setLanguage}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

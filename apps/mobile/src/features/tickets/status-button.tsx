@@ -16,7 +16,7 @@ interface StatusButtonProps {
 /** Renders nothing when the ticket's status does not allow `action`. */
 export function StatusButton({ ticket, action, tone }: StatusButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const changeStatus = useChangeTicketStatus(ticket.id);
   const label = t(`tickets.actions.${action}`);
 
@@ -41,7 +41,7 @@ export function StatusButton({ ticket, action, tone }: StatusButtonProps): React
       tone={tone}
       label={label}
       isLoading={changeStatus.isPending}
-      onPress={() => changeStatus.mutate(action, { onError: showError })}
+      onPress={() => changeStatus.mutate(action, { onError: showErrorToast })}
     />
   );
 }

@@ -2,14 +2,13 @@ import type { TicketGroup, TicketQueueQuery } from '@homeward/contracts/tickets'
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../ui/button';
-import { RowGroup, SectionTitle } from '../../ui/card';
+import { SectionTitle } from '../../ui/card';
 import type { Field } from '../../ui/form/use-form';
 import { Column, Row } from '../../ui/layout';
-import { RadioRow } from '../../ui/list-row';
+import { OptionSheet } from '../../ui/option-sheet';
 import { QueryList } from '../../ui/query-list';
 import { FixedContent } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { Sheet } from '../../ui/sheet';
 import { StateView } from '../../ui/state-view';
 import { QueueRow } from './queue-row';
 import { useTicketQueue } from './staff-queries';
@@ -21,11 +20,6 @@ function GroupFilter({ value, onChange }: Field<TicketGroup | undefined>): React
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function selectGroup(group: TicketGroup | undefined): void {
-    onChange(group);
-    setIsSheetVisible(false);
-  }
-
   return (
     <>
       <IconButton
@@ -35,22 +29,17 @@ function GroupFilter({ value, onChange }: Field<TicketGroup | undefined>): React
         label={t('tickets.staff.groupFilter')}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
+      <OptionSheet
         isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
         title={t('tickets.staff.groupFilter')}
-      >
-        <RowGroup>
-          {GROUPS.map((group) => (
-            <RadioRow
-              key={group ?? 'all'}
-              title={group ? t(`tickets.${group}.title`) : t('common.all')}
-              isSelected={group === value}
-              onPress={() => selectGroup(group)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+        options={GROUPS.map((group) => ({
+          value: group,
+          label: group ? t(`tickets.${group}.title`) : t('common.all'),
+        }))}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

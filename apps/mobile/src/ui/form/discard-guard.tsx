@@ -1,7 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from '../confirmation';
 
 /** Intercepts the Back button, the swipe gesture and Android's back button. */
@@ -10,10 +9,7 @@ export function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElemen
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
-  usePreventRemove(isEnabled && !isDiscarding, (navigation) => {
-    Keyboard.dismiss();
-    setBlockedNavigation(navigation);
-  });
+  usePreventRemove(isEnabled && !isDiscarding, setBlockedNavigation);
 
   function discardChanges(): void {
     setIsDiscarding(true);

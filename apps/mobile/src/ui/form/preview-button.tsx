@@ -1,6 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Button } from '../button';
 import { Sheet } from '../sheet';
 
@@ -9,14 +8,9 @@ export function PreviewButton({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
 
-  function openPreview(): void {
-    Keyboard.dismiss();
-    setIsVisible(true);
-  }
-
   return (
     <>
-      <Button tone="primary" label={t('publishing.preview')} onPress={openPreview} />
+      <Button tone="primary" label={t('publishing.preview')} onPress={() => setIsVisible(true)} />
       <Sheet
         isVisible={isVisible}
         onClose={() => setIsVisible(false)}

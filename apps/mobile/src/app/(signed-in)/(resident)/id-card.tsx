@@ -1,1 +1,1 @@
-export { IdCardScreen as default } from '../../../features/cards/card-form-screens';
+export { IdCardScreen as default } from '../../../features/cards/id-card-screen';

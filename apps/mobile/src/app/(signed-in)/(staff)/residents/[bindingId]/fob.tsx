@@ -1,1 +1,1 @@
-export { FobEnrollmentScreen as default } from '../../../../../features/cards/card-form-screens';
+export { FobEnrollmentScreen as default } from '../../../../../features/residents/fob-enrollment-screen';

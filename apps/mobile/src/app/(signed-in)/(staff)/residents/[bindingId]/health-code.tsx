@@ -1,1 +1,1 @@
-export { HealthCodeFormScreen as default } from '../../../../../features/health-codes/health-code-form-screen';
+export { HealthCodeFormScreen as default } from '../../../../../features/residents/health-code-form-screen';

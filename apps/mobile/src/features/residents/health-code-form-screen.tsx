@@ -10,14 +10,16 @@ import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
 import { navigateBack } from '../../ui/screen-header';
 import { useToast } from '../../ui/toast';
-import { useSetHealthCode } from './queries';
+import { useSetHealthCode } from '../health-codes/queries';
+import { ResidentCard } from './resident-card';
 
 const DEFAULT_VALIDITY_DAYS = 14;
 
 export function HealthCodeFormScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const setHealthCode = useSetHealthCode(useLocalSearchParams<{ bindingId: string }>().bindingId);
+  const { bindingId } = useLocalSearchParams<{ bindingId: string }>();
+  const setHealthCode = useSetHealthCode(bindingId);
   const [endDate] = useState(() => toCalendarDate(addDays(Date.now(), DEFAULT_VALIDITY_DAYS)));
 
   const form = useForm({
@@ -32,6 +34,7 @@ export function HealthCodeFormScreen(): ReactElement {
 
   return (
     <FormScreen title={t('healthCodes.title')} form={form} submitLabel={t('common.save')}>
+      <ResidentCard bindingId={bindingId} />
       <SingleChoiceField
         field={form.fields.status}
         label={t('healthCodes.status')}

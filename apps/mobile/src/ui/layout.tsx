@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
-interface LayoutProps extends ViewProps {
+interface LayoutProps extends ComponentProps<typeof View> {
   gap?: number;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -16,6 +16,8 @@ export interface RowContentProps {
   /** A short current value, shown at the end. */
   value?: string;
   trailing?: ReactNode;
+  /** Turn it off when the width of `trailing` changes, so that it cannot jump to another line. */
+  shouldWrap?: boolean;
   /** Shown below the subtitle. */
   children?: ReactNode;
 }
@@ -28,6 +30,7 @@ function RowContent({
   leading,
   value,
   trailing,
+  shouldWrap = true,
   children,
 }: RowContentProps): ReactElement {
   const styles = useStyles();
@@ -35,7 +38,7 @@ function RowContent({
     <>
       {icon ? <IconBox name={icon} tone={tone} /> : leading}
       {/* The end wraps below the title when large text leaves it no room. */}
-      <Row fill wrap style={styles.body}>
+      <Row fill wrap={shouldWrap} style={styles.body}>
         <Column gap={2} style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
           {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}

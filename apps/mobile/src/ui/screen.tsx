@@ -1,18 +1,13 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import {
   createContext,
+  type ComponentProps,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
   use,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type ScrollViewProps,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from './layout';
 import { BackHeader } from './screen-header';
@@ -62,7 +57,7 @@ export function useContentPadding(): ViewStyle {
 }
 
 /** A screen's scrolling column of cards. */
-export function ScrollContent(scrollViewProps: ScrollViewProps): ReactElement {
+export function ScrollContent(scrollViewProps: ComponentProps<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

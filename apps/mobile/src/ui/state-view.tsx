@@ -50,18 +50,22 @@ export function StateView({
 }
 
 const useStyles = createStyles(({ colors, isLargeText }) => ({
-  spacious: { paddingTop: isLargeText ? 20 : 64, paddingBottom: 24, paddingHorizontal: 16 },
+  spacious: {
+    paddingTop: isLargeText ? 12 : 64,
+    paddingBottom: 24,
+    paddingHorizontal: isLargeText ? 0 : 16,
+  },
   compact: { paddingTop: 4, paddingBottom: 8, paddingHorizontal: 8 },
   halo: {
-    width: 132,
-    height: 132,
+    width: isLargeText ? 112 : 132,
+    aspectRatio: 1,
     borderRadius: RADII.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },
   tile: {
-    width: 80,
-    height: 80,
+    width: isLargeText ? 70 : 80,
+    aspectRatio: 1,
     borderRadius: 24,
     backgroundColor: colors.surface,
     alignItems: 'center',

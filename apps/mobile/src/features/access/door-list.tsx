@@ -27,6 +27,7 @@ function DoorRow({ door }: { door: GrantedDoor }): ReactElement {
       tone={door.online ? 'primary' : 'neutral'}
       title={door.name}
       subtitle={useDoorStatusText(door)}
+      shouldWrap={false}
       trailing={
         <Button
           isCompact

@@ -7,14 +7,17 @@ import type {
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
+import { BadgeList } from '../../ui/badge-list';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { RowGroup } from '../../ui/card';
+import { Card, RowGroup } from '../../ui/card';
 import { ConfirmedButton } from '../../ui/confirmation';
 import { DetailRow } from '../../ui/list-row';
 import { ButtonRow } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
+import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { BindingStatusBadge } from './binding-labels';
 
@@ -33,7 +36,7 @@ export function MemberAccessDetails({
   doorNames?: string[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatCalendarDate, formatList } = useFormat();
+  const { formatCalendarDate } = useFormat();
 
   function formatPermission(isAllowed: boolean): string {
     return isAllowed ? t('bindings.terms.allowed') : t('bindings.terms.notAllowed');
@@ -49,10 +52,10 @@ export function MemberAccessDetails({
         <DetailRow label={t('bindings.terms.endDate')} value={formatCalendarDate(member.endDate)} />
       )}
       {doorNames && (
-        <DetailRow
-          label={t('bindings.terms.doors')}
-          value={formatList(doorNames) || t('bindings.terms.noDoors')}
-        />
+        <Card style={styles.doors}>
+          <Text color="onSurfaceVariant">{t('bindings.terms.doors')}</Text>
+          <BadgeList names={doorNames} emptyLabel={t('bindings.terms.noDoors')} />
+        </Card>
       )}
       <DetailRow
         label={t('bindings.terms.canInviteVisitors')}
@@ -131,3 +134,5 @@ export function MemberStatusActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({ doors: { gap: 4 } });

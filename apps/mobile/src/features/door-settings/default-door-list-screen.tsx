@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { Badge, BadgeRow } from '../../ui/badge';
+import { BadgeList } from '../../ui/badge-list';
 import { Button } from '../../ui/button';
 import { RowGroup, Section } from '../../ui/card';
 import { Hint } from '../../ui/form/field-frame';
@@ -18,19 +18,16 @@ import { groupByBuilding } from './unit-groups';
 
 function UnitRow({ unit }: { unit: UnitDoors }): ReactElement {
   const { t } = useTranslation();
-  const { language, formatList } = useFormat();
-  const hasDoors = unit.doors.length > 0;
+  const { language } = useFormat();
   return (
     <ListRow
       title={formatUnitName(unit.unitName, language)}
-      subtitle={hasDoors ? formatList(unit.doors.map((door) => door.name)) : undefined}
       onPress={() => router.push(`/default-doors/${unit.id}`)}
     >
-      {!hasDoors && (
-        <BadgeRow>
-          <Badge tone="warning" label={t('defaultDoors.noDoors')} />
-        </BadgeRow>
-      )}
+      <BadgeList
+        names={unit.doors.map((door) => door.name)}
+        emptyLabel={t('defaultDoors.noDoors')}
+      />
     </ListRow>
   );
 }
@@ -44,7 +41,13 @@ function BuildingSections({ units }: { units: UnitDoors[] }): ReactElement {
         icon="office-building-outline"
         title={t('defaultDoors.noUnits.title')}
         message={t('defaultDoors.noUnits.message')}
-      />
+      >
+        <Button
+          icon="file-table-outline"
+          label={t('roster.import.title')}
+          onPress={() => router.push('/roster/import')}
+        />
+      </StateView>
     );
   }
   return (

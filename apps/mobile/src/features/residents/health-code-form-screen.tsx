@@ -38,7 +38,6 @@ export function HealthCodeFormScreen(): ReactElement {
       <SingleChoiceField
         field={form.fields.status}
         label={t('healthCodes.status')}
-        hint={t(`healthCodes.hints.${form.values.status}`)}
         options={healthCodeUpdateSchema.shape.status.options.map((value) => ({
           value,
           label: t(`healthCodes.statuses.${value}`),

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { DatePickerModal } from 'react-native-paper-dates';
 import { useFormat } from '../../i18n/use-format';
 
@@ -10,6 +11,7 @@ interface DayPickerProps {
 }
 
 export function DayPicker({ label, day, onSelect, onClose }: DayPickerProps): ReactElement {
+  const { t } = useTranslation();
   const { language } = useFormat();
 
   function handleConfirm({ date }: { date: Date | undefined }): void {
@@ -22,7 +24,10 @@ export function DayPicker({ label, day, onSelect, onClose }: DayPickerProps): Re
       visible
       mode="single"
       locale={language}
-      label={label}
+      emptyLabel={label}
+      // The library's floating label is not the input's accessible name, but a placeholder is.
+      withDateFormatInLabel={false}
+      placeholder={t('common.dateInputFormat')}
       date={day}
       startYear={2000}
       endYear={2099}

@@ -5,14 +5,16 @@ import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { useAppTheme } from '../theme';
 import { useAnnouncement } from '../use-announcement';
+import { useErrorRef } from './form-scroll-content';
 
 export function FieldError({ error }: { error: string | undefined }): ReactElement | null {
   const { sizes } = useAppTheme();
+  const errorRef = useErrorRef();
   useAnnouncement(error);
   if (!error) return null;
 
   return (
-    <Row accessible role="alert" gap={6} align="flex-start" style={styles.inset}>
+    <Row ref={errorRef} accessible role="alert" gap={6} align="flex-start" style={styles.inset}>
       <Icon name="alert-circle" color="error" size={sizes.icon - 4} />
       <Text variant="caption" color="error">
         {error}

@@ -2,10 +2,11 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../banner';
 import { Button } from '../button';
-import { ButtonRow, Screen, ScrollContent } from '../screen';
+import { ButtonRow, Screen } from '../screen';
 import type { Tone } from '../theme';
 import { DiscardGuard } from './discard-guard';
 import { FieldError } from './field-frame';
+import { FormScrollContent } from './form-scroll-content';
 import type { FormStatus } from './use-form';
 
 interface FormScreenProps {
@@ -43,7 +44,7 @@ export function FormScreen(props: PropsWithChildren<FormScreenProps>): ReactElem
 
   return (
     <Screen title={title} footer={footer}>
-      <ScrollContent>{children}</ScrollContent>
+      <FormScrollContent form={form}>{children}</FormScrollContent>
       <DiscardGuard isEnabled={form.isDirty && !form.isSubmitting} />
     </Screen>
   );

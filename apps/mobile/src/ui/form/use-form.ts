@@ -15,6 +15,7 @@ export interface Field<Value> {
 export interface FormStatus {
   isDirty: boolean;
   isSubmitting: boolean;
+  submitCount: number;
   /** True after an attempt to submit, while a field is invalid. */
   hasFieldErrors: boolean;
   /** The rejection of the last `onSubmit`. The values are kept. */
@@ -85,6 +86,7 @@ export function useForm<Values extends object, Output>(
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    submitCount: formik.submitCount,
     hasFieldErrors: formik.submitCount > 0 && !formik.isValid,
     submitError,
     submitForm() {

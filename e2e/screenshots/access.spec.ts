@@ -56,3 +56,16 @@ test('shared states', async ({ openPhone }) => {
   await phone.openPath('/residents/any');
   await phone.captureScreen('not-allowed', 'common.notAllowed');
 });
+
+test('next page', async ({ openPhone, backend }) => {
+  const owner = await backend.connectAs('owner');
+  const items = (await owner.get(`${owner.path}/open-events`)).body.items.slice(0, 2);
+  const phone = await openPhone('owner');
+  await phone.overrideApi('open-events', { items, nextCursor: items[1].id });
+  await phone.overrideApi(`cursor=${items[1].id}`, 'pending');
+  await phone.openPath('/open-history');
+  await phone.captureScreen('list-loading-more', items[0].doorName);
+  await phone.overrideApi(`cursor=${items[1].id}`, 'failing');
+  await phone.page.reload();
+  await phone.captureScreen('list-next-page-failed', 'common.loadMore');
+});

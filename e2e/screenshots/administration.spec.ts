@@ -1,5 +1,6 @@
 import { upsertUser } from '@homeward/server/features/accounts/repository';
 import { syncFaceTerminals } from '@homeward/server/features/face-terminals/sync-service';
+import { expect } from '@playwright/test';
 import { DEMO_ACCOUNTS } from '../../dev/seed/demo-accounts';
 import { insertCompound, insertStaff } from '../../dev/seed/records';
 import { getMapPage, locatePhone } from '../support/alarm-flows';
@@ -47,6 +48,9 @@ test('doors', async ({ openPhone, backend }) => {
   await phone.tapButton('common.save');
   await captureScrolled(phone, 'door-new-face-terminal', 'doorSettings.takeover.title');
   await captureScrolled(phone, 'door-new-units', 'doorSettings.grantToStaff');
+  await phone.tapButton('common.save');
+  await expect(phone.getText('validation.required')).toBeInViewport();
+  await phone.captureScreen('door-new-first-error');
 });
 
 test('an unreachable face terminal', async ({ openPhone, backend }) => {

@@ -41,6 +41,8 @@ test('residents', async ({ openPhone }) => {
   await phone.captureScreen('console-residents-empty', 'residents.empty.title');
   await phone.getControl('tab', 'console.sections.tools').click();
   await phone.captureScreen('console-tools', 'console.toolGroups.security');
+  await phone.getText('auditLog.title').scrollIntoViewIfNeeded();
+  await phone.captureScreen('console-tools-administration');
   await phone.tapButton('access.title');
   await phone.captureScreen('console-doors', '南门');
 });

@@ -51,22 +51,23 @@ export function StateView({
 
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   spacious: {
-    paddingTop: isLargeText ? 12 : 64,
+    paddingTop: isLargeText ? 4 : 64,
     paddingBottom: 24,
     paddingHorizontal: isLargeText ? 0 : 16,
   },
   compact: { paddingTop: 4, paddingBottom: 8, paddingHorizontal: 8 },
+  // Large text needs the room more than the picture does.
   halo: {
-    width: isLargeText ? 112 : 132,
+    width: isLargeText ? 96 : 132,
     aspectRatio: 1,
     borderRadius: RADII.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },
   tile: {
-    width: isLargeText ? 70 : 80,
+    width: isLargeText ? 62 : 80,
     aspectRatio: 1,
-    borderRadius: 24,
+    borderRadius: isLargeText ? 19 : 24,
     backgroundColor: colors.surface,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,5 @@
 import { formatMoney } from '@homeward/contracts/money';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLoadedItems } from '../../api/query-types';
@@ -14,7 +15,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { StateView } from '../../ui/state-view';
 import { useTabParameter } from '../../ui/use-tab-parameter';
 import { useBinding } from '../bindings/binding-selection';
-import { OwnBillRow } from './bill-rows';
+import { ItemBillRow } from './bill-rows';
 import { MonthlyChart } from './monthly-chart';
 import { useBillSummary, useOwnBills } from './queries';
 
@@ -57,7 +58,11 @@ function UnpaidBills({ header, onShowOtherTab }: TabProps): ReactElement {
           {bills.length > 0 ? (
             <RowGroup>
               {bills.map((bill) => (
-                <OwnBillRow key={bill.id} bill={bill} />
+                <ItemBillRow
+                  key={bill.id}
+                  bill={bill}
+                  onPress={() => router.push(`/bills/${bill.id}`)}
+                />
               ))}
               {billsQuery.hasNextPage && (
                 <Button

@@ -93,7 +93,11 @@ function BillRow({
   );
 }
 
-export function OwnBillRow({ bill }: { bill: Bill }): ReactElement {
+/** For a list of one residence's bills, which needs no address. */
+export function ItemBillRow({
+  bill,
+  onPress,
+}: Pick<BillRowProps, 'bill' | 'onPress'>): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
   return (
@@ -101,7 +105,7 @@ export function OwnBillRow({ bill }: { bill: Bill }): ReactElement {
       bill={bill}
       title={bill.item}
       subtitle={bill.period === null ? t('bills.order') : formatPeriod(bill.period, language)}
-      onPress={() => router.push(`/bills/${bill.id}`)}
+      onPress={onPress}
     />
   );
 }

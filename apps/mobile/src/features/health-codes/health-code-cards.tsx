@@ -53,14 +53,14 @@ export function OwnHealthCodeCard(): ReactElement | null {
     <RowGroup>
       <HealthCodeRow healthCode={healthCode} />
       <Card>
-        <Text variant="label" color={color} align="center">
-          {t(`healthCodes.hints.${healthCode.status}`)}
-        </Text>
         <RotatingQrCode
           kind={TOKEN_KINDS.healthCode}
           label={t('healthCodes.title')}
           color={color}
         />
+        <Text variant="label" color={color} align="center">
+          {t(`healthCodes.hints.${healthCode.status}`)}
+        </Text>
       </Card>
     </RowGroup>
   );

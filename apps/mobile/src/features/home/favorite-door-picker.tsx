@@ -8,7 +8,7 @@ import { RadioRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
-import { createStyles } from '../../ui/theme';
+import { createStyles, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { DOOR_ICONS } from '../doors/door-labels';
 import { useSetFavoriteDoor } from '../doors/queries';
@@ -21,6 +21,7 @@ interface FavoriteDoorPickerProps {
 /** The favorite door's name, which opens the list of doors to choose from. */
 export function FavoriteDoorPicker({ favoriteDoor, doors }: FavoriteDoorPickerProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useAppTheme();
   const styles = useStyles();
   const setFavoriteDoor = useSetFavoriteDoor();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -37,7 +38,7 @@ export function FavoriteDoorPicker({ favoriteDoor, doors }: FavoriteDoorPickerPr
         onPress={() => setIsSheetVisible(true)}
         style={styles.name}
       >
-        <Text variant="headline" color="onHero">
+        <Text variant={isLargeText ? 'title' : 'headline'} color="onHero">
           {favoriteDoor.name}
         </Text>
         <Icon name="chevron-down" color="onHeroVariant" />

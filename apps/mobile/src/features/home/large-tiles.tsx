@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { IconBox } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -9,10 +10,14 @@ import type { Tile } from '../../ui/tile-grid';
 import { Touchable } from '../../ui/touchable';
 import { useCallProperty } from '../bindings/binding-selection';
 
+/** Two rows of tiles fit above the tab bar of a small phone. */
+const TILE_HEIGHT_FRACTION = 0.18;
+
 /** The few actions of the large-text Home. The last one leads to all the others. */
 export function LargeTiles(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const minHeight = useWindowDimensions().height * TILE_HEIGHT_FRACTION;
   const tiles: (Omit<Tile, 'path'> & { onPress: () => void })[] = [
     { label: t('home.callProperty'), icon: 'phone', tone: 'primary', onPress: useCallProperty() },
     {
@@ -38,8 +43,8 @@ export function LargeTiles(): ReactElement {
   return (
     <Row wrap gap={CARD_GAP} align="stretch">
       {tiles.map(({ label, icon, tone, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={styles.tile}>
-          <IconBox name={icon} tone={tone} size={64} />
+        <Touchable key={label} onPress={onPress} style={[styles.tile, { minHeight }]}>
+          <IconBox name={icon} tone={tone} size={56} />
           <Text variant="headline" align="center" maxFontSizeMultiplier={1.1}>
             {label}
           </Text>
@@ -54,10 +59,11 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     flexBasis: '40%',
     paddingHorizontal: 8,
-    paddingVertical: 16,
+    paddingVertical: 10,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
     alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
+    gap: 2,
   },
 }));

@@ -26,7 +26,7 @@ export const notificationMessages = {
   },
   categories: {
     alarms: { zh: '紧急报警', en: 'Alarms' },
-    care: { zh: '特殊关怀', en: 'Special care' },
+    care: { zh: '特别关爱', en: 'Special care' },
     calls: { zh: '门口机来电', en: 'Gate calls' },
     access: { zh: '访客与门禁', en: 'Visitors and doors' },
     notices: { zh: '物业通知', en: 'Notices' },

@@ -1,9 +1,11 @@
+import { getNotificationCategory } from '@homeward/contracts/notifications';
 import { invalidateTopics } from '../../api/query-client';
 import { useServerEvents } from '../../api/use-realtime';
 import { useFormat } from '../../i18n/use-format';
 import { useServices } from '../../services/services';
 import { isAppActive } from '../../services/use-is-app-active';
 import { useToast } from '../../ui/toast';
+import { CATEGORY_APPEARANCES } from './category-appearances';
 import { useOpenNotification } from './use-open-notification';
 
 /** Shows and acknowledges notifications. The server emails those that no app acknowledges. */
@@ -23,7 +25,7 @@ export function useNotificationToasts(): void {
 
     const { title, body } = notification.text[language];
     showToast({
-      icon: 'bell-outline',
+      ...CATEGORY_APPEARANCES[getNotificationCategory(notification.type) ?? 'other'],
       title,
       message: body,
       onPress: () => openNotification(notification),

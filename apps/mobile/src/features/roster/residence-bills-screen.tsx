@@ -5,7 +5,7 @@ import { Button } from '../../ui/button';
 import { QueryList } from '../../ui/query-list';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
-import { AddressedBillRow } from '../bills/bill-rows';
+import { ItemBillRow } from '../bills/bill-rows';
 import { useCompoundBills } from '../bills/queries';
 
 export function ResidenceBillsScreen(): ReactElement {
@@ -16,7 +16,7 @@ export function ResidenceBillsScreen(): ReactElement {
       <QueryList
         query={useCompoundBills({ filter: 'all', residenceId })}
         renderItem={(bill) => (
-          <AddressedBillRow bill={bill} onPress={() => router.push(`/staff-bills/${bill.id}`)} />
+          <ItemBillRow bill={bill} onPress={() => router.push(`/staff-bills/${bill.id}`)} />
         )}
         emptyState={
           <StateView

@@ -21,7 +21,7 @@ export const staffMessages = {
       en: 'Alarms, scanning, calls, cameras, block and allow lists',
     },
     customerService: {
-      zh: '入住审核、工单、通知、特殊关怀',
+      zh: '入住审核、工单、通知、特别关爱',
       en: 'Approvals, tickets, notices, special care',
     },
     finance: { zh: '账单、收款、对账', en: 'Bills, payments, bank statements' },

@@ -138,7 +138,7 @@ export const ticketMessages = {
     },
     groupFilter: { zh: '按类型筛选', en: 'Filter by type' },
     age: { zh: '已等 {{duration}}', en: 'Waiting {{duration}}' },
-    specialCare: { zh: '特殊关怀', en: 'Special care' },
+    specialCare: { zh: '特别关爱', en: 'Special care' },
     anonymousHint: {
       zh: '住户选择了匿名，仍会收到您的回复。',
       en: 'The resident chose to stay anonymous, and still gets your replies.',

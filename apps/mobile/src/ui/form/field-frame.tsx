@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../icon';
 import { Column, Row } from '../layout';
@@ -41,13 +41,17 @@ export function FieldFrame({
   label,
   hint,
   error,
+  counter,
   children,
-}: PropsWithChildren<FieldFrameProps & { error?: string }>): ReactElement {
+}: PropsWithChildren<FieldFrameProps & { error?: string; counter?: ReactNode }>): ReactElement {
   return (
     <Column gap={8}>
-      <Text variant="captionStrong" color="onSurfaceVariant" style={[styles.inset, styles.label]}>
-        {label}
-      </Text>
+      <Row gap={8} justify="space-between" style={[styles.inset, styles.label]}>
+        <Text variant="captionStrong" color="onSurfaceVariant">
+          {label}
+        </Text>
+        {counter}
+      </Row>
       {children}
       <FieldError error={error} />
       {hint !== undefined && !error && <Hint text={hint} />}

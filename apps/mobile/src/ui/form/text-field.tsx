@@ -19,8 +19,18 @@ export function TextField({
   ...boxProps
 }: TextFieldProps): ReactElement {
   const codePointCount = countCodePoints(field.value.trim());
+  const counter = maxCodePointCount !== undefined && (
+    <Text
+      variant="caption"
+      isTabular
+      color={codePointCount > maxCodePointCount ? 'error' : undefined}
+    >
+      {`${codePointCount} / ${maxCodePointCount}`}
+    </Text>
+  );
+
   return (
-    <FieldFrame label={label} hint={hint} error={field.error}>
+    <FieldFrame label={label} hint={hint} error={field.error} counter={counter}>
       <TextBox
         aria-label={label}
         value={field.value}
@@ -28,16 +38,6 @@ export function TextField({
         hasError={Boolean(field.error)}
         {...boxProps}
       />
-      {maxCodePointCount !== undefined && (
-        <Text
-          variant="caption"
-          align="right"
-          isTabular
-          color={codePointCount > maxCodePointCount ? 'error' : undefined}
-        >
-          {`${codePointCount} / ${maxCodePointCount}`}
-        </Text>
-      )}
     </FieldFrame>
   );
 }

@@ -1,8 +1,8 @@
 import { EMPTY_PAGE, test } from '../support/fixtures';
 import { pickLibraryPhotos } from '../support/photos';
 
-test('repairs', async ({ openPhone }) => {
-  const phone = await openPhone('owner');
+test('repairs', async ({ openPhone, isLargeText }) => {
+  const phone = await openPhone('owner', { path: isLargeText ? '/more' : '/' });
   await phone.getText('厨房水槽').scrollIntoViewIfNeeded();
   await phone.captureScreen('home-summary');
   await phone.openPath('/repairs');

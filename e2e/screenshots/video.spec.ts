@@ -38,9 +38,12 @@ test('calls', async ({ openPhone, backend, page }) => {
 
 test('cameras', async ({ openPhone }) => {
   const phone = await openPhone('admin', { path: '/console?section=cameras' });
-  await phone.waitForText('cameras.noSignal');
+  await phone.waitForText('cameras.live');
   await expectDecodedFrames(phone.page);
   await phone.captureScreen('camera-wall');
+  await phone.getControl('button', '会所').scrollIntoViewIfNeeded();
+  await phone.captureScreen('camera-wall-no-signal', 'cameras.noSignal');
+  await phone.page.reload();
   await phone.tapButton('南门');
   await phone.tapButton('cameras.rotate');
   await phone.captureScreen('camera-full-screen', 'cameras.live');

@@ -1,3 +1,4 @@
+import type { Bill } from '@homeward/contracts/bills';
 import { formatMoney } from '@homeward/contracts/money';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -38,6 +39,10 @@ function TotalDueCard(): ReactElement | null {
   );
 }
 
+function OwnBillRow({ bill }: { bill: Bill }): ReactElement {
+  return <ItemBillRow bill={bill} onPress={() => router.push(`/bills/${bill.id}`)} />;
+}
+
 interface TabProps {
   header: ReactNode;
   onShowOtherTab: () => void;
@@ -58,11 +63,7 @@ function UnpaidBills({ header, onShowOtherTab }: TabProps): ReactElement {
           {bills.length > 0 ? (
             <RowGroup>
               {bills.map((bill) => (
-                <ItemBillRow
-                  key={bill.id}
-                  bill={bill}
-                  onPress={() => router.push(`/bills/${bill.id}`)}
-                />
+                <OwnBillRow key={bill.id} bill={bill} />
               ))}
               {billsQuery.hasNextPage && (
                 <Button

@@ -46,7 +46,7 @@ export const commonMessages = {
   },
   permissions: {
     continue: { zh: '继续', en: 'Continue' },
-    openSettings: { zh: '去系统设置开启', en: 'Open Settings' },
+    openSettings: { zh: '去设置', en: 'Open Settings' },
     camera: {
       undetermined: { zh: '需要使用相机', en: 'Allow the camera' },
       denied: { zh: '相机权限未开启', en: 'The camera is turned off' },

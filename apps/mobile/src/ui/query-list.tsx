@@ -32,10 +32,11 @@ interface QueryListProps<Item> {
   skeleton?: ReactNode;
 }
 
+/** The button covers a failed page, and an `onEndReached` that a running refetch ignored. */
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) return <Spinner />;
-  if (!query.isFetchNextPageError) return null;
+  if (!query.hasNextPage) return null;
   return (
     <Button tone="plain" label={t('common.loadMore')} onPress={() => void query.fetchNextPage()} />
   );

@@ -144,5 +144,5 @@ it('refuses a block-list entry with only a name', async () => {
 
   await tapControl('Block a person');
 
-  expect(await screen.findByText(/^Enter a phone number or a card/)).toBeOnTheScreen();
+  expect(await screen.findByRole('alert', { name: /Give a phone number/ })).toBeOnTheScreen();
 });

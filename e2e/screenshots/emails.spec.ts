@@ -7,7 +7,8 @@ import { requestSignInCode } from '../support/flows';
 import { saveScreenshot } from '../support/screenshots';
 
 const READER_HTML = `<!doctype html><html lang="en"><title>Email</title>
-<body style="margin: 20px; font: 16px/1.5 Inter, 'Noto Sans CJK SC'; overflow-wrap: anywhere">
+<meta name="color-scheme" content="light dark">
+<body style="margin: 20px; background: Canvas; font: 16px/1.5 Inter, 'Noto Sans CJK SC'; overflow-wrap: anywhere">
 <h1 style="font-size: 20px"></h1><p style="white-space: pre-wrap"></p>`;
 
 /** Emails are plain text, so the page adds only line wrapping. */

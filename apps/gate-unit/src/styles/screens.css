@@ -71,6 +71,13 @@
   font-size: 2.2rem;
 }
 
+/* A banner leaves the stacked buttons no height for their icons. */
+@media (orientation: landscape) {
+  .banner + .start nav .icon {
+    display: none;
+  }
+}
+
 @media (orientation: portrait) {
   .start {
     flex-direction: column;

@@ -5,7 +5,7 @@ it('dismisses the keyboard when a sheet opens', async () => {
   await createPhone().launchApp('/me');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  await tapControl(/^Language/);
+  await tapControl(/Language/);
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

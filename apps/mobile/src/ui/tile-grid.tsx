@@ -63,7 +63,13 @@ export function TileGrid({
 
 const useStyles = createStyles(({ colors }) => ({
   grid: { margin: -8 },
-  tile: { paddingVertical: 8, borderRadius: RADII.field, alignItems: 'center', gap: 6 },
+  tile: {
+    paddingHorizontal: 3,
+    paddingVertical: 8,
+    borderRadius: RADII.field,
+    alignItems: 'center',
+    gap: 6,
+  },
   badge: {
     position: 'absolute',
     top: 1,

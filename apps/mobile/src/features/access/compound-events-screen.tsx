@@ -134,7 +134,6 @@ export function CompoundEventsScreen(): ReactElement {
       />
       {isPickerVisible && (
         <DayPicker
-          label={t('access.log.date')}
           day={filter.untilDate ? parseISO(filter.untilDate) : undefined}
           onSelect={(day) => updateFilter({ untilDate: toCalendarDate(day) })}
           onClose={() => setIsPickerVisible(false)}

@@ -40,12 +40,7 @@ function DateFilter({ filter, onChange }: AuditFiltersProps): ReactElement {
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
-        <DayPicker
-          label={t('auditLog.date')}
-          day={day}
-          onSelect={selectDay}
-          onClose={() => setIsPicking(false)}
-        />
+        <DayPicker day={day} onSelect={selectDay} onClose={() => setIsPicking(false)} />
       )}
     </>
   );

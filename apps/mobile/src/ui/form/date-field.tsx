@@ -35,7 +35,6 @@ export function DateField({
       {children}
       {isPickerVisible && (
         <DayPicker
-          label={frameProps.label}
           day={field.value ? parseISO(field.value) : undefined}
           onSelect={(day) => field.onChange(toCalendarDate(day))}
           onClose={() => setIsPickerVisible(false)}

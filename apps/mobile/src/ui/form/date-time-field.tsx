@@ -59,7 +59,6 @@ export function DateTimeField({
       {children}
       {visiblePicker === 'day' && (
         <DayPicker
-          label={frameProps.label}
           day={time}
           onSelect={(day) => selectTime(day, clockTime)}
           onClose={() => setVisiblePicker(null)}

@@ -4,13 +4,12 @@ import { DatePickerModal } from 'react-native-paper-dates';
 import { useFormat } from '../../i18n/use-format';
 
 interface DayPickerProps {
-  label: string;
   day: Date | undefined;
   onSelect: (day: Date) => void;
   onClose: () => void;
 }
 
-export function DayPicker({ label, day, onSelect, onClose }: DayPickerProps): ReactElement {
+export function DayPicker({ day, onSelect, onClose }: DayPickerProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
 
@@ -24,7 +23,6 @@ export function DayPicker({ label, day, onSelect, onClose }: DayPickerProps): Re
       visible
       mode="single"
       locale={language}
-      emptyLabel={label}
       // The library's floating label is not the input's accessible name, but a placeholder is.
       withDateFormatInLabel={false}
       placeholder={t('common.dateInputFormat')}

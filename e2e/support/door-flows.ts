@@ -1,6 +1,9 @@
 import { LOOPBACK_HOST } from '../../dev/simulators/listen';
 
-/** Tests and adds a gate for every unit. `phone` is an admin's, and a relay listens on `port`. */
+/**
+ * Tests and adds a gate for every unit, then returns to the Console. `phone` is an admin's, and a
+ * relay listens on `port`.
+ */
 export async function addRelayDoor(phone, { name, port }: { name: string; port: number }) {
   await phone.openPath('/door-settings');
   await phone.tapButton('doorSettings.add');
@@ -12,4 +15,5 @@ export async function addRelayDoor(phone, { name, port }: { name: string; port: 
   await phone.getControl('checkbox', 'defaultDoors.allUnits').click();
   await phone.tapButton('common.save');
   await phone.waitForText('doorSettings.added', { name });
+  await phone.openPath('/console');
 }

@@ -39,6 +39,14 @@ function isAppWarning(message: ConsoleMessage) {
   );
 }
 
+/**
+ * react-native-web calls `onLayout` from a timer, so FlashList can receive the layout of a row that
+ * it has just removed. The same error during a render is logged, and still fails the test.
+ */
+function isStaleLayoutError(error: Error) {
+  return error.message === 'index out of bounds, not enough layouts';
+}
+
 export const test = baseTest.extend<Fixtures>({
   isLargeText: [false, { option: true }],
   serverVariables: {},
@@ -75,7 +83,9 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
 
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
+      page.on('pageerror', (error) => {
+        if (!isStaleLayoutError(error)) pageErrors.push(error);
+      });
       page.on('console', (message) => {
         if (isAppWarning(message)) pageErrors.push(message.text());
       });

@@ -2,6 +2,7 @@ import { noFeatureCycleRule } from './no-feature-cycle.js';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const ENTRY_POINTS = [
+  'apps/gate-unit/src/main.ts',
   'apps/mobile/index.ts',
   'apps/server/src/cli.ts',
   'apps/server/src/production-dependencies.ts',

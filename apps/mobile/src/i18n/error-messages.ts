@@ -139,6 +139,10 @@ export const errorMessages: Record<ClientErrorCode, Localized> = {
     en: 'The video service isn’t answering. Try again in a moment.',
   },
   alarmAlreadyAccepted: { zh: '同事已先一步接警。', en: 'A colleague accepted this alarm first.' },
+  alarmStillOpen: {
+    zh: '您的报警还在处理中，请等物业处理完再注销账号。',
+    en: 'Staff are still handling your alarm. You can delete your account once they close it.',
+  },
   alarmClosed: { zh: '这起报警已经结束。', en: 'This alarm has already been closed.' },
   careConsentRequired: { zh: '请先同意开通特别关爱。', en: 'Turn on special care first.' },
   welfareCheckClosed: {

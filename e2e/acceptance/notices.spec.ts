@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { resolveAppLink } from '../../test/server/emails';
 import { DEMO_ACCOUNTS } from '../../dev/seed/demo-accounts';
 import { waitUntil } from '../../test/wait-until';
 import { test } from '../support/fixtures';
@@ -26,6 +27,6 @@ test('a notice reaches an open app live, and a closed one through an emailed lin
       ),
     EMAIL_TIMEOUT_MS,
   );
-  const tenant = await openPhone('tenant', { path: email.text.match(/homeward:\/(\S+)/)[1] });
+  const tenant = await openPhone('tenant', { path: await resolveAppLink(backend.apiUrl, email) });
   await expect(tenant.getControl('heading', 'Garage cleaning')).toBeVisible();
 });

@@ -26,7 +26,11 @@ async function sendNotificationEmail(
   const settings = await getEmailSettings(context.database, delivery.userId);
   if (!shouldSendEmail(settings, content.type)) return;
 
-  const message = buildNotificationEmail({ ...content, id: delivery.notificationId }, language);
+  const message = buildNotificationEmail(
+    { ...content, id: delivery.notificationId },
+    language,
+    context.config.publicUrl,
+  );
   const to = email ?? getCarrierAddress(phoneNumber, context.config.smsGatewayDomain);
   const result = to && (await context.emailSender.sendEmail({ to, ...message }));
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deliverEmailsTo } from '@homeward/test/server/emails';
+import { deliverEmailsTo, resolveAppLink } from '@homeward/test/server/emails';
 import { createCompound, createStaff, createUser } from '@homeward/test/server/factories';
 import { startTestServer } from '@homeward/test/server/test-server';
 import { insertMutedCategory } from './preference-repository';
@@ -55,7 +55,7 @@ describe('the list', () => {
 describe('an emailed link', () => {
   async function receiveLinkPath() {
     const [email] = await deliverEmailsTo(server, user);
-    return email.text.match(/homeward:\/(\S+)/)[1];
+    return resolveAppLink(server.url, email);
   }
 
   it('leads to the compound, audience and subject', async () => {

@@ -8,8 +8,13 @@ import { LOOPBACK_HOST } from './simulators/listen';
 const HEALTH_POLL_INTERVAL_MS = 100;
 const ENTRY_PATH = fileURLToPath(new URL('../apps/server/src/main.ts', import.meta.url));
 
-/** Those of `npm start`. The smaller semi-space lowers the server's memory. */
-export const PRODUCTION_NODE_OPTIONS = ['--max-semi-space-size=8', '--import', 'tsx'];
+/** Those of `npm start`. The first two make V8 collect garbage sooner, which lowers the peak RSS. */
+export const PRODUCTION_NODE_OPTIONS = [
+  '--max-semi-space-size=8',
+  '--heap-growing-percent=30',
+  '--import',
+  'tsx',
+];
 
 export interface ProductionProcess {
   url: string;

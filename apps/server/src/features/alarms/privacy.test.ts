@@ -129,6 +129,18 @@ describe('a household member', () => {
 
     expect((await tenant.get(`/alarms/${id}`)).status).toBe(404);
   });
+
+  it("cannot read the alarm after the sender's account is deleted", async () => {
+    const guard = await createStaff(compound, 'guard');
+    await selectContact(sender, tenant);
+    const { id } = await raiseAlarm(sender);
+    await guard.post(`${compound.path}/alarms/${id}/accept`);
+    await guard.post(`${compound.path}/alarms/${id}/close`, { outcome: 'resolved' });
+
+    await sender.delete('/account');
+
+    expect((await tenant.get(`/alarms/${id}`)).status).toBe(404);
+  });
 });
 
 describe("deleting the sender's account", () => {

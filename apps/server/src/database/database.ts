@@ -1,7 +1,8 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import { camelCaseRowPlugin, SnakeCaseDialect } from './identifier-case';
 import { prepareStatements } from './prepared-statements';
 import type { DB } from './schema.generated';
 
@@ -46,7 +47,7 @@ export function createDatabase(
     logger,
   );
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: prepareStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: prepareStatements(pool) }),
+    plugins: [camelCaseRowPlugin],
   });
 }

@@ -1,11 +1,14 @@
-import { type Language, languageSchema } from '@homeward/contracts/common';
+import { readFileSync } from 'node:fs';
+import { tz } from '@date-fns/tz';
+import { type Language, languageSchema, type Localized } from '@homeward/contracts/common';
+import { format } from 'date-fns';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { html, raw } from 'hono/html';
-import { readFileSync } from 'node:fs';
 import { renderSVG } from 'uqr';
 import { z } from 'zod';
 
 const STYLE_SHEET = readFileSync(new URL('./page.css', import.meta.url), 'utf8');
+const TIME_PATTERNS: Localized = { zh: 'yyyy年M月d日 HH:mm', en: 'MMM d, yyyy HH:mm' };
 
 /** Markup from the `html` template tag, which escapes every interpolated string. */
 export type Html = ReturnType<typeof html>;
@@ -18,6 +21,10 @@ export function getPageLanguage(
 ): Language {
   const isChinese = /^(zh|\*|$)/i.test(request.headers['accept-language'] ?? '');
   return request.query.language ?? (isChinese ? 'zh' : 'en');
+}
+
+export function formatPageTime(time: Date, timeZone: string, language: Language): string {
+  return format(time, TIME_PATTERNS[language], { in: tz(timeZone) });
 }
 
 export function renderQrCode(text: string, label: string): Html {

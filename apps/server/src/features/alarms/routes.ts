@@ -37,13 +37,13 @@ export function registerAlarmRoutes(api: Api, context: ServerContext): void {
       schema: {
         params: bindingParamsSchema,
         body: alarmRequestSchema,
-        response: { 201: alarmSchema },
+        response: { 200: alarmSchema },
       },
     },
-    async (request, reply) => {
+    async (request) => {
       const sender = getActor(request);
       const { id } = await raiseAlarm(context, sender, request.body);
-      return reply.status(201).send(await getAlarm(context, sender.userId, id));
+      return getAlarm(context, sender.userId, id);
     },
   );
 

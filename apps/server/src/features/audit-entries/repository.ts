@@ -11,7 +11,7 @@ import type { z } from 'zod';
 import type { Database } from '../../database/database';
 import { fetchPage } from '../../database/pagination';
 import { BINDING_ADDRESS, BINDING_HOUSEHOLD_NAME } from '../bindings/columns';
-import { selectResidenceAddress } from '../compounds/columns';
+import { selectResidenceAddress, selectTimeZone } from '../compounds/columns';
 
 // An entry stores no names, so they are looked up. IDs are unique across tables.
 const BILL_ID = sql`coalesce((details ->> 'billId')::uuid, subject_id)`;
@@ -41,7 +41,7 @@ const SUBJECT_BUILDING_NAME = sql<string | null>`(
 const SUBJECT_UNIT_NAME = sql<string | null>`(select name from units where id = subject_id)`;
 
 function isOnDate(compoundId: string, date: string): RawBuilder<boolean> {
-  const timeZone = sql`(select time_zone from compounds where id = ${compoundId})`;
+  const timeZone = selectTimeZone(compoundId);
   return sql`occurred_at >= ${date}::date::timestamp at time zone ${timeZone}
     and occurred_at < (${date}::date + 1)::timestamp at time zone ${timeZone}`;
 }

@@ -3,7 +3,7 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/schema.generated';
-import { selectResidenceAddress } from '../compounds/columns';
+import { selectResidenceAddress, selectTimeZone } from '../compounds/columns';
 
 // Expressions for any query that has the table `bills` in scope.
 
@@ -21,16 +21,12 @@ export function sumAmounts(column: string, condition = sql<boolean>`true`): RawB
   return sql`coalesce(sum(${sql.ref(column)}) filter (where ${condition}), 0)::float8`;
 }
 
-export function getTimeZone(compoundId: string): RawBuilder<string> {
-  return sql`(select time_zone from compounds where id = ${compoundId})`;
-}
-
-export function getLocalDate(compoundId: string, time: Date): RawBuilder<string> {
-  return sql`(select (${time}::timestamptz at time zone ${getTimeZone(compoundId)})::date)`;
+export function selectLocalDate(compoundId: string, time: Date): RawBuilder<string> {
+  return sql`(select (${time}::timestamptz at time zone ${selectTimeZone(compoundId)})::date)`;
 }
 
 export function isBillOverdue(compoundId: string, now: Date): RawBuilder<boolean> {
-  return sql`(${IS_BILL_OPEN} and bills.due_date < ${getLocalDate(compoundId, now)})`;
+  return sql`(${IS_BILL_OPEN} and bills.due_date < ${selectLocalDate(compoundId, now)})`;
 }
 
 export function isBillInBuilding(buildingId: string): RawBuilder<boolean> {
@@ -58,7 +54,7 @@ export function selectBills(
       'bills.status',
       'bills.closedAt',
       sql<number>`case when ${IS_BILL_OPEN}
-        then greatest(0, ${getLocalDate(compoundId, now)} - bills.due_date) else 0
+        then greatest(0, ${selectLocalDate(compoundId, now)} - bills.due_date) else 0
       end`.as('overdueDayCount'),
     ])
     .where('bills.compoundId', '=', compoundId);

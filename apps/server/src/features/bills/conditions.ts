@@ -4,12 +4,13 @@ import { type RawBuilder, sql } from 'kysely';
 import { findTransferReferences } from '../../crypto/transfer-references';
 import { toContainsPattern } from '../../database/expressions';
 import type { Actor } from '../../http/authorization';
+import { selectResidenceId } from '../compounds/columns';
 import { IS_BILL_OPEN, isBillOverdue } from './columns';
 
 type Condition = RawBuilder<boolean>;
 
 /** Payments from before a resident's approval belong to the previous household. */
-function getApprovalTime({ bindingId }: Actor): RawBuilder<Date> {
+function selectApprovalTime({ bindingId }: Actor): RawBuilder<Date> {
   return sql`(select coalesce(reviewed_at, created_at) from bindings where id = ${bindingId})`;
 }
 
@@ -20,7 +21,7 @@ export function isBillVisible(viewer: Actor): Condition {
   if (!viewer.canPay) return isOwnOrder;
   return sql`(${isOwnOrder} or (
     bills.residence_id = ${viewer.residenceId}
-    and (${IS_BILL_OPEN} or bills.closed_at >= ${getApprovalTime(viewer)})
+    and (${IS_BILL_OPEN} or bills.closed_at >= ${selectApprovalTime(viewer)})
   ))`;
 }
 
@@ -28,7 +29,7 @@ export function isBillVisible(viewer: Actor): Condition {
 export function isReceiptVisible(viewer: Actor): Condition {
   return viewer.role === 'staff'
     ? sql`true`
-    : sql`receipts.created_at >= ${getApprovalTime(viewer)}`;
+    : sql`receipts.created_at >= ${selectApprovalTime(viewer)}`;
 }
 
 export function matchesFilter(filter: BillFilter, compoundId: string, now: Date): Condition {
@@ -51,13 +52,8 @@ export function hasPaymentRef(paymentRefs: string[]): Condition {
   return sql`bills.id in (select bill_id from payments where payment_ref = any(${paymentRefs}))`;
 }
 
-export function hasAddress({ buildingName, unitName, roomNumber }: Address): Condition {
-  return sql`bills.residence_id in (
-    select residences.id from buildings
-    join units on units.building_id = buildings.id
-    join residences on residences.unit_id = units.id
-    where buildings.name = ${buildingName} and units.name = ${unitName} and room_number = ${roomNumber}
-  )`;
+export function hasAddress(compoundId: string, address: Address): Condition {
+  return sql`bills.residence_id = ${selectResidenceId(compoundId, address)}`;
 }
 
 export function matchesSearch(search: string, compoundId: string): Condition {
@@ -65,7 +61,7 @@ export function matchesSearch(search: string, compoundId: string): Condition {
   if (paymentRefs.length > 0) return hasPaymentRef(paymentRefs);
 
   const address = parseAddress(search);
-  if (address) return hasAddress(address);
+  if (address) return hasAddress(compoundId, address);
 
   return sql`(bills.item ilike ${toContainsPattern(search)} or bills.residence_id in (
     select id from residences

@@ -5,13 +5,8 @@ import type { z } from 'zod';
 import type { Database } from '../../database/database';
 import type { DB, Refunds } from '../../database/schema.generated';
 import type { Actor } from '../../http/authorization';
-import {
-  type AddressedBillRow,
-  BILL_ADDRESS,
-  getLocalDate,
-  getTimeZone,
-  sumAmounts,
-} from './columns';
+import { selectTimeZone } from '../compounds/columns';
+import { type AddressedBillRow, BILL_ADDRESS, selectLocalDate, sumAmounts } from './columns';
 import { isBillVisible, isReceiptVisible } from './conditions';
 
 export type ReceiptRow = Omit<z.output<typeof receiptSchema>, 'url'> &
@@ -82,11 +77,11 @@ export async function listMonthlyTotals(
     select to_char(month_start, 'YYYY-MM') as month, (
       select ${sumAmounts('amountMinor')} from receipts
       where ${isViewersBill} and ${isReceiptVisible(viewer)}
-        and created_at >= month_start at time zone ${getTimeZone(compoundId)}
-        and created_at < (month_start + interval '1 month') at time zone ${getTimeZone(compoundId)}
+        and created_at >= month_start at time zone ${selectTimeZone(compoundId)}
+        and created_at < (month_start + interval '1 month') at time zone ${selectTimeZone(compoundId)}
         and not exists (select from refunds where receipt_id = receipts.id)
     ) as total_minor
-    from date_trunc('month', ${getLocalDate(compoundId, now)}::timestamp) as current_month,
+    from date_trunc('month', ${selectLocalDate(compoundId, now)}::timestamp) as current_month,
       generate_series(current_month - interval '5 months', current_month, '1 month') as month_start
     order by month_start
   `.execute(database);

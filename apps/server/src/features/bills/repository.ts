@@ -1,10 +1,11 @@
 import type { BillStatus } from '@homeward/contracts/bills';
 import { type Selectable, sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Database } from '../../database/database';
 import { anyId } from '../../database/expressions';
 import type { Bills } from '../../database/schema.generated';
 import type { Actor } from '../../http/authorization';
-import { getLocalDate, IS_BILL_OPEN } from './columns';
+import { selectLocalDate, IS_BILL_OPEN } from './columns';
 import { isBillVisible } from './conditions';
 
 const LOCKED_COLUMNS = ['id', 'compoundId', 'batchId', 'status', 'paidMinor', 'dueMinor'] as const;
@@ -15,10 +16,8 @@ export type LockedBill = Pick<Selectable<Bills>, (typeof LOCKED_COLUMNS)[number]
  * Serializes a compound's transactions that move money or change several bills, until the
  * transaction ends. Take it before any bill's lock.
  */
-export async function lockLedger(database: Database, compoundId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('ledger'), hashtext(${compoundId}))`.execute(
-    database,
-  );
+export function lockLedger(database: Database, compoundId: string): Promise<void> {
+  return acquireAdvisoryLock(database, `ledger:${compoundId}`);
 }
 
 /** Every change to a bill or to its payments holds this lock. */
@@ -58,7 +57,7 @@ export async function insertOrderBill(
 ): Promise<string> {
   const { id } = await database
     .insertInto('bills')
-    .values({ ...bill, dueDate: getLocalDate(bill.compoundId, dueAt) })
+    .values({ ...bill, dueDate: selectLocalDate(bill.compoundId, dueAt) })
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;

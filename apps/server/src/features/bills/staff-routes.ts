@@ -14,7 +14,7 @@ import { compoundParamsSchema } from '@homeward/contracts/compounds';
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { CREATED_RECORD_RESPONSE } from '../submissions/service';
+import { CREATED_RECORD_RESPONSE } from '../../http/responses';
 import { sendReminders } from './announcements';
 import { issueBatch, planBatch } from './issue-service';
 import { listCompoundBills } from './read-repository';

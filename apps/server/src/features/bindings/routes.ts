@@ -8,7 +8,7 @@ import type { ServerContext } from '../../context';
 import { toSinglePage } from '../../database/pagination';
 import { getActor, getSession } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { submitApplication } from './application-service';
 import { listUserBindings } from './repository';
 import { resolveBindingStatus } from './rules';
@@ -34,7 +34,7 @@ export function registerBindingRoutes(api: Api, context: ServerContext): void {
       config: { access: 'signedIn' },
       schema: {
         body: bindingApplicationSchema,
-        response: { 200: bindingSchema.pick({ id: true }) },
+        response: CREATED_RECORD_RESPONSE,
       },
     },
     (request) => submitApplication(context, getSession(request).userId, request.body),

@@ -1,7 +1,7 @@
-import { timingSafeEqual } from 'node:crypto';
 import { hasStaffRole } from '@homeward/contracts/bindings';
 import { STREAM_TOKEN_LIFETIME_MS } from '@homeward/contracts/cameras';
 import type { Context } from '../../context';
+import { areSignaturesEqual } from '../../crypto/signatures';
 import { ApiError, requireFound } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
 import { recordAuditEntry } from '../audit-log/service';
@@ -13,8 +13,8 @@ const STREAM_TOKEN_PATTERN = /^(([\w-]{36})\.([\w-]{36})\.(\d+))\.([0-9a-f]{64})
 
 type ViewingContext = Context<'database' | 'clock' | 'keyring'>;
 
-function signClaims({ keyring }: ViewingContext, cameraId: string, claims: string): Buffer {
-  return keyring.hashText(`streamToken:${cameraId}:${claims}`);
+function signClaims({ keyring }: ViewingContext, cameraId: string, claims: string): string {
+  return keyring.hashText(`streamToken:${cameraId}:${claims}`).toString('hex');
 }
 
 function createStreamToken(context: ViewingContext, viewer: Actor, cameraId: string): string {
@@ -23,7 +23,7 @@ function createStreamToken(context: ViewingContext, viewer: Actor, cameraId: str
     viewer.bindingId,
     context.clock.now().getTime() + STREAM_TOKEN_LIFETIME_MS,
   ].join('.');
-  return `${claims}.${signClaims(context, cameraId, claims).toString('hex')}`;
+  return `${claims}.${signClaims(context, cameraId, claims)}`;
 }
 
 /** Reads the viewer's role each time, so playback stops when the role is taken away. */
@@ -35,8 +35,7 @@ export async function isStreamTokenValid(
   const [, claims, userId, bindingId, expiryTime, signature] =
     STREAM_TOKEN_PATTERN.exec(token) ?? [];
   if (!claims || !userId || !bindingId || !signature) return false;
-  if (!timingSafeEqual(Buffer.from(signature, 'hex'), signClaims(context, cameraId, claims)))
-    return false;
+  if (!areSignaturesEqual(signature, signClaims(context, cameraId, claims))) return false;
   if (Number(expiryTime) <= context.clock.now().getTime()) return false;
 
   const viewer = await findActorByBinding(context, userId, bindingId);

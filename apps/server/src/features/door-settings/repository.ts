@@ -1,15 +1,15 @@
 import type { doorSchema } from '@homeward/contracts/doors';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Database } from '../../database/database';
 import type { ControlledDoor } from '../../ports/door-controller';
 
 export type DoorRow = ControlledDoor & z.output<typeof doorSchema> & { unitIds: string[] };
 
 /** Serializes changes to a compound's doors until the transaction ends. Opening never waits for it. */
-export async function lockDoorSettings(database: Database, compoundId: string): Promise<void> {
-  const lockName = `doorSettings:${compoundId}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(database);
+export function lockDoorSettings(database: Database, compoundId: string): Promise<void> {
+  return acquireAdvisoryLock(database, `doorSettings:${compoundId}`);
 }
 
 export function listDoorRows(database: Database, compoundId: string): Promise<DoorRow[]> {

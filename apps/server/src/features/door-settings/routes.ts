@@ -13,7 +13,7 @@ import type { ServerContext } from '../../context';
 import { toSinglePage } from '../../database/pagination';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { testConnection } from './connection-service';
 import { requireDoorRow, toDoorSettings } from './query-service';
 import { listDoorRows } from './repository';
@@ -44,7 +44,7 @@ export function registerDoorSettingsRoutes(api: Api, context: ServerContext): vo
       schema: {
         params: compoundParamsSchema,
         body: newDoorSchema,
-        response: { 200: doorSettingsSchema.pick({ id: true }) },
+        response: CREATED_RECORD_RESPONSE,
       },
     },
     (request) => addDoor(context, getActor(request), request.body),

@@ -9,12 +9,12 @@ import { ApiError } from '../../http/api-error';
 import {
   type AddressedBillRow,
   BILL_ADDRESS,
-  getTimeZone,
   isBillOverdue,
   selectBills,
   sumAmounts,
 } from '../bills/columns';
 import { type ReceiptRow, selectReceipts } from '../bills/receipt-repository';
+import { selectTimeZone } from '../compounds/columns';
 
 export interface ExportScope extends ExportSelection {
   compoundId: string;
@@ -70,7 +70,7 @@ export function fetchReceipts(
   database: Database,
   { compoundId, startDate, endDate }: ExportScope,
 ): AsyncIterable<ExportedReceipt[]> {
-  const localTime = sql`(receipts.created_at at time zone ${getTimeZone(compoundId)})`;
+  const localTime = sql`(receipts.created_at at time zone ${selectTimeZone(compoundId)})`;
   const query = selectReceipts(database)
     .select(sql<string>`to_char(${localTime}, 'YYYY-MM-DD HH24:MI')`.as('localTime'))
     .where('receipts.compoundId', '=', compoundId)

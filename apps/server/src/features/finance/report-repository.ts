@@ -1,7 +1,7 @@
 import type { CollectionReport } from '@homeward/contracts/finance';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { getLocalDate, IS_BILL_OPEN, isBillOverdue, sumAmounts } from '../bills/columns';
+import { selectLocalDate, IS_BILL_OPEN, isBillOverdue, sumAmounts } from '../bills/columns';
 
 /** Covers the property bills that are open, or whose due date is at most a year in the past. */
 export async function listBuildingTotals(
@@ -15,7 +15,7 @@ export async function listBuildingTotals(
         sum(due_minor) filter (where ${isBillOverdue(compoundId, now)}) as overdue_minor
       from bills
       where compound_id = ${compoundId} and status <> 'void'
-        and (${IS_BILL_OPEN} or due_date >= ${getLocalDate(compoundId, now)} - 365)
+        and (${IS_BILL_OPEN} or due_date >= ${selectLocalDate(compoundId, now)} - 365)
       group by residence_id
     )
     select buildings.id, buildings.name,

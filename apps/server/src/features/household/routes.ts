@@ -11,7 +11,7 @@ import type { ServerContext } from '../../context';
 import { toSinglePage } from '../../database/pagination';
 import { getResident } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { getMember, listMembers } from './query-service';
 import { addMember, changeMemberStatus, setLivesInResidence, updateMember } from './service';
 
@@ -37,7 +37,7 @@ export function registerHouseholdRoutes(api: Api, context: ServerContext): void 
       schema: {
         params: bindingParamsSchema,
         body: newMemberSchema,
-        response: { 200: householdMemberSchema.pick({ id: true }) },
+        response: CREATED_RECORD_RESPONSE,
       },
     },
     (request) => addMember(context, getResident(request), request.body),

@@ -1,14 +1,13 @@
-import { tz } from '@date-fns/tz';
 import { BILL_FIELD_NAMES, formatBillTitle } from '@homeward/contracts/bills';
 import type { Language } from '@homeward/contracts/common';
 import { formatAddress } from '@homeward/contracts/compounds';
 import { formatReceiptNumber, PAYMENT_METHOD_NAMES } from '@homeward/contracts/ledger';
 import { formatMoney } from '@homeward/contracts/money';
-import { format } from 'date-fns';
 import { html } from 'hono/html';
 import type { ServerContext } from '../../context';
 import type { Api } from '../../http/http-server';
 import {
+  formatPageTime,
   getPageLanguage,
   type Html,
   pageQuerystringSchema,
@@ -24,7 +23,7 @@ import { RECEIPT_MESSAGES } from './messages';
 function renderReceipt(receipt: ReceiptRow, compound: CompoundProfile, language: Language): Html {
   const messages = RECEIPT_MESSAGES[language];
   const names = BILL_FIELD_NAMES;
-  const time = format(receipt.createdAt, 'yyyy/M/d HH:mm', { in: tz(compound.timeZone) });
+  const time = formatPageTime(receipt.createdAt, compound.timeZone, language);
 
   return html`<article class="card">
       <header class="hero wrapping">

@@ -5,7 +5,7 @@ import { anyId } from '../../database/expressions';
 import type { Refunds } from '../../database/schema.generated';
 import type { ErasedAccount } from '../accounts/erased-account';
 import { redactColumn } from '../accounts/redaction';
-import { getLocalDate } from '../bills/columns';
+import { selectLocalDate } from '../bills/columns';
 import { selectAccountBillIds } from '../bills/erasure-repository';
 
 export interface NewCredit {
@@ -40,7 +40,7 @@ export async function insertCredits(
       received_date, payer_name, memo
     )
     select ${compoundId}, "idempotencyKey", method, "amountMinor", "amountMinor", "referencedBillId",
-      coalesce("receivedDate", ${getLocalDate(compoundId, now)}), coalesce("payerName", ''), coalesce(memo, '')
+      coalesce("receivedDate", ${selectLocalDate(compoundId, now)}), coalesce("payerName", ''), coalesce(memo, '')
     from json_to_recordset(${JSON.stringify(credits)}) as received (
       "idempotencyKey" text, method payment_method, "amountMinor" integer, "referencedBillId" uuid,
       "receivedDate" date, "payerName" text, memo text

@@ -13,7 +13,6 @@ const CHINESE_MESSAGES = {
   doors: '可开的门',
   callProperty: '联系物业',
   otherLanguage: 'English',
-  timePattern: 'yyyy年M月d日 HH:mm',
   listSeparator: '、',
   used: { title: '通行证次数已用完', message: '如需再次进入，请联系邀请您的人重新发送。' },
   revoked: { title: '通行证已撤销', message: '如需进入，请联系邀请您的人。' },
@@ -36,7 +35,6 @@ const ENGLISH_MESSAGES: typeof CHINESE_MESSAGES = {
   doors: 'Doors',
   callProperty: 'Call the property office',
   otherLanguage: '中文',
-  timePattern: 'MMM d, yyyy HH:mm',
   listSeparator: ', ',
   used: {
     title: 'This pass is used up',

@@ -1,10 +1,8 @@
-import { tz } from '@date-fns/tz';
 import type { Language } from '@homeward/contracts/common';
 import { formatAddress } from '@homeward/contracts/compounds';
 import { formatDoorPassword } from '@homeward/contracts/passwords';
-import { format } from 'date-fns';
 import { html } from 'hono/html';
-import { type Html, type Page, renderDetails, renderQrCode } from '../../http/page';
+import { formatPageTime, type Html, type Page, renderDetails, renderQrCode } from '../../http/page';
 import { PASS_PAGE_MESSAGES } from './messages';
 import type { ActivePass, DisplayedPass } from './service';
 
@@ -22,7 +20,6 @@ function listDetails(
   language: Language,
 ): [string, string][] {
   const messages = PASS_PAGE_MESSAGES[language];
-  const inCompoundTime = { in: tz(compound.timeZone) };
   const visitDetails: [string, string][] = visit
     ? [
         [messages.address, formatAddress(visit.address, language)],
@@ -32,8 +29,8 @@ function listDetails(
 
   return [
     ...visitDetails,
-    [messages.startsAt, format(startsAt, messages.timePattern, inCompoundTime)],
-    [messages.endsAt, format(endsAt, messages.timePattern, inCompoundTime)],
+    [messages.startsAt, formatPageTime(startsAt, compound.timeZone, language)],
+    [messages.endsAt, formatPageTime(endsAt, compound.timeZone, language)],
     [messages.doors, doorNames.join(messages.listSeparator)],
     [messages.streetAddress, compound.streetAddress],
   ];

@@ -11,14 +11,13 @@ import {
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
 import { viewEntryPhoto } from './photo-service';
 import { getEntry, listEntries } from './query-service';
 import { blockPerson, removeEntry, saveAllowEntry } from './service';
 
 export function registerPersonListRoutes(api: Api, context: ServerContext): void {
   const config = { access: 'guard' } as const;
-  const idResponse = { 200: personEntrySchema.pick({ id: true }) };
 
   api.get(
     '/compounds/:compoundId/person-entries',
@@ -66,7 +65,11 @@ export function registerPersonListRoutes(api: Api, context: ServerContext): void
     '/compounds/:compoundId/block-list',
     {
       config,
-      schema: { params: compoundParamsSchema, body: blockEntrySchema, response: idResponse },
+      schema: {
+        params: compoundParamsSchema,
+        body: blockEntrySchema,
+        response: CREATED_RECORD_RESPONSE,
+      },
     },
     (request) => blockPerson(context, getActor(request), request.body),
   );
@@ -75,7 +78,11 @@ export function registerPersonListRoutes(api: Api, context: ServerContext): void
     '/compounds/:compoundId/allow-list',
     {
       config,
-      schema: { params: compoundParamsSchema, body: allowEntrySchema, response: idResponse },
+      schema: {
+        params: compoundParamsSchema,
+        body: allowEntrySchema,
+        response: CREATED_RECORD_RESPONSE,
+      },
     },
     (request) => saveAllowEntry(context, getActor(request), request.body),
   );
@@ -84,7 +91,11 @@ export function registerPersonListRoutes(api: Api, context: ServerContext): void
     '/compounds/:compoundId/allow-list/:entryId',
     {
       config,
-      schema: { params: personEntryParamsSchema, body: allowEntrySchema, response: idResponse },
+      schema: {
+        params: personEntryParamsSchema,
+        body: allowEntrySchema,
+        response: CREATED_RECORD_RESPONSE,
+      },
     },
     (request) => saveAllowEntry(context, getActor(request), request.body, request.params.entryId),
   );

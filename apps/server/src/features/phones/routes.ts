@@ -11,8 +11,7 @@ import type { ServerContext } from '../../context';
 import { toSinglePage } from '../../database/pagination';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
-import { CREATED_RECORD_RESPONSE } from '../submissions/service';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { listPhoneEntries } from './repository';
 import { addPhoneEntry, editPhoneEntry, removePhoneEntry } from './service';
 

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { anyId } from '../../database/expressions';
 
@@ -45,7 +46,7 @@ export async function lockUnattachedPhotoIds(
   const photos = await database
     .selectFrom('photos')
     .select('id')
-    .where('isAttached', 'is', false)
+    .where('isAttached', '=', sql.lit(false))
     .where('createdAt', '<', createdBefore)
     .forUpdate()
     .execute();

@@ -9,8 +9,7 @@ import {
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
-import { CREATED_RECORD_RESPONSE } from '../submissions/service';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { listAttendees } from './attendee-repository';
 import { editPost, publishPost, withdrawPost } from './staff-service';
 

@@ -25,7 +25,7 @@ function buildCondition(
       return referencedBill && sql`bills.residence_id = ${referencedBill.residenceId}`;
     case 'address': {
       const address = findAddressInMemo(memo);
-      return address && hasAddress(address);
+      return address && hasAddress(compoundId, address);
     }
     case 'payerName':
       return sql`bills.residence_id in (

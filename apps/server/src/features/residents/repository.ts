@@ -8,6 +8,7 @@ import { fetchPage } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { BINDING_ADDRESS, BINDING_STAFF_NAME } from '../bindings/columns';
 import type { BindingLifetime } from '../bindings/rules';
+import { selectResidenceId } from '../compounds/columns';
 import type { ResidentFilter } from './search-filter';
 
 type ResidentRow = Omit<Resident, 'status'> & BindingLifetime;
@@ -34,13 +35,12 @@ function selectResidents(
     .where(sql<boolean>`bindings.role <> 'staff' and bindings.status in ('active', 'suspended')`);
 }
 
-function buildFilterCondition(filter: ResidentFilter): Expression<boolean> {
+function buildFilterCondition(compoundId: string, filter: ResidentFilter): Expression<boolean> {
   switch (filter.kind) {
     case 'phoneNumber':
       return sql`users.phone_number = ${filter.phoneNumber}`;
     case 'address':
-      return sql`bindings.room_number = ${filter.address.roomNumber}
-        and ${BINDING_ADDRESS}::jsonb = ${JSON.stringify(filter.address)}`;
+      return sql`bindings.residence_id = ${selectResidenceId(compoundId, filter.address)}`;
     case 'fragment':
       return sql`(bindings.room_number = ${filter.roomNumber}
         or ${BINDING_STAFF_NAME} ilike ${toContainsPattern(filter.text)}
@@ -55,7 +55,7 @@ export function listResidentRows(
   pageQuery: PageQuery,
 ): Promise<Page<ResidentRow>> {
   const residents = selectResidents(database, compoundId);
-  const query = filter ? residents.where(buildFilterCondition(filter)) : residents;
+  const query = filter ? residents.where(buildFilterCondition(compoundId, filter)) : residents;
   return fetchPage(query, 'bindings.id', pageQuery);
 }
 

@@ -12,7 +12,7 @@ import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
 import { toSinglePage } from '../../database/pagination';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { listBuildings } from './building-repository';
 import {
   addBuilding,
@@ -25,7 +25,6 @@ import {
 
 const BUILDINGS_PATH = '/compounds/:compoundId/roster/buildings';
 const UNIT_PATH = '/compounds/:compoundId/roster/units/:unitId';
-const CREATED_RESPONSE = { 201: rosterBuildingSchema.pick({ id: true }) };
 const config = { access: 'admin' } as const;
 
 function registerUnitRoutes(api: Api, context: ServerContext): void {
@@ -35,17 +34,13 @@ function registerUnitRoutes(api: Api, context: ServerContext): void {
     `${BUILDINGS_PATH}/:buildingId/units`,
     {
       config,
-      schema: { params: buildingParamsSchema, body: unitUpdateSchema, response: CREATED_RESPONSE },
+      schema: {
+        params: buildingParamsSchema,
+        body: unitUpdateSchema,
+        response: CREATED_RECORD_RESPONSE,
+      },
     },
-    async (request, reply) => {
-      const unit = await addUnit(
-        context,
-        getActor(request),
-        request.params.buildingId,
-        request.body.name,
-      );
-      return reply.status(201).send(unit);
-    },
+    (request) => addUnit(context, getActor(request), request.params.buildingId, request.body.name),
   );
 
   api.put(
@@ -76,9 +71,8 @@ export function registerBuildingRoutes(api: Api, context: ServerContext): void {
 
   api.post(
     BUILDINGS_PATH,
-    { config, schema: { params, body: newBuildingSchema, response: CREATED_RESPONSE } },
-    async (request, reply) =>
-      reply.status(201).send(await addBuilding(context, getActor(request), request.body)),
+    { config, schema: { params, body: newBuildingSchema, response: CREATED_RECORD_RESPONSE } },
+    (request) => addBuilding(context, getActor(request), request.body),
   );
 
   api.put(

@@ -1,4 +1,3 @@
-import { residentSchema } from '@homeward/contracts/residents';
 import {
   moveOutSchema,
   newResidentSchema,
@@ -8,7 +7,7 @@ import {
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { addResident, recordMoveOut, recordSale } from './occupancy-service';
 
 const RESIDENCE_PATH = '/compounds/:compoundId/roster/residences/:residenceId';
@@ -24,18 +23,10 @@ export function registerOccupancyRoutes(api: Api, context: ServerContext): void 
       schema: {
         params,
         body: newResidentSchema,
-        response: { 201: residentSchema.pick({ id: true }) },
+        response: CREATED_RECORD_RESPONSE,
       },
     },
-    async (request, reply) => {
-      const binding = await addResident(
-        context,
-        getActor(request),
-        request.params.residenceId,
-        request.body,
-      );
-      return reply.status(201).send(binding);
-    },
+    (request) => addResident(context, getActor(request), request.params.residenceId, request.body),
   );
 
   api.post(

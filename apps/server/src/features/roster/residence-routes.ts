@@ -10,7 +10,7 @@ import {
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { listResidences } from './residence-repository';
 import { addResidence, editResidence, getResidence, removeResidence } from './residence-service';
 
@@ -40,11 +40,10 @@ export function registerResidenceRoutes(api: Api, context: ServerContext): void 
       schema: {
         params: compoundParamsSchema,
         body: residenceContentSchema,
-        response: { 201: residenceSchema.pick({ id: true }) },
+        response: CREATED_RECORD_RESPONSE,
       },
     },
-    async (request, reply) =>
-      reply.status(201).send(await addResidence(context, getActor(request), request.body)),
+    (request) => addResidence(context, getActor(request), request.body),
   );
 
   api.get(

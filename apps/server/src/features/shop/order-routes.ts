@@ -11,8 +11,7 @@ import {
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
-import { CREATED_RECORD_RESPONSE } from '../submissions/service';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { countOrdersToDeliver, listOrders } from './order-repository';
 import { cancelOrder, deliverOrder, getOrder, placeOrder } from './order-service';
 

@@ -11,7 +11,7 @@ import { toSinglePage } from '../../database/pagination';
 import { requireFound } from '../../http/api-error';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { findStaffMember, listStaff } from './repository';
 import { addStaffMember, removeStaffMember, updateStaffMember } from './service';
 
@@ -38,7 +38,7 @@ export function registerStaffRoutes(api: Api, context: ServerContext): void {
       schema: {
         params: compoundParamsSchema,
         body: newStaffMemberSchema,
-        response: { 200: staffMemberSchema.pick({ id: true }) },
+        response: CREATED_RECORD_RESPONSE,
       },
     },
     (request) => addStaffMember(context, getActor(request), request.body),

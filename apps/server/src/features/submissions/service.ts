@@ -1,13 +1,8 @@
 import { createHash } from 'node:crypto';
-import { idSchema } from '@homeward/contracts/common';
-import { z } from 'zod';
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import { getSubmission, insertSubmission } from './repository';
-
-/** The response of a route that returns the result of `createOnce`. */
-export const CREATED_RECORD_RESPONSE = { 200: z.object({ id: idSchema }) };
 
 /**
  * Calls `createRecord` in a transaction with a new ID, once per user and `requestId`. A repeated

@@ -14,8 +14,7 @@ import {
 import type { ServerContext } from '../../context';
 import { getActor } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
-import { CREATED_RECORD_RESPONSE } from '../submissions/service';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE, sendJpeg } from '../../http/responses';
 import { getOwnTicket, readTicketPhoto } from './read-service';
 import { listOwnTickets } from './repository';
 import { changeTicketStatus, createTicket, rateTicket, replyToTicket } from './service';

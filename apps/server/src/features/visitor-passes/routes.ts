@@ -9,7 +9,7 @@ import {
 import type { ServerContext } from '../../context';
 import { getResident } from '../../http/authorization';
 import type { Api } from '../../http/http-server';
-import { NO_CONTENT_RESPONSE } from '../../http/responses';
+import { CREATED_RECORD_RESPONSE, NO_CONTENT_RESPONSE } from '../../http/responses';
 import { createPass, getPass, listPasses, revokePass } from './service';
 
 export function registerVisitorPassRoutes(api: Api, context: ServerContext): void {
@@ -35,7 +35,7 @@ export function registerVisitorPassRoutes(api: Api, context: ServerContext): voi
       schema: {
         params: bindingParamsSchema,
         body: passRequestSchema,
-        response: { 200: visitorPassSchema.pick({ id: true }) },
+        response: CREATED_RECORD_RESPONSE,
       },
     },
     (request) => createPass(context, getResident(request), request.body),

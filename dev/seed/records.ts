@@ -104,6 +104,7 @@ export async function insertResident(
       endsAt: endDate ? getEndsAt(endDate, 'Asia/Shanghai') : null,
       createdAt: clock.now(),
       reviewedAt: status === 'pending' ? null : clock.now(),
+      suspensionCause: status === 'suspended' ? 'staff' : null,
       ...binding,
       role,
       status,

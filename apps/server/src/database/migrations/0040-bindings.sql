@@ -2,6 +2,7 @@ create type binding_role as enum ('owner', 'family', 'tenant', 'staff');
 
 -- `expired` is not stored: it is derived from ends_at at the moment of use.
 create type stored_binding_status as enum ('pending', 'active', 'rejected', 'suspended', 'removed');
+create type suspension_cause as enum ('staff', 'owner', 'ownerRemoval');
 
 create table bindings (
   id uuid primary key default generate_id(),
@@ -16,7 +17,8 @@ create table bindings (
   -- The name that the owner gave the member. The household sees it instead of the account's name.
   member_name text,
   lives_in_residence boolean not null default true,
-  is_suspended_by_owner boolean not null default false,
+  -- It stays set when a suspended binding is removed.
+  suspension_cause suspension_cause,
   qr_key_version integer not null default 0,
   staff_roles text[] not null default '{}',
   can_pay boolean not null default false,
@@ -40,6 +42,7 @@ create table bindings (
   check (role = 'staff' or status not in ('active', 'suspended') or residence_id is not null),
   check (role <> 'tenant' or status not in ('active', 'suspended') or ends_at is not null),
   check ((end_date is null) = (ends_at is null)),
+  check (status <> 'suspended' or suspension_cause is not null),
   check (status <> 'rejected' or rejection_reason is not null)
 );
 create unique index bindings_one_per_room on bindings (user_id, unit_id, room_number)

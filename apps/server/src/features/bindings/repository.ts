@@ -4,7 +4,7 @@ import { type Insertable, type NotNull, sql, type Updateable } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { z } from 'zod';
 import type { Database } from '../../database/database';
-import type { Bindings } from '../../database/schema.generated';
+import type { Bindings, SuspensionCause } from '../../database/schema.generated';
 import { BINDING_ADDRESS, BINDING_HAS_FACE_PHOTO, BINDING_HAS_FACE_TERMINAL } from './columns';
 import type { BindingLifetime } from './rules';
 
@@ -21,7 +21,7 @@ export interface ResidentBinding extends BindingLifetime {
   timeZone: string;
   unitId: string;
   residenceId: string | null;
-  isSuspendedByOwner: boolean;
+  suspensionCause: SuspensionCause | null;
   address: Address;
   endDate: string | null;
   ownerBindingId: string | null;
@@ -77,7 +77,7 @@ export function lockResidentBinding(
       'bindings.compoundId',
       'bindings.unitId',
       'bindings.residenceId',
-      'bindings.isSuspendedByOwner',
+      'bindings.suspensionCause',
       'bindings.endDate',
       'bindings.endsAt',
       'bindings.ownerBindingId',

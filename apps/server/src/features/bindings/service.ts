@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import type { SuspensionCause } from '../../database/schema.generated';
 import { runTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
@@ -72,9 +73,9 @@ export async function setBindingDoors(
 export async function suspendBinding(
   transaction: BindingContext,
   binding: ResidentBinding,
-  origin = { isSuspendedByOwner: false },
+  suspensionCause: SuspensionCause = 'staff',
 ): Promise<void> {
-  await changeBindingStatus(transaction, binding, 'suspend', origin);
+  await changeBindingStatus(transaction, binding, 'suspend', { suspensionCause });
   await notifyUsers(transaction, [binding.userId], buildBindingSuspended(binding));
 }
 
@@ -82,7 +83,7 @@ export async function resumeBinding(
   transaction: BindingContext,
   binding: ResidentBinding,
 ): Promise<void> {
-  await changeBindingStatus(transaction, binding, 'resume');
+  await changeBindingStatus(transaction, binding, 'resume', { suspensionCause: null });
   await notifyUsers(transaction, [binding.userId], buildBindingResumed(binding));
 }
 
@@ -93,7 +94,7 @@ async function endBinding(transaction: BindingContext, binding: ResidentBinding)
 
   for (const memberKey of await unlinkMembers(transaction.database, binding.id)) {
     const member = await requireLockedBinding(transaction, memberKey);
-    if (member.status === 'active') await suspendBinding(transaction, member);
+    if (member.status === 'active') await suspendBinding(transaction, member, 'ownerRemoval');
   }
 }
 

@@ -143,6 +143,27 @@ describe('managing a member', () => {
     expect(response.body.code).toBe('suspendedByStaff');
   });
 
+  it('cannot add a member again who left while suspended by staff', async () => {
+    const member = await addMember();
+    await changeStatusAsStaff(member, 'suspend');
+    await member.delete(member.path);
+
+    const response = await requestMember({ phoneNumber: member.phoneNumber });
+
+    expect(response.body.code).toBe('suspendedByStaff');
+  });
+
+  it('adds a member again who left after staff lifted the suspension', async () => {
+    const member = await addMember();
+    await changeStatusAsStaff(member, 'suspend');
+    await changeStatusAsStaff(member, 'resume');
+    await member.delete(member.path);
+
+    const response = await requestMember({ phoneNumber: member.phoneNumber });
+
+    expect(response.status).toBe(200);
+  });
+
   it.each([
     ['the member', (member) => member],
     ['a neighbor', () => createResident(compound, { roomNumber: '1204' })],

@@ -64,6 +64,20 @@ export function findMemberRow(
     .executeTakeFirst();
 }
 
+/** Reads the user's latest binding, even a removed one, so that leaving lifts no suspension. */
+export async function isSuspendedByStaff(
+  database: Database,
+  member: { userId: string; residenceId: string },
+): Promise<boolean> {
+  const binding = await database
+    .selectFrom('bindings')
+    .select('suspensionCause')
+    .where((eb) => eb.and(member))
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
+  return binding?.suspensionCause === 'staff';
+}
+
 export function findPendingBinding(
   database: Database,
   applicant: { userId: string; unitId: string; roomNumber: string },

@@ -24,7 +24,7 @@ import { requireGrantedDoors } from '../doors/service';
 import { notifyUsers } from '../notifications/service';
 import { requireNotBlocked } from '../person-lists/query-service';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service';
-import { findPendingBinding, listMemberRows } from './repository';
+import { findPendingBinding, isSuspendedByStaff, listMemberRows } from './repository';
 import { canManageMember } from './rules';
 
 const MAX_HOUSEHOLD_SIZE = 20;
@@ -105,6 +105,8 @@ export function addMember(
       unitId: owner.unitId,
       roomNumber: owner.address.roomNumber,
     };
+    if (await isSuspendedByStaff(database, { userId: occupant.userId, residenceId }))
+      throw new ApiError('suspendedByStaff', 'Staff suspended phoneNumber at this residence');
     const application = await findPendingBinding(database, occupant);
     if (application) await leaveBinding(transaction, application);
 
@@ -163,13 +165,11 @@ export function changeMemberStatus(
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const member = await requireManagedMember(transaction, owner, memberId);
-    // Removing the member and adding the number again would also lift the suspension.
-    if (member.status === 'suspended' && !member.isSuspendedByOwner) {
+    if (member.suspensionCause === 'staff') {
       throw new ApiError('suspendedByStaff', `Only staff can ${action} memberId ${memberId}`);
     }
 
-    if (action === 'suspend')
-      return suspendBinding(transaction, member, { isSuspendedByOwner: true });
+    if (action === 'suspend') return suspendBinding(transaction, member, 'owner');
     if (action === 'remove') return removeBinding(transaction, member);
     await requireNotBlocked(transaction, owner.bindingId);
     return resumeBinding(transaction, member);

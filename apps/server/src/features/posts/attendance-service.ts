@@ -5,7 +5,12 @@ import { ApiError } from '../../http/api-error';
 import type { Actor } from '../../http/authorization';
 import { publishDataChanged } from '../../realtime/realtime-bus';
 import { listStaffUserIds } from '../bindings/actor-repository';
-import { deleteAttendee, findAttendee, insertAttendee } from './attendee-repository';
+import {
+  deleteAttendee,
+  deleteExpiredAttendees,
+  findAttendee,
+  insertAttendee,
+} from './attendee-repository';
 import { lockPublishedPost } from './repository';
 import { getEvent, type PostEvent } from './rules';
 
@@ -50,6 +55,11 @@ export function joinEvent(
     await insertAttendee(transaction.database, { postId, userId, bindingId });
     await publishAttendanceChanged(transaction, resident);
   });
+}
+
+/** Frees the capacity that tenants hold in upcoming events after their lease has ended. */
+export function removeExpiredAttendees({ database, clock }: AttendanceContext): Promise<void> {
+  return deleteExpiredAttendees(database, clock.now());
 }
 
 export function leaveEvent(

@@ -1,7 +1,9 @@
 import type { Page, PageQuery } from '@homeward/contracts/common';
 import type { Attendee } from '@homeward/contracts/posts';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { fetchPage } from '../../database/pagination';
+import { isBindingActive } from '../bindings/active-condition';
 import { BINDING_ADDRESS } from '../bindings/columns';
 
 interface AttendeeKey {
@@ -31,6 +33,25 @@ export async function deleteAttendee(database: Database, key: AttendeeKey): Prom
   await database
     .deleteFrom('eventAttendees')
     .where((eb) => eb.and(key))
+    .execute();
+}
+
+/** Keeps the attendees of events that have started. */
+export async function deleteExpiredAttendees(database: Database, now: Date): Promise<void> {
+  await database
+    .deleteFrom('eventAttendees')
+    .using(['posts', 'bindings'])
+    .whereRef('posts.id', '=', 'postId')
+    .whereRef('bindings.id', '=', 'bindingId')
+    .where('posts.startsAt', '>', now)
+    .where('bindings.endsAt', '<=', now)
+    .where(
+      sql<boolean>`not exists (
+        select from bindings as other
+        where other.user_id = bindings.user_id and other.compound_id = bindings.compound_id
+          and other.role <> 'staff' and ${isBindingActive('other', now)}
+      )`,
+    )
     .execute();
 }
 

@@ -1,4 +1,6 @@
+import { hoursToMilliseconds } from 'date-fns';
 import type { Feature } from '../../feature';
+import { removeExpiredAttendees } from './attendance-service';
 import { registerResidentPostRoutes } from './resident-routes';
 import { registerStaffPostRoutes } from './staff-routes';
 
@@ -7,4 +9,11 @@ export const postsFeature: Feature = {
     registerResidentPostRoutes(api, context);
     registerStaffPostRoutes(api, context);
   },
+  periodicTasks: [
+    {
+      name: 'removeExpiredAttendees',
+      intervalMs: hoursToMilliseconds(1),
+      run: removeExpiredAttendees,
+    },
+  ],
 };

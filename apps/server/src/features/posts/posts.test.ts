@@ -9,6 +9,7 @@ import {
 } from '@homeward/test/server/factories';
 import { fetchAllPages } from '@homeward/test/server/pages';
 import { startTestServer } from '@homeward/test/server/test-server';
+import { removeExpiredAttendees } from './attendance-service';
 
 const server = await startTestServer();
 
@@ -68,6 +69,18 @@ describe('joining', () => {
     await owner.delete(`${event.path}/attendance`);
 
     expect((await joinEvent(await createResident(compound), event)).status).toBe(204);
+  });
+
+  it("succeeds after an attendee's lease has ended", async () => {
+    const event = await createPost({ capacity: 1 });
+    const tenant = await createResident(compound, { role: 'tenant', endDate: '2060-01-08' });
+    await joinEvent(tenant, event);
+    server.clock.setTime('2060-01-09T00:00:00+08:00');
+    await removeExpiredAttendees(server.context);
+
+    const response = await joinEvent(owner, event);
+
+    expect(response.status).toBe(204);
   });
 
   it('is refused once the event has ended', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
+import { parseJson } from '@homeward/contracts/common';
 import { serverEventSchema, type Topic } from '@homeward/contracts/realtime';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -18,8 +19,6 @@ const busMessageSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('sessionRevoked'), userId: z.string(), sessionId: z.string() }),
 ]);
 export type BusMessage = z.infer<typeof busMessageSchema>;
-
-const envelopeSchema = z.object({ instanceId: z.string(), message: busMessageSchema });
 
 export interface RealtimeBus {
   /** Delivers to the WebSockets of every instance, at most once. */
@@ -78,10 +77,12 @@ export async function startRealtimeBus(
     );
   }
 
-  function handleEnvelope(json: string): void {
+  /** An envelope is the sender's `instanceId`, followed by the message as JSON. */
+  function handleEnvelope(envelope: string): void {
+    if (envelope.startsWith(instanceId)) return;
     // During an upgrade, a newer instance can publish an event that this one cannot parse.
-    const { data: envelope } = envelopeSchema.safeParse(JSON.parse(json));
-    if (envelope && envelope.instanceId !== instanceId) deliverLocally(envelope.message);
+    const message = parseJson(busMessageSchema, envelope.slice(instanceId.length));
+    if (message) deliverLocally(message);
   }
 
   const listener = keepDedicatedConnection(context, 'realtime', async (client) => {
@@ -101,7 +102,7 @@ export async function startRealtimeBus(
     },
     publishMessage(message) {
       deliverLocally(message);
-      const fragments = splitIntoFragments(JSON.stringify({ instanceId, message }));
+      const fragments = splitIntoFragments(instanceId + JSON.stringify(message));
       const notify = sql`select pg_notify(${CHANNEL}, fragment) from unnest(${fragments}::text[]) as fragment`;
       trackQuery(notify.execute(context.database));
     },

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type {
   newNoticeSchema,
   NoticeEdit,
@@ -11,7 +12,8 @@ import type { Actor } from '../../http/authorization';
 import { publishDataChanged, publishToCompound } from '../../realtime/realtime-bus';
 import { listStaffUserIds } from '../bindings/actor-repository';
 import { type Audience, countAudience, listAudienceUserIds } from '../bindings/audience-repository';
-import { notifyUsers, retractNotifications, reviseNotifications } from '../notifications/service';
+import { deleteOtherRecipients, replaceNotificationContent } from '../notifications/repository';
+import { notifyUsers, retractNotifications } from '../notifications/service';
 import { createOnce } from '../submissions/service';
 import { buildNoticePublished, getNoticePath, type PublishedNotice } from './messages';
 import {
@@ -43,19 +45,20 @@ async function notifyAudience(transaction: NoticeContext, notice: PublishedNotic
   await notifyUsers(transaction, userIds, buildNoticePublished(notice));
 }
 
-/** Corrects the earlier notifications, and notifies only the residents of added buildings. */
+/** Retracts the notification from removed buildings, and notifies the residents of added ones. */
 async function updateAudience(
   transaction: NoticeContext,
   notice: PublishedNotice,
   formerAudience: Audience,
 ): Promise<void> {
+  if (isDeepStrictEqual(notice.buildingIds, formerAudience.buildingIds)) return;
   const { database, clock } = transaction;
   const notification = buildNoticePublished(notice);
   const formerUserIds = new Set(await listAudienceUserIds(database, formerAudience, clock.now()));
   const userIds = await listAudienceUserIds(database, notice, clock.now());
   const addedUserIds = userIds.filter((userId) => !formerUserIds.has(userId));
 
-  await reviseNotifications(transaction, userIds, notification);
+  await deleteOtherRecipients(database, notification.path, userIds);
   await notifyUsers(transaction, addedUserIds, notification);
 }
 
@@ -107,6 +110,7 @@ export function editNotice(
       await retractNotifications(transaction, getNoticePath(noticeId));
       await notifyAudience(transaction, notice);
     } else {
+      await replaceNotificationContent(database, buildNoticePublished(notice));
       await updateAudience(transaction, notice, formerAudience);
     }
     publishToCompound(transaction, compoundId, 'notices');

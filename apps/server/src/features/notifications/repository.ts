@@ -88,7 +88,8 @@ export function findUnsentEmail(
     .executeTakeFirst();
 }
 
-export async function updateContentByPath(
+/** Replaces the notifications about `content.path`, in lists and in unsent emails. */
+export async function replaceNotificationContent(
   database: Database,
   content: NotificationContent,
 ): Promise<void> {

@@ -6,10 +6,8 @@ import { dispatchBulkEmailsJob, dispatchUrgentEmailsJob, sendUrgentEmailJob } fr
 import { markNotificationsRead } from './inbox-repository';
 import {
   deleteNotificationsByPath,
-  deleteOtherRecipients,
   deletePrivateNotifications,
   insertNotification,
-  updateContentByPath,
 } from './repository';
 
 /** `delayMs` is the time that an app has to acknowledge. */
@@ -56,19 +54,6 @@ export async function notifyUsers(
     userIds,
     event: { type: 'notification', notification: { id: notificationId, ...content } },
   });
-}
-
-/**
- * Replaces the notifications about `content.path`, in lists and in unsent emails, and retracts them
- * from every user outside `audienceUserIds`.
- */
-export async function reviseNotifications(
-  { database }: Context<'database'>,
-  audienceUserIds: string[],
-  content: NotificationContent,
-): Promise<void> {
-  await deleteOtherRecipients(database, content.path, audienceUserIds);
-  await updateContentByPath(database, content);
 }
 
 /** Removes the notifications about `paths` from every list, and cancels their unsent emails. */

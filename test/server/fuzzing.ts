@@ -7,6 +7,7 @@ import { toCoordinates } from './alarm-factories';
 import { createApiClient } from './api-client';
 import { buildSchemaArbitrary, mutateValue } from './arbitraries';
 import { ID_CARD_NUMBER, requestGateUnitKey } from './credential-factories';
+import { createRouteRecords } from './fuzz-records';
 import { createIdLookup } from './id-lookup';
 import type { TestServer } from './test-server';
 
@@ -35,6 +36,12 @@ function buildFieldArbitraries(simulatorConnections) {
   };
 }
 
+function getCallerRole({ name, path }) {
+  if (name === 'DELETE /account') return 'tenant';
+  if (path.startsWith('/gate-unit')) return 'gateUnit';
+  return path.startsWith('/compounds/') ? 'admin' : 'owner';
+}
+
 /** The demo data, and requests that are valid for it except in at most one value. */
 export async function createFuzzTarget(server: TestServer) {
   const { people } = await seedIfEmpty(server.context);
@@ -48,22 +55,18 @@ export async function createFuzzTarget(server: TestServer) {
     return { ...people[role], sessionToken, ...createApiClient(server, sessionToken) };
   }
 
-  async function createClientFor({ name, path }) {
-    if (name === 'DELETE /account') return createCaller('tenant');
-    if (!path.startsWith('/gate-unit'))
-      return createCaller(path.startsWith('/compounds/') ? 'admin' : 'owner');
-    return createApiClient(
-      server,
-      await requestGateUnitKey(
-        await createCaller('admin'),
-        `/compounds/${compoundId}`,
-        doors[0].id,
-      ),
-    );
+  async function createGateUnitClient() {
+    const admin = await createCaller('admin');
+    const gateUnitKey = await requestGateUnitKey(admin, `/compounds/${compoundId}`, doors[0].id);
+    return createApiClient(server, gateUnitKey);
   }
 
-  async function buildRequestArbitrary({ name, path, operation }) {
-    const listIds = await createIdLookup(server, IDS_PER_TABLE);
+  async function prepareRoute({ name, path }) {
+    const role = getCallerRole({ name, path });
+    const records = await createRouteRecords(server, path);
+    if (records) return { client: records.callers[role], fixedIds: records.fixedIds };
+
+    const client = role === 'gateUnit' ? await createGateUnitClient() : await createCaller(role);
     // The owner's binding must outlast the other routes.
     const isOwnerPath = path.startsWith('/bindings/') && name !== 'DELETE /bindings/{bindingId}';
     const fixedIds = {
@@ -71,6 +74,11 @@ export async function createFuzzTarget(server: TestServer) {
       bindingId: (isOwnerPath ? people.owner : people.family).bindingId,
       memberId: people.family.bindingId,
     };
+    return { client, fixedIds };
+  }
+
+  async function buildRequestArbitrary({ operation }, fixedIds) {
+    const listIds = await createIdLookup(server, IDS_PER_TABLE);
 
     function getIdArbitrary(fieldName) {
       const ids = fixedIds[fieldName] ? [fixedIds[fieldName]] : listIds(fieldName);
@@ -101,8 +109,7 @@ export async function createFuzzTarget(server: TestServer) {
     );
   }
 
-  async function sendRequests(route, requests) {
-    const client = await createClientFor(route);
+  function sendRequests(client, route, requests) {
     return runSequentially(requests.length, async (index) => {
       const { body, ...parameters } = Object(requests[index]);
       const path = route.path.replace(/\{(\w+)\}/g, (_match, name) =>
@@ -120,5 +127,17 @@ export async function createFuzzTarget(server: TestServer) {
     });
   }
 
-  return { fieldArbitraries, createCaller, buildRequestArbitrary, sendRequests };
+  /** Sends generated requests to the route, and returns each with its response. */
+  async function fuzzRoute(route, sampling: fc.Parameters) {
+    const { client, fixedIds } = await prepareRoute(route);
+    const requests = fc.sample(await buildRequestArbitrary(route, fixedIds), sampling);
+    const responses = await sendRequests(client, route, requests);
+    return responses.map(({ status, body }, index) => ({
+      request: requests[index],
+      status,
+      code: body.code,
+    }));
+  }
+
+  return { fieldArbitraries, createCaller, fuzzRoute };
 }

@@ -13,17 +13,17 @@ jest.setTimeout(120_000);
 const server = await startTestServer();
 const target = await createFuzzTarget(server);
 
+/** False when validation stopped the request, or a failed lookup left its body unused. */
+function hasUsedInput({ operation }, errorCode) {
+  const lookupErrorCodes = operation.requestBody ? ['notFound', 'forbidden'] : [];
+  return !['invalidRequest', ...lookupErrorCodes].includes(errorCode);
+}
+
 it.each(describeRoutes(server))('answers bad input to $name without a 500', async (route) => {
-  const requests = fc.sample(await target.buildRequestArbitrary(route), {
-    seed: SEED,
-    numRuns: REQUESTS_PER_ROUTE,
-  });
+  const results = await target.fuzzRoute(route, { seed: SEED, numRuns: REQUESTS_PER_ROUTE });
 
-  const responses = await target.sendRequests(route, requests);
-
-  expect(requests.filter((_request, index) => responses[index].status === 500)).toEqual([]);
-  // The result means nothing if validation stopped every request before the handler.
-  expect(responses.filter(({ body }) => body.code !== 'invalidRequest')).not.toEqual([]);
+  expect(results.filter(({ status }) => status === 500)).toEqual([]);
+  expect(results.filter(({ code }) => hasUsedInput(route, code))).not.toEqual([]);
 });
 
 it('never fails on a bad WebSocket message', async () => {

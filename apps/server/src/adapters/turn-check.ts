@@ -1,9 +1,9 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 import { type EventEmitter, once } from 'node:events';
 import net from 'node:net';
 import tls from 'node:tls';
-import { addMinutes, getUnixTime } from 'date-fns';
+import { createTurnCredentials } from '../crypto/turn-credentials';
 import {
   decodeStunAttributes,
   encodeStunRequest,
@@ -12,7 +12,6 @@ import {
 } from './stun-messages';
 
 const RESPONSE_TIMEOUT_MS = 3_000;
-const CREDENTIAL_LIFETIME_MINUTES = 5;
 const DEFAULT_PORT = 3478;
 const DEFAULT_TLS_PORT = 5349;
 const ALLOCATE_METHOD = 0x003;
@@ -68,9 +67,8 @@ async function allocateRelay({ sendRequest }: TurnConnection, secret: string): P
   const nonce = challenge.get(STUN_ATTRIBUTES.nonce);
   if (!realm || !nonce) throw new Error('The server asks for no credentials. Set use-auth-secret.');
 
-  const username = `${getUnixTime(addMinutes(new Date(), CREDENTIAL_LIFETIME_MINUTES))}:check`;
-  const password = createHmac('sha1', secret).update(username).digest('base64');
-  const key = createHash('md5').update(`${username}:${realm.toString()}:${password}`).digest();
+  const { username, credential } = createTurnCredentials(secret, 'check', new Date());
+  const key = createHash('md5').update(`${username}:${realm.toString()}:${credential}`).digest();
   const credentials: StunAttribute[] = [
     [STUN_ATTRIBUTES.username, Buffer.from(username)],
     [STUN_ATTRIBUTES.realm, realm],

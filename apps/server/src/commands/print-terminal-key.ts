@@ -2,7 +2,8 @@ import { Command } from 'commander';
 import { findTerminalKey } from '../features/reconciliation/signatures';
 import { rotateTerminalKey } from '../features/reconciliation/terminal-key-repository';
 import { requireFound } from '../http/api-error';
-import { createCompoundOption, runWithServerContext } from './support/server-context';
+import { createCompoundOption } from './support/options';
+import { runWithServerContext } from './support/server-context';
 
 export const printTerminalKeyCommand = new Command('print-terminal-key')
   .description('Print the key with which the payment terminals of a compound sign confirmations.')

@@ -1,9 +1,9 @@
 import { Command } from 'commander';
 import { updateCompound } from '../features/compound-settings/repository';
 import { requireFound } from '../http/api-error';
-import { createSubnetsOption } from './support/options';
+import { createCompoundOption, createSubnetsOption } from './support/options';
 import { printJson } from './support/output';
-import { createCompoundOption, runWithServerContext } from './support/server-context';
+import { runWithServerContext } from './support/server-context';
 
 export const setDeviceSubnetsCommand = new Command('set-device-subnets')
   .description('Replace the subnets in which the doors and cameras of a compound can be.')

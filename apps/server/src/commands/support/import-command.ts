@@ -9,8 +9,9 @@ import type { Importer } from '../../features/imports/importer';
 import { runImport } from '../../features/imports/service';
 
 import type { Actor } from '../../http/authorization';
+import { createCompoundOption } from './options';
 import { printJson, requireNoProblems } from './output';
-import { createCompoundOption, runWithServerContext } from './server-context';
+import { runWithServerContext } from './server-context';
 
 interface ImportOptions {
   compoundId: string;

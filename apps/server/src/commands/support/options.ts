@@ -1,3 +1,4 @@
+import { idSchema } from '@homeward/contracts/common';
 import { InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 
@@ -18,6 +19,10 @@ export function createValidatedOption(
     return data;
   }
   return new Option(flags, description).argParser(parseValue).makeOptionMandatory();
+}
+
+export function createCompoundOption(): Option {
+  return createValidatedOption('--compound-id <id>', 'the UUID of the compound', idSchema);
 }
 
 export function createSubnetsOption(): Option {

@@ -1,20 +1,6 @@
-import { idSchema } from '@homeward/contracts/common';
-import { InvalidArgumentError, Option } from 'commander';
 import { loadConfig } from '../../config';
 import type { ServerContext } from '../../context';
 import { createLogger } from '../../logger';
-
-function parseCompoundId(text: string): string {
-  const compoundId = idSchema.safeParse(text).data;
-  if (!compoundId) throw new InvalidArgumentError('It must be a UUID.');
-  return compoundId;
-}
-
-export function createCompoundOption(): Option {
-  return new Option('--compound-id <id>', 'the ID of the compound')
-    .argParser(parseCompoundId)
-    .makeOptionMandatory();
-}
 
 /** Calls `operation` with the production context. It listens on no port, and logs to stderr. */
 export async function runWithServerContext(

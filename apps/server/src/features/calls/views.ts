@@ -1,22 +1,16 @@
-import { createHmac } from 'node:crypto';
 import type { GateCall, IncomingCall, PeerConfiguration } from '@homeward/contracts/calls';
-import { addMinutes, getUnixTime } from 'date-fns';
 import type { Context } from '../../context';
+import { createTurnCredentials } from '../../crypto/turn-credentials';
 import type { Call } from './repository';
 import { getCallStatus, type Participant } from './rules';
 
-/** Longer than any call. */
-const TURN_CREDENTIAL_LIFETIME_MINUTES = 5;
-
 type ViewContext = Context<'config' | 'clock'>;
 
-/** Follows the REST API scheme that coturn's `use-auth-secret` implements. */
 function getPeerConfiguration({ config: { turn } }: ViewContext, call: Call): PeerConfiguration {
   if (!turn) return { iceServers: [], iceTransportPolicy: 'all' };
-  const username = `${getUnixTime(addMinutes(call.startedAt, TURN_CREDENTIAL_LIFETIME_MINUTES))}:${call.id}`;
-  const credential = createHmac('sha1', turn.secret).update(username).digest('base64');
+  const credentials = createTurnCredentials(turn.secret, call.id, call.startedAt);
   return {
-    iceServers: [{ urls: turn.urls, username, credential }],
+    iceServers: [{ urls: turn.urls, ...credentials }],
     iceTransportPolicy: turn.isRelayOnly ? 'relay' : 'all',
   };
 }

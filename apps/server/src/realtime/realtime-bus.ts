@@ -103,7 +103,10 @@ export async function startRealtimeBus(
     publishMessage(message) {
       deliverLocally(message);
       const fragments = splitIntoFragments(instanceId + JSON.stringify(message));
-      const notify = sql`select pg_notify(${CHANNEL}, fragment) from unnest(${fragments}::text[]) as fragment`;
+      // JSON has no line breaks. Escaping its quotes for an array would block the event loop.
+      const notify = sql`
+        select pg_notify(${CHANNEL}, fragment) from string_to_table(${fragments.join('\n')}, chr(10)) as fragment
+      `;
       trackQuery(notify.execute(context.database));
     },
   };

@@ -21,6 +21,7 @@ create table users (
   email text,
   language language not null default 'zh'
 );
+create index on users (display_name);
 
 create table sessions (
   id uuid primary key default generate_id(),

@@ -59,6 +59,8 @@ create table roster_owners (
   name text not null,
   unique nulls not distinct (residence_id, phone_number, name)
 );
+create index on roster_owners (name);
+create index on roster_owners (phone_number);
 
 create table audit_entries (
   id uuid primary key default generate_id(),

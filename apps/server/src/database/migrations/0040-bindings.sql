@@ -54,6 +54,7 @@ create index on bindings (unit_id);
 create index on bindings (residence_id);
 create index on bindings (owner_binding_id) where owner_binding_id is not null;
 create index on bindings (compound_id, id) where status = 'pending';
+create index on bindings (compound_id, user_id) include (unit_id, ends_at) where status = 'active';
 create index on bindings (ends_at) where ends_at is not null;
 
 create table binding_doors (

@@ -17,3 +17,4 @@ create table visitor_pass_doors (
   door_id uuid not null references doors on delete cascade,
   primary key (pass_id, door_id)
 );
+create index on visitor_pass_doors (door_id);

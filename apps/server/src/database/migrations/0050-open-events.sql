@@ -26,6 +26,7 @@ create index on open_events (coalesce(binding_id, host_binding_id), id);
 create index on open_events (compound_id, id);
 create index on open_events (compound_id, method, id);
 create index on open_events (compound_id, result, id);
+create index on open_events (compound_id, occurred_at) where result = 'ok';
 create index on open_events (door_id, id);
 create index on open_events (pass_id) where pass_id is not null;
 create index on open_events (id) where pass_id is not null and result = 'ok' and not is_host_notified;

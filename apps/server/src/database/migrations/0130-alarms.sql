@@ -36,6 +36,8 @@ create table alarms (
 
 create index on alarms (binding_id, id);
 create index on alarms (compound_id, id);
+create index on alarms (compound_id, created_at) include (accepted_at, closed_at);
+create index on alarms (nearest_building_id) where nearest_building_id is not null;
 create index alarms_open on alarms (compound_id) where status <> 'closed';
 create index on alarms (accepted_by_user_id) where accepted_by_user_id is not null;
 create index on alarms (closed_by_user_id) where closed_by_user_id is not null;

@@ -28,7 +28,8 @@ create table tickets (
 
 create index on tickets (binding_id, id);
 create index on tickets (assignee_binding_id) where assignee_binding_id is not null;
-create index on tickets (compound_id, id) where status in ('open', 'assigned', 'inProgress');
+create index on tickets (compound_id, id) include (binding_id, is_anonymous, created_at)
+  where status in ('open', 'assigned', 'inProgress');
 create index on tickets (compound_id, id) where status in ('done', 'closed');
 
 create type ticket_update_type as enum ('assign', 'start', 'finish', 'close', 'reopen', 'reply');

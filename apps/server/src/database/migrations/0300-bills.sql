@@ -35,5 +35,6 @@ create table bills (
 create unique index bills_one_per_charge on bills (residence_id, charge_hash) where status <> 'void';
 create index on bills (residence_id, id);
 create index on bills (buyer_binding_id, id) where buyer_binding_id is not null;
-create index on bills (compound_id, id) where closed_at is null;
-create index on bills (batch_id) where closed_at is null;
+create index on bills (compound_id, id, due_date) where closed_at is null;
+create index on bills (compound_id, due_minor) where closed_at is null;
+create index on bills (batch_id) where closed_at is null and paid_minor = 0;

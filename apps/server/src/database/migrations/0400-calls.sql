@@ -19,6 +19,7 @@ create table calls (
   foreign key (compound_id, door_id) references doors (compound_id, id) on delete cascade
 );
 create unique index on calls (gate_unit_id) where status <> 'ended';
+create index on calls (residence_id);
 create index on calls (snapshot_photo_id) where snapshot_photo_id is not null;
 create index on calls (answered_by_binding_id) where answered_by_binding_id is not null;
 

@@ -5,6 +5,3 @@ create table daily_entry_counts (
   entry_count integer not null,
   primary key (compound_id, date)
 );
-
-create index on open_events (compound_id, occurred_at) where result = 'ok';
-create index on alarms (compound_id, created_at);

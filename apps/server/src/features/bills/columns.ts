@@ -15,6 +15,7 @@ export const BILL_ADDRESS = selectResidenceAddress(sql`coalesce(
 )`);
 
 export const IS_BILL_OPEN = sql<boolean>`bills.closed_at is null`;
+export const IS_VOIDABLE = sql<boolean>`closed_at is null and paid_minor = 0`;
 
 /** As a `float8`, which is exact up to 2^53, because pg returns a `bigint` as a string. */
 export function sumAmounts(column: string, condition = sql<boolean>`true`): RawBuilder<number> {

@@ -18,6 +18,7 @@ import {
   BILL_ADDRESS,
   type BillRow,
   IS_BILL_OPEN,
+  IS_VOIDABLE,
   isBillInBuilding,
   isBillOverdue,
   selectBills,
@@ -110,9 +111,8 @@ export function getStaffFields(
     .selectFrom('bills')
     .select([
       sql<number>`(
-        select ${ROW_COUNT} from bills as siblings
-        where batch_id = bills.batch_id and id <> bills.id and closed_at is null and paid_minor = 0
-      )`.as('voidableSiblingCount'),
+        select ${ROW_COUNT} from bills as siblings where batch_id = bills.batch_id and ${IS_VOIDABLE}
+      ) - (batch_id is not null and ${IS_VOIDABLE})::integer`.as('voidableSiblingCount'),
       sql<StaffBillDetail['owners']>`array(
         select json_build_object('name', name, 'phoneNumber', phone_number)
         from roster_owners where residence_id = bills.residence_id order by name

@@ -5,7 +5,7 @@ import type { Database } from '../../database/database';
 import { anyId } from '../../database/expressions';
 import type { Bills } from '../../database/schema.generated';
 import type { Actor } from '../../http/authorization';
-import { selectLocalDate, IS_BILL_OPEN } from './columns';
+import { IS_VOIDABLE, selectLocalDate } from './columns';
 import { isBillVisible } from './conditions';
 
 const LOCKED_COLUMNS = ['id', 'compoundId', 'batchId', 'status', 'paidMinor', 'dueMinor'] as const;
@@ -37,8 +37,8 @@ export async function lockVoidableBillIds(database: Database, batchId: string): 
   const bills = await database
     .selectFrom('bills')
     .select('id')
-    .where((eb) => eb.and({ batchId, paidMinor: 0 }))
-    .where(IS_BILL_OPEN)
+    .where('batchId', '=', batchId)
+    .where(IS_VOIDABLE)
     .forNoKeyUpdate()
     .execute();
   return bills.map((bill) => bill.id);

@@ -15,15 +15,19 @@ function selectAudience(
   database: Database,
   { compoundId, buildingIds = [] }: Audience,
   now: Date,
-): SelectQueryBuilder<DB, 'bindings' | 'units', { userId: string }> {
+): SelectQueryBuilder<DB, 'bindings', { userId: string }> {
+  const unitIds = database
+    .selectFrom('units')
+    .select('id')
+    .where('buildingId', '=', anyId(buildingIds));
   return database
     .selectFrom('bindings')
-    .innerJoin('units', 'units.id', 'bindings.unitId')
     .select('userId')
     .distinct()
-    .where('bindings.compoundId', '=', compoundId)
+    .where('compoundId', '=', compoundId)
+    .where('unitId', 'is not', null)
     .where(isBindingActive('bindings', now))
-    .$if(buildingIds.length > 0, (query) => query.where('buildingId', '=', anyId(buildingIds)));
+    .$if(buildingIds.length > 0, (query) => query.where('unitId', 'in', unitIds));
 }
 
 export async function listAudienceUserIds(

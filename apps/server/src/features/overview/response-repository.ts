@@ -22,7 +22,7 @@ export async function getAlarmResponses(
         'unanswered', count(*) filter (where seconds is null)
       ) as counts
     from (
-      select extract(epoch from coalesce(accepted_at, closed_at) - created_at) as seconds from alarms
+      select date_part('epoch', coalesce(accepted_at, closed_at) - created_at) as seconds from alarms
       where compound_id = ${compoundId} and created_at > ${subDays(now, ALARM_RESPONSE_DAY_COUNT)}
     ) as responses
   `.execute(database);

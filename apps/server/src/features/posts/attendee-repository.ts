@@ -69,12 +69,18 @@ export function listAttendees(
   { compoundId, postId }: { compoundId: string; postId: string },
   pageQuery: PageQuery,
 ): Promise<Page<Attendee>> {
+  const person = database
+    .selectFrom('bindings')
+    .innerJoin('users', 'users.id', 'bindings.userId')
+    .select(['displayName', 'phoneNumber', BINDING_ADDRESS.as('address')])
+    .where('bindings.id', '=', sql.ref<string>('eventAttendees.bindingId'))
+    .where('compoundId', '=', compoundId)
+    // It forces one index lookup per attendee, where a merge join would read every binding.
+    .limit(sql.lit(1));
   const query = database
     .selectFrom('eventAttendees')
-    .innerJoin('bindings', 'bindings.id', 'eventAttendees.bindingId')
-    .innerJoin('users', 'users.id', 'eventAttendees.userId')
-    .select(['eventAttendees.id', 'displayName', 'phoneNumber', BINDING_ADDRESS.as('address')])
-    .where('postId', '=', postId)
-    .where('bindings.compoundId', '=', compoundId);
+    .crossJoinLateral(person.as('person'))
+    .select(['eventAttendees.id', 'displayName', 'phoneNumber', 'address'])
+    .where('postId', '=', postId);
   return fetchPage(query, 'eventAttendees.id', pageQuery, 'oldestFirst');
 }

@@ -4,8 +4,10 @@ import {
   normalizeUnitName,
 } from '@homeward/contracts/compounds';
 import type { Database } from '../../database/database';
+import { requireFound } from '../../http/api-error';
 import { OMITTED_UNIT_NAME } from '../../spreadsheets/formats/address-columns';
-import { insertBuilding, insertUnit, listBuildings } from './building-repository';
+import { findCompoundDetail } from '../compounds/repository';
+import { insertBuilding, insertUnit } from './building-repository';
 
 const DEFAULT_UNIT_NAME = '1';
 
@@ -22,7 +24,8 @@ export async function createUnitResolver(
   compoundId: string,
 ): Promise<(address: Address) => Promise<string | undefined>> {
   const buildings = new Map<string, { id: string; unitIds: Map<string, string> }>();
-  for (const { id, name, units } of await listBuildings(database, compoundId)) {
+  const compound = requireFound(await findCompoundDetail(database, compoundId), { compoundId });
+  for (const { id, name, units } of compound.buildings) {
     const unitIds = new Map(units.map((unit) => [normalizeUnitName(unit.name), unit.id]));
     buildings.set(normalizeBuildingName(name), { id, unitIds });
   }

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { insertOpenEvent } from '@homeward/server/features/access/open-event-repository';
+import { insertPastOpenEvent } from '@homeward/server/features/access/open-event-repository';
 import { issuePassword } from '@homeward/server/features/passwords/service';
 import { insertPass } from '@homeward/server/features/visitor-passes/repository';
 import { addHours, addMinutes, startOfHour } from 'date-fns';
 import type { Demo } from './demo';
-import { generateIdAt } from './records';
 
 const PASSES = [
   {
@@ -40,8 +39,7 @@ export async function seedVisitorPasses({
 
     for (const [index, doorId] of doorIds.slice(0, pass.usedCount).entries()) {
       const occurredAt = addMinutes(startsAt, 36 + 3 * index);
-      await insertOpenEvent(context.database, {
-        id: await generateIdAt(context, occurredAt),
+      await insertPastOpenEvent(context.database, {
         compoundId,
         doorId,
         passId,

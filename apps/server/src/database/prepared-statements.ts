@@ -12,6 +12,8 @@ const MAX_PREPARED_PARAMETER_COUNT = 32;
  */
 export function prepareStatements(pool: pg.Pool): PostgresPool {
   const statementNames = new Map<string, string>();
+  // Kysely initializes a connection for each client object that it has not seen before.
+  const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
 
   function getStatementName(text: string, parameterCount: number): string | undefined {
     if (parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETER_COUNT) return undefined;
@@ -21,19 +23,25 @@ export function prepareStatements(pool: pg.Pool): PostgresPool {
     return statementNames.get(text);
   }
 
+  function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+    function runQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+      return client.query({ name: getStatementName(text, values.length), text, values });
+    }
+    return {
+      // The other overload of `query` takes a cursor, and the dialect is configured without one.
+      query: runQuery as unknown as PostgresPoolClient['query'],
+      release: (shouldDestroy) => client.release(shouldDestroy),
+    };
+  }
+
   return {
     options: pool.options,
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      function runQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
-        return client.query({ name: getStatementName(text, values.length), text, values });
-      }
-      return {
-        // The other overload of `query` takes a cursor, and the dialect is configured without one.
-        query: runQuery as unknown as PostgresPoolClient['query'],
-        release: (shouldDestroy) => client.release(shouldDestroy),
-      };
+      const wrapper = wrappers.get(client) ?? wrapClient(client);
+      wrappers.set(client, wrapper);
+      return wrapper;
     },
   };
 }

@@ -1,6 +1,7 @@
 // Each function returns a holder only if it belongs to the door's compound.
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { type GetParameter, precompileQuery } from '../../database/precompiled-query';
 import type { DB } from '../../database/schema.generated';
 import type { ControlledDoor } from '../../ports/door-controller';
 import { CONTROLLED_DOOR_COLUMNS } from '../doors/controller-repository';
@@ -18,12 +19,15 @@ export interface HolderScope {
   doorId: string;
   now: Date;
 }
+type BindingScope = HolderScope & { bindingId: string };
+type CardScope = HolderScope & { cardHash: Buffer };
+type PassScope = HolderScope & { passId: string };
 
 type BindingHolderRow = BindingHolder & { userId: string; qrKeyVersion: number };
 
 function selectBindingHolders(
   database: Database,
-  { doorId, now }: HolderScope,
+  getParameter: GetParameter<HolderScope>,
 ): SelectQueryBuilder<DB, 'bindings' | 'doors', BindingHolderRow> {
   return database
     .selectFrom('bindings')
@@ -35,86 +39,96 @@ function selectBindingHolders(
       'bindings.status',
       'bindings.endsAt',
       'qrKeyVersion',
-      selectIsBindingBlocked(now).as('isBlocked'),
+      selectIsBindingBlocked(getParameter('now')).as('isBlocked'),
       sql<boolean>`exists (
         select from effective_binding_doors as granted where granted.binding_id = bindings.id and door_id = doors.id
       )`.as('isDoorGranted'),
     ])
-    .where('doors.id', '=', doorId);
+    .where('doors.id', '=', getParameter('doorId'));
 }
 
-export function findBindingHolder(
-  database: Database,
-  scope: HolderScope,
-  bindingId: string,
-): Promise<BindingHolderRow | undefined> {
-  return selectBindingHolders(database, scope)
-    .where('bindings.id', '=', bindingId)
-    .executeTakeFirst();
-}
+export const findBindingHolder = precompileQuery(
+  (database, getParameter: GetParameter<BindingScope>) =>
+    selectBindingHolders(database, getParameter).where(
+      'bindings.id',
+      '=',
+      getParameter('bindingId'),
+    ),
+);
+
+const findHolderAndDoorRow = precompileQuery((database, getParameter: GetParameter<BindingScope>) =>
+  selectBindingHolders(database, getParameter)
+    .select(CONTROLLED_DOOR_COLUMNS.filter((column) => column !== 'doors.id'))
+    .where('bindings.id', '=', getParameter('bindingId'))
+    .where('doors.removedAt', 'is', null),
+);
 
 export async function findHolderWithDoor(
   database: Database,
-  scope: HolderScope,
-  bindingId: string,
+  scope: BindingScope,
 ): Promise<{ holder: BindingHolderRow; door: ControlledDoor } | undefined> {
-  const row = await selectBindingHolders(database, scope)
-    .select(CONTROLLED_DOOR_COLUMNS.filter((column) => column !== 'doors.id'))
-    .where('bindings.id', '=', bindingId)
-    .where('doors.removedAt', 'is', null)
-    .executeTakeFirst();
+  const row = await findHolderAndDoorRow(database, scope);
   return row && { holder: row, door: { ...row, id: scope.doorId } };
 }
 
-export async function findHealthCodeHolder(
-  database: Database,
-  scope: HolderScope,
-  bindingId: string,
-): Promise<BindingHolderRow | undefined> {
-  const row = await selectBindingHolders(database, scope)
-    .innerJoin(
-      selectStoredHealthCodes(database).where('bindings.id', '=', bindingId).as('code'),
-      (join) => join.onTrue(),
-    )
+const findHealthCodeRow = precompileQuery((database, getParameter: GetParameter<BindingScope>) => {
+  const bindingId = getParameter('bindingId');
+  return selectBindingHolders(database, getParameter)
+    .crossJoin(selectStoredHealthCodes(database).where('bindings.id', '=', bindingId).as('code'))
     .select([
       'code.isEnabled',
       'code.endDate',
       'code.status as codeStatus',
       'code.endsAt as codeEndsAt',
     ])
-    .where('bindings.id', '=', bindingId)
-    .executeTakeFirst();
+    .where('bindings.id', '=', bindingId);
+});
+
+export async function findHealthCodeHolder(
+  database: Database,
+  scope: BindingScope,
+): Promise<BindingHolderRow | undefined> {
+  const row = await findHealthCodeRow(database, scope);
   if (!row) return undefined;
+
   const storedCode = { ...row, status: row.codeStatus, endsAt: row.codeEndsAt };
   return { ...row, healthCode: resolveHealthCode(storedCode, scope.now) };
 }
 
+const findCardRow = precompileQuery((database, getParameter: GetParameter<CardScope>) =>
+  selectBindingHolders(database, getParameter)
+    .innerJoin('cards', 'cards.bindingId', 'bindings.id')
+    .select([
+      'isVerified',
+      'isAllowed',
+      selectIsCardBlocked(getParameter('now')).as('isCardBlocked'),
+    ])
+    .where('cardHash', '=', getParameter('cardHash'))
+    .orderBy('isVerified', 'desc'),
+);
+
 /** Prefers a verified card to another resident's unverified claim of the same number. */
 export async function findCardHolder(
   database: Database,
-  scope: HolderScope,
-  cardHash: Buffer,
+  scope: CardScope,
 ): Promise<BindingHolder | undefined> {
-  const row = await selectBindingHolders(database, scope)
-    .innerJoin('cards', 'cards.bindingId', 'bindings.id')
-    .select(['isVerified', 'isAllowed', selectIsCardBlocked(scope.now).as('isCardBlocked')])
-    .where('cardHash', '=', cardHash)
-    .orderBy('isVerified', 'desc')
-    .executeTakeFirst();
+  const row = await findCardRow(database, scope);
   return row && { ...row, card: row, isBlocked: row.isBlocked || row.isCardBlocked };
 }
 
-export async function findPassHolder(
-  database: Database,
-  { doorId, now }: HolderScope,
-  passId: string,
-): Promise<PassHolder | undefined> {
-  const row = await selectPasses(database, now)
+const findPassRow = precompileQuery((database, getParameter: GetParameter<PassScope>) =>
+  selectPasses(database, getParameter('now'))
     .innerJoin('doors', 'doors.compoundId', 'bindings.compoundId')
     .select(sql<boolean>`exists (${PASS_DOOR_IDS} and door_id = doors.id)`.as('isDoorGranted'))
-    .where('visitorPasses.id', '=', passId)
-    .where('doors.id', '=', doorId)
-    .executeTakeFirst();
+    .where('visitorPasses.id', '=', getParameter('passId'))
+    .where('doors.id', '=', getParameter('doorId')),
+);
+
+export async function findPassHolder(
+  database: Database,
+  scope: PassScope,
+): Promise<PassHolder | undefined> {
+  const row = await findPassRow(database, scope);
   return row && { ...row, kind: 'visitorPass', isBlocked: row.isHostBlocked };
 }
 

@@ -46,7 +46,10 @@ async function findRotatingTokenHolder(
 ): Promise<Holder | undefined> {
   const findHolder =
     subject.kind === TOKEN_KINDS.healthCode ? findHealthCodeHolder : findBindingHolder;
-  const holder = await findHolder(context.database, getScope(context, reader), subject.id);
+  const holder = await findHolder(context.database, {
+    ...getScope(context, reader),
+    bindingId: subject.id,
+  });
   return holder && isRotatingTokenValid(context, token, subject, holder) ? holder : undefined;
 }
 
@@ -62,7 +65,8 @@ async function findTokenHolder(
   if (!isStaticTokenValid(context, token, subject)) return undefined;
 
   const scope = getScope(context, reader);
-  if (kind === TOKEN_KINDS.visitorPass) return findPassHolder(context.database, scope, id);
+  if (kind === TOKEN_KINDS.visitorPass)
+    return findPassHolder(context.database, { ...scope, passId: id });
   if (kind === TOKEN_KINDS.allowListEntry)
     return findAllowListHolder(context.database, scope, { entryId: id });
   return undefined;
@@ -92,8 +96,8 @@ async function identifyByPassword(
   const scope = getScope(context, reader);
   const holder =
     'passId' in match
-      ? await findPassHolder(context.database, scope, match.passId)
-      : await findBindingHolder(context.database, scope, match.bindingId);
+      ? await findPassHolder(context.database, { ...scope, ...match })
+      : await findBindingHolder(context.database, { ...scope, ...match });
   return { method: 'password', holder };
 }
 
@@ -104,7 +108,7 @@ async function identifyByCard(
 ): Promise<Identification> {
   const scope = getScope(context, reader);
   const cardHash = hashCardNumber(context, reader.door.compoundId, cardNumber);
-  const resident = await findCardHolder(context.database, scope, cardHash);
+  const resident = await findCardHolder(context.database, { ...scope, cardHash });
   if (resident?.card?.isVerified) return { method: 'idCard', holder: resident };
   return {
     method: 'idCard',
@@ -121,7 +125,7 @@ async function identifyByFace(
   const face = userNumber ? await findApprovedFace(database, userNumber) : undefined;
   return {
     method: 'face',
-    holder: face && (await findBindingHolder(database, getScope(context, reader), face.bindingId)),
+    holder: face && (await findBindingHolder(database, { ...getScope(context, reader), ...face })),
   };
 }
 

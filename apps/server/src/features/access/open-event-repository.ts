@@ -1,40 +1,60 @@
-import type { DenialReason, OpenResult } from '@homeward/contracts/access';
-import { type InsertObject, type Selectable, sql } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Database } from '../../database/database';
-import type { DB, OpenEvents } from '../../database/schema.generated';
+import { type GetParameter, precompileQuery } from '../../database/precompiled-query';
+import type { OpenEvents } from '../../database/schema.generated';
 
 export interface RequestKey {
   requesterId: string;
   requestId: string;
 }
 
-type NewOpenEvent = InsertObject<DB, 'openEvents'>;
+type NewOpenEvent = Omit<Selectable<OpenEvents>, 'id' | 'isHostNotified'>;
+type EventResult = Pick<Selectable<OpenEvents>, 'id' | 'result' | 'denialReason'>;
+
+const REQUEST_KEY_COLUMNS = ['requesterId', 'requestId'] as const;
 
 /** Returns undefined when the requester has already used `requestId`. */
-export function insertOpenEvent(
-  database: Database,
-  event: NewOpenEvent,
-): Promise<{ id: string } | undefined> {
-  return database
-    .insertInto('openEvents')
-    .values(event)
-    .onConflict((conflict) => conflict.columns(['requesterId', 'requestId']).doNothing())
-    .returning('id')
-    .executeTakeFirst();
-}
+export const insertOpenEvent = precompileQuery(
+  (database, getParameter: GetParameter<NewOpenEvent>) =>
+    database
+      .insertInto('openEvents')
+      .values({
+        compoundId: getParameter('compoundId'),
+        doorId: getParameter('doorId'),
+        bindingId: getParameter('bindingId'),
+        passId: getParameter('passId'),
+        hostBindingId: getParameter('hostBindingId'),
+        personEntryId: getParameter('personEntryId'),
+        requesterId: getParameter('requesterId'),
+        requestId: getParameter('requestId'),
+        method: getParameter('method'),
+        result: getParameter('result'),
+        denialReason: getParameter('denialReason'),
+        occurredAt: getParameter('occurredAt'),
+      })
+      .onConflict((conflict) => conflict.columns(REQUEST_KEY_COLUMNS).doNothing())
+      .returning('id'),
+);
 
 /** Lists sort by ID, so an event that is reported late gets the ID of its own time. */
-export async function insertPastOpenEvent(database: Database, event: NewOpenEvent): Promise<void> {
-  await insertOpenEvent(database, { ...event, id: sql`generate_id(${event.occurredAt})` });
+export async function insertPastOpenEvent(
+  database: Database,
+  event: Insertable<OpenEvents>,
+): Promise<void> {
+  await database
+    .insertInto('openEvents')
+    .values({ ...event, id: sql`generate_id(${event.occurredAt})` })
+    .onConflict((conflict) => conflict.columns(REQUEST_KEY_COLUMNS).doNothing())
+    .execute();
 }
 
-export async function updateOpenResult(
-  database: Database,
-  eventId: string,
-  outcome: { result: OpenResult; denialReason?: DenialReason },
-): Promise<void> {
-  await database.updateTable('openEvents').set(outcome).where('id', '=', eventId).execute();
-}
+export const updateOpenResult = precompileQuery(
+  (database, getParameter: GetParameter<EventResult>) =>
+    database
+      .updateTable('openEvents')
+      .set({ result: getParameter('result'), denialReason: getParameter('denialReason') })
+      .where('id', '=', getParameter('id')),
+);
 
 export function getEventOfRequest(
   database: Database,

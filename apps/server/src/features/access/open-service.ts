@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DenialReason, OpenMethod } from '@homeward/contracts/access';
+import { insertPastOpenEvent } from '@homeward/server/features/access/open-event-repository';
 import { subSeconds } from 'date-fns';
 import type { Context } from '../../context';
 import { ApiError } from '../../http/api-error';
@@ -10,7 +11,6 @@ import type { OpenDeadline } from './deadline';
 import {
   getEventOfRequest,
   insertOpenEvent,
-  insertPastOpenEvent,
   type RequestKey,
   timeOutPendingEvents,
   updateOpenResult,
@@ -131,7 +131,7 @@ export async function openDoor(context: OpenContext, attempt: OpenAttempt): Prom
   if (denialReason) return { result: 'denied', denialReason };
 
   const outcome = await admitHolder(context, attempt);
-  await updateOpenResult(context.database, event.id, outcome);
+  await updateOpenResult(context.database, { id: event.id, denialReason: null, ...outcome });
   return outcome;
 }
 

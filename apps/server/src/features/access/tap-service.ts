@@ -19,13 +19,13 @@ export async function openDoorByTap(
   context: OpenContext & CallContext,
   tap: Tap,
 ): Promise<OpenOutcome> {
-  const { userId, doorId, callId, requestId, deadline } = tap;
+  const { userId, bindingId, doorId, callId, requestId, deadline } = tap;
   if (callId) await requireLiveCallAtDoor(context, { callId, userId }, doorId);
-  const match = await findHolderWithDoor(
-    context.database,
-    { doorId, now: context.clock.now() },
-    tap.bindingId,
-  );
+  const match = await findHolderWithDoor(context.database, {
+    doorId,
+    bindingId,
+    now: context.clock.now(),
+  });
   // A request with an unknown binding is logged at its door too.
   const door = match?.door ?? (await findControlledDoor(context.database, doorId));
 

@@ -1,5 +1,6 @@
 import { type Insertable, sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { type GetParameter, precompileQuery } from '../../database/precompiled-query';
 import type { GateUnits } from '../../database/schema.generated';
 import type { AuthenticatedGateUnit } from '../../http/authorization';
 import { CONTROLLED_DOOR_COLUMNS } from '../doors/controller-repository';
@@ -37,17 +38,21 @@ export function redeemPairingCode(
     .executeTakeFirst();
 }
 
+const findKeyHashRow = precompileQuery(
+  (database, getParameter: GetParameter<{ keyHash: Buffer }>) =>
+    database
+      .selectFrom('gateUnits')
+      .innerJoin('doors', 'doors.id', 'gateUnits.doorId')
+      .select(['gateUnits.id as gateUnitId', ...CONTROLLED_DOOR_COLUMNS])
+      .where('keyHash', '=', getParameter('keyHash'))
+      .where('doors.removedAt', 'is', null),
+);
+
 export async function findGateUnitByKeyHash(
   database: Database,
   keyHash: Buffer,
 ): Promise<AuthenticatedGateUnit | undefined> {
-  const row = await database
-    .selectFrom('gateUnits')
-    .innerJoin('doors', 'doors.id', 'gateUnits.doorId')
-    .select(['gateUnits.id as gateUnitId', ...CONTROLLED_DOOR_COLUMNS])
-    .where('keyHash', '=', keyHash)
-    .where('doors.removedAt', 'is', null)
-    .executeTakeFirst();
+  const row = await findKeyHashRow(database, { keyHash });
   if (!row) return undefined;
   const { gateUnitId, ...door } = row;
   return { id: gateUnitId, compoundId: door.compoundId, doorId: door.id, door };

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@homeward/contracts/common';
 import type { Address } from '@homeward/contracts/compounds';
-import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type Insertable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { fetchPage } from '../../database/pagination';
 import type { DB, VisitorPasses } from '../../database/schema.generated';
@@ -27,7 +27,7 @@ export const PASS_DOOR_IDS = sql`
 
 export function selectPasses(
   database: Database,
-  now: Date,
+  now: Date | Expression<Date>,
 ): SelectQueryBuilder<DB, 'visitorPasses' | 'bindings', PassRow> {
   return database
     .selectFrom('visitorPasses')

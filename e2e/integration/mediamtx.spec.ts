@@ -5,6 +5,7 @@ import { subMinutes } from 'date-fns';
 import { getFreePort } from '../../dev/free-port';
 import { test as baseTest } from '../support/fixtures';
 import { skipWithoutPrograms, startProgram } from '../support/programs';
+import { runServiceChecks } from '../support/service-checks';
 import { expectDecodedFrames } from '../support/video';
 
 const TEST_PATTERN_ARGUMENTS =
@@ -92,4 +93,8 @@ test("MediaMTX serves a guard's token, but not a resident's or an expired one", 
   await expect.poll(() => getPlaylistStatus('guard'), { timeout: 30_000 }).toBe(200);
   expect(await getPlaylistStatus('owner')).toBe(401);
   expect(await getPlaylistStatus('guard', subMinutes(new Date(), 6))).toBe(401);
+});
+
+test('the MediaMTX checks reach its API and its HLS server', async ({ backend }) => {
+  expect(await runServiceChecks(backend.context.config, 'MediaMTX')).toEqual(['ok', 'ok']);
 });

@@ -1,7 +1,10 @@
 import { checkTurnServer } from '@homeward/server/adapters/turn-check';
 import { test as baseTest, expect } from '@playwright/test';
+import { loadDevelopmentConfig } from '../../dev/config';
 import { getFreePort } from '../../dev/free-port';
 import { skipWithoutPrograms, startProgram } from '../support/programs';
+import { startSeaweedFs } from '../support/seaweedfs';
+import { runServiceChecks } from '../support/service-checks';
 
 const TURN_SECRET = 'secret-of-the-integration-test';
 
@@ -25,6 +28,13 @@ const test = baseTest.extend({
     await runTest(`turn:127.0.0.1:${port}`);
     await stopCoturn();
   },
+
+  async s3Variables({ locale: _locale }, runTest, testInfo) {
+    skipWithoutPrograms('weed');
+    const seaweedFs = await startSeaweedFs(testInfo.outputPath('seaweedfs'));
+    await runTest(seaweedFs.variables);
+    await seaweedFs.stop();
+  },
 });
 
 test('the TURN check allocates a relay over UDP', async ({ turnUrl }) => {
@@ -37,4 +47,10 @@ test('the TURN check allocates a relay over TCP', async ({ turnUrl }) => {
 
 test('the TURN check reports a wrong secret', async ({ turnUrl }) => {
   await expect(checkTurnServer(turnUrl, 'another secret')).rejects.toThrow('rejected the secret');
+});
+
+test('the file storage check stores a file in an S3 bucket', async ({ s3Variables }) => {
+  const config = loadDevelopmentConfig({ DATABASE_URL: 'postgres://unused', ...s3Variables });
+
+  expect(await runServiceChecks(config, 'S3_BUCKET_URL')).toEqual(['ok']);
 });

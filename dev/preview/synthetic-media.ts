@@ -1,17 +1,11 @@
 // Stands in for a camera and a microphone in a browser, so that calls work on any computer.
+import { loadSvg } from './svg-images';
 
 const FRAME_INTERVAL_MS = 50;
 const SWAY_PIXELS = 4;
 
 export async function openSyntheticCamera(svg: string): Promise<MediaStream> {
-  const image = Object.assign(new Image(), {
-    src: `data:image/svg+xml,${encodeURIComponent(svg)}`,
-  });
-  await image.decode();
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width: image.width,
-    height: image.height,
-  });
+  const { image, canvas } = await loadSvg(svg);
   const stream = canvas.captureStream();
 
   const timer = setInterval(() => {

@@ -1,4 +1,4 @@
-import type { AuditAction } from '@homeward/contracts/audit-log';
+import type { AuditAction } from '@homeward/contracts/audit-entries';
 import { insertAuditEntry } from '@homeward/server/features/audit-log/repository';
 import { subHours } from 'date-fns';
 import type { Demo } from './demo';

@@ -10,7 +10,7 @@ import type { TestServer } from './test-server';
 
 export { FakePaymentGateway } from '../../dev/fakes/fake-payment-gateway';
 
-const BANK_ACCOUNT = {
+export const BANK_ACCOUNT = {
   accountName: '测试物业',
   bankName: '示例银行',
   accountNumber: '0000111122223333',

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { AuditAction } from '../audit-log';
 
 export const auditCategorySchema = z.enum([
   'residents',
@@ -11,7 +10,7 @@ export const auditCategorySchema = z.enum([
 ]);
 export type AuditCategory = z.infer<typeof auditCategorySchema>;
 
-export const AUDIT_CATEGORIES: Record<AuditAction, AuditCategory> = {
+export const AUDIT_CATEGORIES = {
   applicationApproved: 'residents',
   applicationRejected: 'residents',
   residentUpdated: 'residents',
@@ -74,7 +73,8 @@ export const AUDIT_CATEGORIES: Record<AuditAction, AuditCategory> = {
   residenceRemoved: 'residents',
   residenceSold: 'residents',
   residentAdded: 'residents',
-};
+} as const satisfies Record<string, AuditCategory>;
+export type AuditAction = keyof typeof AUDIT_CATEGORIES;
 
 export function isAuditAction(action: string): action is AuditAction {
   return Object.hasOwn(AUDIT_CATEGORIES, action);

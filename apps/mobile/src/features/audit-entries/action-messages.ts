@@ -1,4 +1,4 @@
-import type { AuditAction } from '@homeward/contracts/audit-log';
+import type { AuditAction } from '@homeward/contracts/audit-entries';
 import type { Localized } from '@homeward/contracts/common';
 
 export const auditActionMessages: Record<AuditAction, Localized> = {

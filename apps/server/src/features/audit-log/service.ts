@@ -1,4 +1,4 @@
-import type { AuditAction } from '@homeward/contracts/audit-log';
+import type { AuditAction } from '@homeward/contracts/audit-entries';
 import type { Context } from '../../context';
 import type { Actor } from '../../http/authorization';
 import { insertAuditEntry } from './repository';

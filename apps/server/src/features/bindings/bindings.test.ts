@@ -1,4 +1,5 @@
 import { runConcurrently } from '@homeward/test/repetition';
+import { deliverEmailsTo } from '@homeward/test/server/emails';
 import {
   createCompound,
   createResident,
@@ -89,9 +90,7 @@ describe('an application', () => {
 describe('a tenancy', () => {
   async function countReminders(user) {
     await sendExpiryReminders(server.context);
-    server.clock.advanceBy({ seconds: 5 });
-    await server.runDueJobs();
-    return server.emailSender.getEmailsTo(user.phoneNumber).length;
+    return (await deliverEmailsTo(server, user)).length;
   }
 
   it.each([

@@ -1,4 +1,4 @@
-import type { AuditAction } from '@homeward/contracts/audit-log';
+import type { AuditAction } from '@homeward/contracts/audit-entries';
 import type { Camera, CameraUpdate, NewCamera } from '@homeward/contracts/cameras';
 import { z } from 'zod';
 import type { Context } from '../../context';

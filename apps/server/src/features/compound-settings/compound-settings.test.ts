@@ -6,20 +6,14 @@ import {
   getOwnBinding,
   listAuditActions,
 } from '@homeward/test/server/factories';
+import { BANK_ACCOUNT } from '@homeward/test/server/money-factories';
 import { startTestServer } from '@homeward/test/server/test-server';
-
-const BANK_ACCOUNT = {
-  accountName: '测试物业',
-  bankName: '示例银行',
-  accountNumber: '0000111122223333',
-};
 
 const server = await startTestServer();
 let compound;
 let admin;
 
 beforeEach(async () => {
-  server.clock.setTime();
   compound = await createCompound(server);
   admin = await createStaff(compound);
 });

@@ -1,4 +1,4 @@
-import type { AuditAction } from '@homeward/contracts/audit-log';
+import type { AuditAction } from '@homeward/contracts/audit-entries';
 import type { StaffRole } from '@homeward/contracts/bindings';
 import type { ImportedRow, ImportKind, ImportProblem } from '@homeward/contracts/imports';
 import type { Context } from '../../context';

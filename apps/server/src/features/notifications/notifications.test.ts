@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deliverEmailsTo } from '@homeward/test/server/emails';
 import { createUser } from '@homeward/test/server/factories';
 import { connectApp } from '@homeward/test/server/realtime-client';
 import { startTestServer } from '@homeward/test/server/test-server';
@@ -22,11 +23,6 @@ const content = {
   },
 };
 
-async function runFallbackJobs() {
-  server.clock.advanceBy({ seconds: 5 });
-  await server.runDueJobs();
-}
-
 it('reaches an open app over its WebSocket', async () => {
   const user = await createUser(server);
   const app = await connectApp(server, user);
@@ -40,11 +36,7 @@ it("is emailed in the user's language when no app acknowledges it", async () => 
   const user = await createUser(server, { language: 'en' });
   await notifyUsers(server.context, [user.userId], content);
 
-  await runFallbackJobs();
-
-  expect(server.emailSender.getEmailsTo(user.phoneNumber)).toMatchObject([
-    { subject: 'Homeward: Water off' },
-  ]);
+  expect(await deliverEmailsTo(server, user)).toMatchObject([{ subject: 'Homeward: Water off' }]);
 });
 
 it('is not emailed when an app acknowledges it', async () => {
@@ -57,21 +49,19 @@ it('is not emailed when an app acknowledges it', async () => {
   await waitUntil(
     async () => (await listUnacknowledgedDeliveries(server.database, notificationId)).length === 0,
   );
-  await runFallbackJobs();
 
-  expect(server.emailSender.getEmailsTo(user.phoneNumber)).toEqual([]);
+  expect(await deliverEmailsTo(server, user)).toEqual([]);
 });
 
 it('is emailed once after an SMTP outage ends', async () => {
   const user = await createUser(server);
   await notifyUsers(server.context, [user.userId], content);
   server.emailSender.isAvailable = false;
-  await runFallbackJobs();
+  await deliverEmailsTo(server, user);
 
   server.emailSender.isAvailable = true;
-  await runFallbackJobs();
 
-  expect(server.emailSender.getEmailsTo(user.phoneNumber)).toHaveLength(1);
+  expect(await deliverEmailsTo(server, user)).toHaveLength(1);
 });
 
 it('is not emailed when its transaction rolls back', async () => {
@@ -81,9 +71,8 @@ it('is not emailed when its transaction rolls back', async () => {
     await notifyUsers(transaction, [user.userId], content);
     throw new Error('Simulated failure');
   }).catch(() => {});
-  await runFallbackJobs();
 
-  expect(server.emailSender.getEmailsTo(user.phoneNumber)).toEqual([]);
+  expect(await deliverEmailsTo(server, user)).toEqual([]);
 });
 
 it('is emailed while every bulk worker is busy, if it is urgent', async () => {

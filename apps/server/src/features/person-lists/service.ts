@@ -1,4 +1,4 @@
-import type { AuditAction } from '@homeward/contracts/audit-log';
+import type { AuditAction } from '@homeward/contracts/audit-entries';
 import type { AllowEntry, BlockEntry } from '@homeward/contracts/person-lists';
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/transaction';

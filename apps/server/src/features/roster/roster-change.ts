@@ -1,4 +1,4 @@
-import type { AuditAction } from '@homeward/contracts/audit-log';
+import type { AuditAction } from '@homeward/contracts/audit-entries';
 import pg from 'pg';
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';

@@ -1,5 +1,6 @@
 import { runConcurrently } from '@homeward/test/repetition';
 import { raiseAlarm, selectContact } from '@homeward/test/server/alarm-factories';
+import { deliverEmailsTo } from '@homeward/test/server/emails';
 import {
   createCompound,
   createResident,
@@ -172,9 +173,7 @@ describe('with consent', () => {
     await sendCheckIn();
     await sendCheckIn();
 
-    server.clock.advanceBy({ seconds: 5 });
-    await server.runDueJobs();
-    expect(server.emailSender.getEmailsTo(contact.phoneNumber)).toMatchObject([
+    expect(await deliverEmailsTo(server, contact)).toMatchObject([
       { subject: '【归家】王秀兰还没有报平安' },
       { subject: '【归家】王秀兰已报平安' },
     ]);

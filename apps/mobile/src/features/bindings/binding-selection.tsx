@@ -1,21 +1,21 @@
 import { type Binding, hasStaffRole, type StaffRole } from '@homeward/contracts/bindings';
 import type { NotificationContent } from '@homeward/contracts/notifications';
 import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
-import { Portal } from 'react-native-paper';
 import { usePreference } from '../../services/services';
+import { OverlayHost } from '../../ui/overlay';
 import { useDialer } from '../../ui/use-dialer';
 import { useBindings } from './queries';
 
 const BindingContext = createContext<Binding | null>(null);
 
-/** Has its own portal host, so that a sheet's content can call `useBinding` too. */
+/** Has its own overlay host, so that a sheet's content can call `useBinding` too. */
 export function BindingProvider({
   binding,
   children,
 }: PropsWithChildren<{ binding: Binding }>): ReactElement {
   return (
     <BindingContext value={binding}>
-      <Portal.Host>{children}</Portal.Host>
+      <OverlayHost>{children}</OverlayHost>
     </BindingContext>
   );
 }

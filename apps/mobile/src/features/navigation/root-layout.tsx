@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
-import { Portal } from 'react-native-paper';
 import { useServices, useSessionToken } from '../../services/services';
+import { OverlayHost } from '../../ui/overlay';
 import { ThemeProvider } from '../../ui/theme-provider';
 import { ToastProvider } from '../../ui/toast';
 import { SCREEN_OPTIONS } from './screen-options';
@@ -15,7 +15,7 @@ export function RootLayout(): ReactElement {
     <RootView>
       <ThemeProvider>
         <ToastProvider>
-          <Portal.Host>
+          <OverlayHost>
             <Stack screenOptions={SCREEN_OPTIONS}>
               <Stack.Protected guard={isSignedIn} redirectTo="sign-in/index">
                 <Stack.Screen name="(signed-in)" />
@@ -25,7 +25,7 @@ export function RootLayout(): ReactElement {
                 <Stack.Screen name="sign-in/code" />
               </Stack.Protected>
             </Stack>
-          </Portal.Host>
+          </OverlayHost>
         </ToastProvider>
       </ThemeProvider>
     </RootView>

@@ -71,12 +71,8 @@ test('acceptance 06: a tenant whose lease ended yesterday is expired and opens n
   await ownerPhone.fillField('Name', tenant.displayName);
   await ownerPhone.fillField('Phone number', tenant.phoneNumber);
   await ownerPhone.tapButton('Lease end date');
-  await ownerPhone.tapButton('Type in date');
-  await ownerPhone.page
-    .getByRole('dialog')
-    .getByRole('textbox')
-    .fill(format(subDays(TZDate.tz('Asia/Shanghai'), 1), 'MM/dd/yyyy'));
-  await ownerPhone.tapButton('Save');
+  const yesterday = subDays(TZDate.tz('Asia/Shanghai'), 1);
+  await ownerPhone.getControl('radio', format(yesterday, 'MMM d, yyyy')).click();
   await ownerPhone.waitForText('bindings.terms.pastEndDate');
   await ownerPhone.page.getByRole('button', { name: 'Add', exact: true }).click();
   await expect(ownerPhone.getControl('button', tenant.displayName)).toContainText('Ended');

@@ -6,9 +6,11 @@ test('approvals', async ({ openPhone }) => {
   await phone.tapButton('陆嘉铭');
   await phone.captureScreen('application-review-tenant', 'approvals.checks.hasOwner');
   await phone.tapButton('bindings.terms.endDate');
-  await phone.page.getByRole('dialog').waitFor();
+  await phone.getControl('button', 'common.picker.nextMonth').waitFor();
   await phone.captureScreen('date-picker');
-  await phone.page.keyboard.press('Escape');
+  await phone.page.getByRole('button', { name: /\d{4}/ }).click();
+  await phone.captureScreen('date-picker-months', 'common.picker.showDays');
+  await phone.tapButton('common.close');
   await phone.tapButton('approvals.reject');
   await phone.tapButton('approvals.rejection.presets.documents');
   await phone.captureScreen('application-reject');

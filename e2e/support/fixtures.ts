@@ -33,9 +33,7 @@ function isAppWarning(message: ConsoleMessage) {
   return (
     ['warning', 'error'].includes(message.type()) &&
     // The browser's own reports of failed requests have no arguments.
-    message.args().length > 0 &&
-    // Paper asks for the native animation driver, which only a phone has.
-    !message.text().startsWith('Animated: `useNativeDriver`')
+    message.args().length > 0
   );
 }
 

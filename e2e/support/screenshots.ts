@@ -16,9 +16,6 @@ async function findAccessibilityViolations(page: Page) {
     .setLegacyMode()
     .options({ iframes: false, resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    // A phone scrolls by touch, and hides the icon inside a button from its screen reader.
-    .disableRules('scrollable-region-focusable')
-    .exclude('button [role="img"]')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

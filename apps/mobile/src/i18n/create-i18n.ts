@@ -1,9 +1,4 @@
 import { createInstance, type i18n as I18n } from 'i18next';
-import {
-  en as englishDatePickerText,
-  registerTranslation,
-  zh as chineseDatePickerText,
-} from 'react-native-paper-dates';
 import type { StoreApi } from 'zustand';
 import type { Device } from '../ports/device';
 import type { Preferences } from '../services/stores';
@@ -25,8 +20,6 @@ export async function createI18n(
     if (i18n.language !== getLanguage()) void i18n.changeLanguage(getLanguage());
   }
 
-  registerTranslation('zh', chineseDatePickerText);
-  registerTranslation('en', englishDatePickerText);
   await i18n.init({
     lng: getLanguage(),
     resources: {

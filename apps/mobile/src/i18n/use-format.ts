@@ -16,11 +16,14 @@ const RELATIVE_DAY_NAMES: Partial<Record<number, Localized>> = {
   0: { zh: '今天', en: 'Today' },
   1: { zh: '明天', en: 'Tomorrow' },
 };
+const MONTH_PATTERNS: Localized = { zh: 'M月', en: 'MMM' };
+const MONTH_AND_YEAR_PATTERNS: Localized = { zh: 'yyyy年M月', en: 'MMMM yyyy' };
 const MONTH_AND_DAY_PATTERNS: Localized = { zh: 'M月d日', en: 'MMM d' };
 const WEEKDAY_NAMES: Localized<string[]> = {
   zh: ['周日', '周一', '周二', '周三', '周四', '周五', '周六'],
   en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
 };
+const WEEKDAY_INITIALS: Localized = { zh: '日一二三四五六', en: 'SMTWTFS' };
 const DURATION_UNITS = {
   minutes: { zh: '分钟', en: 'min' },
   hours: { zh: '小时', en: 'h' },
@@ -34,6 +37,14 @@ export interface Formatters {
   formatCalendarDate: (calendarDate: string) => string;
   /** `Today`, `Jan 6` or `Dec 30, 2026`. */
   formatDay: (time: Time) => string;
+  /** `Today` or `Sat, Jan 23`, with no year. */
+  formatDayWithWeekday: (time: Time) => string;
+  /** `S`, for a calendar's column. */
+  formatWeekdayInitial: (time: Time) => string;
+  /** `Jan`. */
+  formatMonth: (time: Time) => string;
+  /** `January 2027`. */
+  formatMonthAndYear: (time: Time) => string;
   formatList: (names: string[]) => string;
   /** `Today 08:12`. */
   formatDateTime: (time: Time) => string;
@@ -76,10 +87,18 @@ function createFormatters(language: Language): Formatters {
     return RELATIVE_DAY_NAMES[getDayOffset(time)]?.[language] ?? formatAbsoluteDay(time);
   }
 
+  function addWeekday(dayText: string, time: Time): string {
+    const weekday = WEEKDAY_NAMES[language][getDay(time)];
+    return language === 'zh' ? `${dayText} ${weekday}` : `${weekday}, ${dayText}`;
+  }
+
+  function formatDayWithWeekday(time: Time): string {
+    const relativeName = RELATIVE_DAY_NAMES[getDayOffset(time)]?.[language];
+    return relativeName ?? addWeekday(format(time, MONTH_AND_DAY_PATTERNS[language]), time);
+  }
+
   function formatWeekdayTime(time: Time): string {
-    const [day, weekday] = [formatAbsoluteDay(time), WEEKDAY_NAMES[language][getDay(time)]];
-    const dayText = language === 'zh' ? `${day} ${weekday}` : `${weekday}, ${day}`;
-    return `${dayText} ${formatClockTime(time)}`;
+    return `${addWeekday(formatAbsoluteDay(time), time)} ${formatClockTime(time)}`;
   }
 
   function formatDuration(start: Time, end: Time): string {
@@ -99,6 +118,10 @@ function createFormatters(language: Language): Formatters {
     formatAddress: (address) => formatAddress(address, language),
     formatCalendarDate: (calendarDate) => formatCalendarDate(calendarDate, language),
     formatDay,
+    formatDayWithWeekday,
+    formatWeekdayInitial: (time) => WEEKDAY_INITIALS[language].charAt(getDay(time)),
+    formatMonth: (time) => format(time, MONTH_PATTERNS[language]),
+    formatMonthAndYear: (time) => format(time, MONTH_AND_YEAR_PATTERNS[language]),
     formatList: (names) => names.join(language === 'zh' ? '、' : ', '),
     formatDateTime: (time) => `${formatDay(time)} ${formatClockTime(time)}`,
     formatShortTime: (time) =>

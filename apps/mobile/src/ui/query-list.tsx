@@ -107,6 +107,7 @@ export function QueryList<Item extends { id: string }>(props: QueryListProps<Ite
       onEndReached={loadNextPage}
       refreshControl={useRefreshControl()}
       contentContainerStyle={useContentPadding()}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

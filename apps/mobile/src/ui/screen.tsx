@@ -60,6 +60,8 @@ export function useContentPadding(): ViewStyle {
 export function ScrollContent(scrollViewProps: ComponentProps<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
+      // A hardware keyboard must be able to scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useContentPadding(), { gap: CARD_GAP }]}
       {...scrollViewProps}

@@ -160,18 +160,6 @@ function getMaterialColors(
   };
 }
 
-/** Gives the date picker's days and buttons the app's text sizes. */
-function getMaterialFonts(isLargeText: boolean): MD3Theme['fonts'] {
-  const { fonts } = MD3LightTheme;
-  const { standardSize, largeSize } = TEXT_VARIANTS.body;
-  const size = { fontSize: isLargeText ? largeSize : standardSize, lineHeight: 26 };
-  return {
-    ...fonts,
-    bodySmall: { ...fonts.bodySmall, ...size },
-    labelLarge: { ...fonts.labelLarge, ...size },
-  };
-}
-
 export function createTheme({
   isDark,
   isLargeText,
@@ -185,7 +173,6 @@ export function createTheme({
   return {
     ...(isDark ? MD3DarkTheme : MD3LightTheme),
     colors: { ...getMaterialColors(colors, inverseColors), ...colors, ...FIXED_COLORS },
-    fonts: getMaterialFonts(isLargeText),
     sizes: isLargeText ? LARGE_SIZES : STANDARD_SIZES,
     isLargeText,
   };

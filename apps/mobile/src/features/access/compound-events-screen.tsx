@@ -132,13 +132,13 @@ export function CompoundEventsScreen(): ReactElement {
           </StateView>
         }
       />
-      {isPickerVisible && (
-        <DayPicker
-          day={filter.untilDate ? parseISO(filter.untilDate) : undefined}
-          onSelect={(day) => updateFilter({ untilDate: toCalendarDate(day) })}
-          onClose={() => setIsPickerVisible(false)}
-        />
-      )}
+      <DayPicker
+        isVisible={isPickerVisible}
+        title={t('access.log.date')}
+        day={filter.untilDate ? parseISO(filter.untilDate) : undefined}
+        onSelect={(day) => updateFilter({ untilDate: toCalendarDate(day) })}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </Screen>
   );
 }

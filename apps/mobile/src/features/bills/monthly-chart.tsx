@@ -1,5 +1,4 @@
 import { formatMoney, type MonthlyTotal } from '@homeward/contracts/money';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +18,7 @@ export function MonthlyChart({
   totals: MonthlyTotal[];
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { language, formatMonth } = useFormat();
   const sumMinor = totals.reduce((sum, { totalMinor }) => sum + totalMinor, 0);
   if (sumMinor === 0) return null;
 
@@ -35,7 +34,7 @@ export function MonthlyChart({
       </Row>
       <BarChart
         bars={totals.map(({ month, totalMinor }) => ({
-          label: format(parseISO(month), language === 'zh' ? 'M月' : 'MMM'),
+          label: formatMonth(parseISO(month)),
           value: totalMinor,
           valueLabel: abbreviateNumber(Math.round(totalMinor / 100), language),
         }))}

@@ -13,6 +13,7 @@ import { DateTimeField } from '../../ui/form/date-time-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { PreviewButton } from '../../ui/form/preview-button';
 import { TextField } from '../../ui/form/text-field';
+import { moveTimeRange } from '../../ui/form/time-range';
 import { type Form, useForm } from '../../ui/form/use-form';
 import { QueryGate } from '../../ui/query-content';
 import { navigateBack } from '../../ui/screen-header';
@@ -30,17 +31,15 @@ import {
 import { usePost } from './queries';
 import { useEditPost, usePublishPost } from './staff-queries';
 
-const DEFAULT_EVENT_DURATION_MS = 2 * 60 * 60 * 1000;
+/** How far ahead an event can be scheduled. */
+const SCHEDULE_DAY_COUNT = 180;
 
 function EventFields({ form }: { form: Form<PostFormValues> }): ReactElement {
   const { t } = useTranslation();
   const { fields, values } = form;
 
-  /** Keeps the event's duration, as a calendar does. */
   function moveEvent(startsAt: string): void {
-    const currentDurationMs = Date.parse(values.endsAt) - Date.parse(values.startsAt);
-    const durationMs = currentDurationMs > 0 ? currentDurationMs : DEFAULT_EVENT_DURATION_MS;
-    form.setValues({ startsAt, endsAt: new Date(Date.parse(startsAt) + durationMs).toISOString() });
+    form.setValues(moveTimeRange(values, startsAt));
   }
 
   return (
@@ -48,8 +47,13 @@ function EventFields({ form }: { form: Form<PostFormValues> }): ReactElement {
       <DateTimeField
         field={{ ...fields.startsAt, onChange: moveEvent }}
         label={t('posts.form.startsAt')}
+        dayCount={SCHEDULE_DAY_COUNT}
       />
-      <DateTimeField field={fields.endsAt} label={t('posts.form.endsAt')} />
+      <DateTimeField
+        field={fields.endsAt}
+        label={t('posts.form.endsAt')}
+        dayCount={SCHEDULE_DAY_COUNT}
+      />
       <TextField field={fields.venue} label={t('posts.form.venue')} />
       <TextField
         field={fields.capacity}

@@ -11,6 +11,7 @@ import { DateTimeField } from '../../ui/form/date-time-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { StepperRow } from '../../ui/form/stepper-row';
 import { TextField } from '../../ui/form/text-field';
+import { moveTimeRange } from '../../ui/form/time-range';
 import { useForm } from '../../ui/form/use-form';
 import { QueryGate, RefusalScreen } from '../../ui/query-content';
 import { useBinding } from '../bindings/binding-selection';
@@ -53,6 +54,10 @@ function PassForm({ doors }: { doors: Door[] }): ReactElement {
     });
   }
 
+  function movePass(startsAt: string): void {
+    form.setValues(moveTimeRange(form.values, startsAt));
+  }
+
   return (
     <FormScreen title={t('visitors.add')} form={form} submitLabel={t('visitors.form.submit')}>
       <SingleChoiceField
@@ -66,7 +71,10 @@ function PassForm({ doors }: { doors: Door[] }): ReactElement {
         selectTextOnFocus
         enterKeyHint="done"
       />
-      <DateTimeField field={form.fields.startsAt} label={t('visitors.form.startsAt')} />
+      <DateTimeField
+        field={{ ...form.fields.startsAt, onChange: movePass }}
+        label={t('visitors.form.startsAt')}
+      />
       <DateTimeField
         field={form.fields.endsAt}
         label={t('visitors.form.endsAt')}

@@ -33,13 +33,13 @@ export function DateField({
         onPress={() => setIsPickerVisible(true)}
       />
       {children}
-      {isPickerVisible && (
-        <DayPicker
-          day={field.value ? parseISO(field.value) : undefined}
-          onSelect={(day) => field.onChange(toCalendarDate(day))}
-          onClose={() => setIsPickerVisible(false)}
-        />
-      )}
+      <DayPicker
+        isVisible={isPickerVisible}
+        title={frameProps.label}
+        day={field.value ? parseISO(field.value) : undefined}
+        onSelect={(day) => field.onChange(toCalendarDate(day))}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </FieldFrame>
   );
 }

@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServices } from '../../services/services';
+import { useServices, useSessionToken } from '../../services/services';
 import { useIsAppActive } from '../../services/use-is-app-active';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { createStyles, SCREEN_MARGIN } from '../../ui/theme';
+import { SCREEN_MARGIN, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBindings } from '../bindings/queries';
@@ -20,7 +20,6 @@ import { useOpenAlarms } from './queries';
 function RingingBanner({ alarm, alarmCount }: { alarm: Alarm; alarmCount: number }): ReactElement {
   const { t } = useTranslation();
   const { soundPlayer } = useServices();
-  const styles = useStyles();
   const isAppActive = useIsAppActive();
   const origin = useAlarmOrigin(alarm);
   const typeTitle = t(`alarms.typeTitles.${alarm.type}`);
@@ -51,11 +50,9 @@ function RingingBanner({ alarm, alarmCount }: { alarm: Alarm; alarmCount: number
   );
 }
 
-/** Rings above `children` while an alarm waits. Their top inset grows, so the banner hides nothing. */
-export function StaffAlarmArea({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles();
+function WaitingAlarms(): ReactElement | null {
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const [bannerHeight, setBannerHeight] = useState(insets.top);
   const isStaff = useBindings().data?.some((binding) => binding.role === 'staff');
   const openAlarms = useOpenAlarms({ shouldPoll: isStaff }).data ?? [];
   // A sender's own phone stays silent, because a siren could put them in danger.
@@ -63,34 +60,38 @@ export function StaffAlarmArea({ children }: PropsWithChildren): ReactElement {
     ({ status, canHandle, isOwn }) => status === 'raised' && canHandle && !isOwn,
   );
   const [firstAlarm] = waitingAlarms;
+  if (!firstAlarm) return null;
+
+  return (
+    <View role="alert" style={{ paddingTop: insets.top, backgroundColor: colors.alarm }}>
+      <RingingBanner alarm={firstAlarm} alarmCount={waitingAlarms.length} />
+    </View>
+  );
+}
+
+/** Rings above `children` while an alarm waits. Their top inset grows, so the banner hides nothing. */
+export function StaffAlarmArea({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isSignedIn = useSessionToken() !== null;
+  const [bannerHeight, setBannerHeight] = useState(0);
 
   return (
     <Column fill>
-      {firstAlarm && (
-        <View
-          role="alert"
-          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
-          style={[styles.frame, { paddingTop: insets.top }]}
-        >
-          <RingingBanner alarm={firstAlarm} alarmCount={waitingAlarms.length} />
-        </View>
-      )}
-      <SafeAreaInsetsContext value={firstAlarm ? { ...insets, top: bannerHeight } : insets}>
+      <View
+        onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+        style={styles.frame}
+      >
+        {isSignedIn && <WaitingAlarms />}
+      </View>
+      <SafeAreaInsetsContext value={{ ...insets, top: Math.max(insets.top, bannerHeight) }}>
         {children}
       </SafeAreaInsetsContext>
     </Column>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  frame: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    backgroundColor: colors.alarm,
-  },
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   banner: {
     paddingLeft: SCREEN_MARGIN,
     paddingRight: 8,
@@ -99,4 +100,4 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 8,
   },
-}));
+});

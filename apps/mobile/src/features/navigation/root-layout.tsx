@@ -4,6 +4,7 @@ import { useServices, useSessionToken } from '../../services/services';
 import { OverlayHost } from '../../ui/overlay';
 import { ThemeProvider } from '../../ui/theme-provider';
 import { ToastProvider } from '../../ui/toast';
+import { StaffAlarmArea } from '../alarms/staff-alarm-area';
 import { SCREEN_OPTIONS } from './screen-options';
 
 export function RootLayout(): ReactElement {
@@ -14,19 +15,21 @@ export function RootLayout(): ReactElement {
   return (
     <RootView>
       <ThemeProvider>
-        <ToastProvider>
-          <OverlayHost>
-            <Stack screenOptions={SCREEN_OPTIONS}>
-              <Stack.Protected guard={isSignedIn} redirectTo="sign-in/index">
-                <Stack.Screen name="(signed-in)" />
-              </Stack.Protected>
-              <Stack.Protected guard={!isSignedIn} redirectTo="(signed-in)">
-                <Stack.Screen name="sign-in/index" />
-                <Stack.Screen name="sign-in/code" />
-              </Stack.Protected>
-            </Stack>
-          </OverlayHost>
-        </ToastProvider>
+        <StaffAlarmArea>
+          <ToastProvider>
+            <OverlayHost>
+              <Stack screenOptions={SCREEN_OPTIONS}>
+                <Stack.Protected guard={isSignedIn} redirectTo="sign-in/index">
+                  <Stack.Screen name="(signed-in)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isSignedIn} redirectTo="(signed-in)">
+                  <Stack.Screen name="sign-in/index" />
+                  <Stack.Screen name="sign-in/code" />
+                </Stack.Protected>
+              </Stack>
+            </OverlayHost>
+          </ToastProvider>
+        </StaffAlarmArea>
       </ThemeProvider>
     </RootView>
   );

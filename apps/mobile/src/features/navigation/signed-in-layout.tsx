@@ -7,7 +7,6 @@ import { Screen } from '../../ui/screen';
 import { LargeHeader } from '../../ui/screen-header';
 import { ProfileSetupScreen } from '../accounts/profile-screens';
 import { useAccount, useLanguageSync } from '../accounts/queries';
-import { StaffAlarmArea } from '../alarms/staff-alarm-area';
 import { useBindings } from '../bindings/queries';
 import { IncomingCallOverlay } from '../calls/incoming-call-overlay';
 import { useNotificationToasts } from '../notifications/use-notification-toasts';
@@ -33,9 +32,9 @@ export function SignedInLayout(): ReactElement {
   if (!bindingsQuery.data) return <StartupScreen query={bindingsQuery} />;
   if (!accountQuery.data.displayName) return <ProfileSetupScreen />;
   return (
-    <StaffAlarmArea>
+    <>
       <Stack screenOptions={SCREEN_OPTIONS} />
       <IncomingCallOverlay />
-    </StaffAlarmArea>
+    </>
   );
 }

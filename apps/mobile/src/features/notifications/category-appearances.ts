@@ -1,11 +1,17 @@
-import type { NotificationCategory } from '@homeward/contracts/notifications';
+import {
+  getNotificationCategory,
+  type Notification,
+  type NotificationCategory,
+} from '@homeward/contracts/notifications';
 import type { IconName } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
 
-export const CATEGORY_APPEARANCES: Record<
-  NotificationCategory | 'other',
-  { icon: IconName; tone: Tone }
-> = {
+interface Appearance {
+  icon: IconName;
+  tone: Tone;
+}
+
+export const CATEGORY_APPEARANCES: Record<NotificationCategory, Appearance> = {
   alarms: { icon: 'alarm-light-outline', tone: 'error' },
   care: { icon: 'heart-outline', tone: 'warning' },
   calls: { icon: 'video-outline', tone: 'primary' },
@@ -15,5 +21,9 @@ export const CATEGORY_APPEARANCES: Record<
   bills: { icon: 'receipt-text-outline', tone: 'info' },
   events: { icon: 'calendar-star', tone: 'warning' },
   bindings: { icon: 'home-outline', tone: 'primary' },
-  other: { icon: 'bell-outline', tone: 'primary' },
 };
+
+export function getNotificationAppearance({ type }: Notification): Appearance {
+  const category = getNotificationCategory(type);
+  return category ? CATEGORY_APPEARANCES[category] : { icon: 'bell-outline', tone: 'primary' };
+}

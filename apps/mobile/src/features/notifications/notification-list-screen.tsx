@@ -1,7 +1,4 @@
-import {
-  getNotificationCategory,
-  type ReceivedNotification,
-} from '@homeward/contracts/notifications';
+import type { ReceivedNotification } from '@homeward/contracts/notifications';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +12,7 @@ import { Text } from '../../ui/text';
 import { UnreadDot } from '../../ui/unread-dot';
 import { useErrorToast } from '../../ui/use-error-toast';
 import { useBindings } from '../bindings/queries';
-import { CATEGORY_APPEARANCES } from './category-appearances';
+import { getNotificationAppearance } from './category-appearances';
 import { useMarkNotificationsRead, useNotifications, useUnreadNotificationCount } from './queries';
 import { useOpenNotification } from './use-open-notification';
 
@@ -30,7 +27,7 @@ function NotificationRow({ notification }: { notification: ReceivedNotification 
 
   return (
     <ListRow
-      {...CATEGORY_APPEARANCES[getNotificationCategory(notification.type) ?? 'other']}
+      {...getNotificationAppearance(notification)}
       title={title}
       trailing={notification.isUnread && <UnreadDot />}
       onPress={() => openNotification(notification)}

@@ -1,4 +1,5 @@
 import { createDueWelfareChecks } from '@homeward/server/features/special-care/welfare-check-service';
+import { expect } from '@playwright/test';
 import { subDays, subSeconds } from 'date-fns';
 import { buildPosition, raiseAlarm } from '../../test/server/alarm-factories';
 import { getMapPage, holdAlarmButton, locatePhone, pressAlarmButton } from '../support/alarm-flows';
@@ -72,6 +73,7 @@ test('handling an alarm', async ({ openPhone, backend, isLargeText }) => {
   // With large text, the card has no map.
   if (!isLargeText) await waitForMap(phone);
   await phone.captureScreen('staff-alarms', 'alarms.position.inside');
+  await expect(phone.getControl('button', 'alarms.accept').first()).toBeInViewport({ ratio: 1 });
   await phone.getControl('tab', 'navigation.tabs.staff-map').click();
   await captureMap(phone, 'staff-map', 'alarms.statuses.raised');
   await phone.openPath(`/alarms/${id}`);

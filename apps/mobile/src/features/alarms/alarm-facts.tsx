@@ -5,12 +5,14 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { AlarmBadges, useAlarmOrigin } from './alarm-labels';
 
-/** Who sent the alarm and from where, for the people who respond. */
-export function AlarmFacts({ alarm }: { alarm: Alarm }): ReactElement {
+export function AlarmOrigin({ alarm }: { alarm: Alarm }): ReactElement {
+  return <Text variant="title">{useAlarmOrigin(alarm)}</Text>;
+}
+
+export function SenderDetails({ alarm }: { alarm: Alarm }): ReactElement {
   const { senderName, senderPhoneNumber, careNote } = alarm;
   return (
     <Column gap={4}>
-      <Text variant="title">{useAlarmOrigin(alarm)}</Text>
       {senderPhoneNumber !== null && (
         <Text variant="caption" isTabular>
           {[senderName, formatPhoneNumber(senderPhoneNumber)].filter(Boolean).join(' · ')}
@@ -18,6 +20,16 @@ export function AlarmFacts({ alarm }: { alarm: Alarm }): ReactElement {
       )}
       <AlarmBadges alarm={alarm} />
       {careNote !== null && <Text color="onSurfaceVariant">{careNote}</Text>}
+    </Column>
+  );
+}
+
+/** Who sent the alarm and from where, for the people who respond. */
+export function AlarmFacts({ alarm }: { alarm: Alarm }): ReactElement {
+  return (
+    <Column gap={4}>
+      <AlarmOrigin alarm={alarm} />
+      <SenderDetails alarm={alarm} />
     </Column>
   );
 }

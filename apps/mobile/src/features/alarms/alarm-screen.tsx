@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { FixedContent, Screen, ScrollContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useIsTallWindow } from '../../ui/use-is-tall-window';
 import { useBinding, useCallProperty } from '../bindings/binding-selection';
 import { EmergencyContactsRow } from '../emergency-contacts/emergency-contacts-row';
 import { AlarmTrigger } from './alarm-trigger';
@@ -20,7 +21,6 @@ import { SosDial } from './sos-dial';
 
 const MAX_DIAL_SIZE = 300;
 const DIAL_HEIGHT_RATIO = 0.33;
-const TALL_WINDOW_HEIGHT = 780;
 
 export function AlarmScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +28,7 @@ export function AlarmScreen(): ReactElement {
   const isOnline = useIsOnline();
   const callProperty = useCallProperty();
   const { height: windowHeight } = useWindowDimensions();
+  const isTallWindow = useIsTallWindow();
   const dialSize = Math.min(MAX_DIAL_SIZE, windowHeight * DIAL_HEIGHT_RATIO);
   const [type, setType] = useState<AlarmType>('other');
 
@@ -44,10 +45,7 @@ export function AlarmScreen(): ReactElement {
       {/* Outside the scroll view, so that the button is always visible and no drag ends a hold. */}
       <FixedContent>
         <AlarmTypePicker value={type} onChange={setType} />
-        <AlarmTrigger
-          type={type}
-          style={[styles.trigger, windowHeight >= TALL_WINDOW_HEIGHT && styles.spacious]}
-        >
+        <AlarmTrigger type={type} style={[styles.trigger, isTallWindow && styles.spacious]}>
           {(holdState) => <SosDial size={dialSize} {...holdState} />}
         </AlarmTrigger>
       </FixedContent>

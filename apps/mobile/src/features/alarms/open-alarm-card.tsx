@@ -8,15 +8,18 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles, RADII, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { AlarmFacts } from './alarm-facts';
+import { useIsTallWindow } from '../../ui/use-is-tall-window';
+import { AlarmFacts, AlarmOrigin, SenderDetails } from './alarm-facts';
 import { ALARM_ICONS, WaitingTime } from './alarm-labels';
 import { HandlingActions } from './handling-actions';
 import { SingleAlarmMap } from './single-alarm-map';
 
 export function OpenAlarmCard({ alarm, hasMap }: { alarm: Alarm; hasMap: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors, isLargeText } = useAppTheme();
   const styles = useStyles();
+  // With little room, the buttons follow the address directly, so that Accept needs no scroll.
+  const isCompact = !useIsTallWindow() || isLargeText;
   const isWaiting = alarm.status === 'raised';
   const statusColor = isWaiting ? colors.alarm : colors.heroStart;
 
@@ -36,17 +39,18 @@ export function OpenAlarmCard({ alarm, hasMap }: { alarm: Alarm; hasMap: boolean
             </Text>
           )}
         </Row>
-        {hasMap && (
+        {hasMap && !isCompact && (
           <View aria-hidden style={styles.mapFrame}>
             <SingleAlarmMap alarm={alarm} style={styles.map} />
           </View>
         )}
         <View style={styles.facts}>
-          <AlarmFacts alarm={alarm} />
+          {isCompact ? <AlarmOrigin alarm={alarm} /> : <AlarmFacts alarm={alarm} />}
         </View>
       </Touchable>
       <Column gap={10} style={styles.actions}>
         <HandlingActions alarm={alarm} />
+        {isCompact && <SenderDetails alarm={alarm} />}
       </Column>
     </View>
   );

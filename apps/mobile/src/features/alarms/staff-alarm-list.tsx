@@ -7,7 +7,7 @@ import { IconBox } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
-import { RADII, useAppTheme } from '../../ui/theme';
+import { RADII } from '../../ui/theme';
 import { AlarmHistoryList } from './alarm-history';
 import { OpenAlarmCard } from './open-alarm-card';
 import { useAlarmsToHandle, useClosedAlarms, useOpenAlarms } from './queries';
@@ -54,12 +54,10 @@ function DutyStatus(): ReactElement {
 
 function OpenAlarms(): ReactNode {
   const alarms = useAlarmsToHandle();
-  // With large text, a map would push the buttons off the screen.
-  const { isLargeText } = useAppTheme();
   if (alarms.length === 0) return <DutyStatus />;
   // Each map is a WebView, so only the most urgent card has one.
   return alarms.map((alarm, index) => (
-    <OpenAlarmCard key={alarm.id} alarm={alarm} hasMap={index === 0 && !isLargeText} />
+    <OpenAlarmCard key={alarm.id} alarm={alarm} hasMap={index === 0} />
   ));
 }
 

@@ -67,5 +67,5 @@ test('next page', async ({ openPhone, backend }) => {
   await phone.captureScreen('list-loading-more', items[0].doorName);
   await phone.overrideApi(`cursor=${items[1].id}`, 'failing');
   await phone.page.reload();
-  await phone.captureScreen('list-next-page-failed', 'common.loadMore');
+  await phone.captureScreen('list-next-page-failed', 'common.loadMoreFailed');
 });

@@ -72,6 +72,11 @@ export function formatTimer(durationMs: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+/** Omits the absent details. The no-break space keeps a separator from starting a line. */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join('\u00A0· ');
+}
+
 function getDayOffset(time: Time): number {
   return differenceInCalendarDays(time, Date.now());
 }

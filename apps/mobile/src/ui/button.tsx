@@ -10,6 +10,7 @@ export interface ButtonProps {
   onPress: () => void;
   /** `solid` is the screen's one primary action. */
   tone?: Tone;
+  /** Precedes the label, except for a dropdown's `chevron-down`. */
   icon?: IconName;
   /** A pill that fits inside a row. */
   isCompact?: boolean;
@@ -35,6 +36,10 @@ export function Button(props: ButtonProps): ReactElement {
   const styles = useStyles();
   const foreground = isDisabled ? TONES.neutral.foreground : TONES[tone].foreground;
   const { background } = TONES[isDisabled && tone !== 'plain' ? 'neutral' : tone];
+  const isDropdown = icon === 'chevron-down';
+  const iconElement = icon && !isLoading && (
+    <Icon name={icon} color={foreground} size={sizes.icon - 2} />
+  );
 
   return (
     <Touchable
@@ -50,7 +55,7 @@ export function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {isLoading && <Spinner color={foreground} />}
-      {icon && !isLoading && <Icon name={icon} color={foreground} size={sizes.icon - 2} />}
+      {!isDropdown && iconElement}
       <Text
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={foreground}
@@ -59,6 +64,7 @@ export function Button(props: ButtonProps): ReactElement {
       >
         {label}
       </Text>
+      {isDropdown && iconElement}
     </Touchable>
   );
 }

@@ -38,7 +38,11 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement
   if (query.isFetchingNextPage) return <Spinner />;
   if (!query.hasNextPage) return null;
   return (
-    <Button tone="plain" label={t('common.loadMore')} onPress={() => void query.fetchNextPage()} />
+    <Button
+      tone="plain"
+      label={t(query.isFetchNextPageError ? 'common.loadMoreFailed' : 'common.loadMore')}
+      onPress={() => void query.fetchNextPage()}
+    />
   );
 }
 

@@ -60,6 +60,7 @@ const FIXED_COLORS = {
   alarmShadow: 'rgba(198, 40, 40, 0.28)',
   onAlarm: '#FFFFFF',
   ownPosition: '#2B7BE9',
+  ratingStar: '#C98200',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   videoScrim: 'rgba(6, 20, 16, 0.62)',
   softShadow: 'rgba(0, 0, 0, 0.07)',

@@ -51,7 +51,7 @@ export function TileGrid({
           {badgeCount > 0 && (
             <View style={styles.badge}>
               <Text variant="captionStrong" color="onAlarm" align="center" allowFontScaling={false}>
-                {Math.min(badgeCount, MAX_BADGE_COUNT)}
+                {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
               </Text>
             </View>
           )}

@@ -20,6 +20,11 @@ export interface TimelineStep {
   content?: ReactNode;
 }
 
+/** A step is done once it has a formatted `time`, and upcoming until then. */
+export function createTimelineStep(title: string, time: string | null): TimelineStep {
+  return time ? { title, state: 'done', time } : { title, state: 'upcoming' };
+}
+
 /** What someone wrote at a step. */
 export function TimelineNote({ text }: { text: string }): ReactElement {
   const styles = useStyles();

@@ -11,7 +11,7 @@ export function useErrorToast(): (error: unknown) => void {
     showToast({
       icon: 'alert-circle-outline',
       tone: 'error',
-      title: t('notifications.actionFailed'),
+      title: t('common.actionFailed'),
       message: t(`errors.${getErrorCode(error)}`),
     });
 }

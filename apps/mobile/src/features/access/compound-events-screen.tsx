@@ -7,7 +7,7 @@ import {
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatClockTime, toCalendarDate, useFormat } from '../../i18n/use-format';
+import { formatClockTime, joinDetails, toCalendarDate, useFormat } from '../../i18n/use-format';
 import { Button, IconButton } from '../../ui/button';
 import { DayPicker } from '../../ui/form/day-picker';
 import { Row } from '../../ui/layout';
@@ -34,7 +34,7 @@ function StaffEventRow({ event }: { event: StaffOpenEvent }): ReactElement {
     <OpenEventRow
       event={event}
       time={formatClockTime(event.occurredAt)}
-      holder={details.filter(Boolean).join(' · ')}
+      holder={joinDetails(details)}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { OpenEvent, OpenResult } from '@homeward/contracts/access';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
@@ -36,7 +37,7 @@ export function OpenEventRow({ event, time, holder }: OpenEventRowProps): ReactE
       icon={DOOR_ICONS[event.doorKind]}
       tone={result === 'ok' ? 'primary' : 'neutral'}
       title={event.doorName}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={<Badge tone={RESULT_TONES[result]} label={t(`access.results.${result}`)} />}
     >
       {event.visitorName !== null && (

@@ -8,9 +8,11 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { ButtonRow, FixedContent } from '../../ui/screen';
+import { ButtonRow } from '../../ui/screen';
+import { SCREEN_MARGIN } from '../../ui/theme';
 import { useBinding, useCallProperty } from '../bindings/binding-selection';
 import type { OpenFailure } from './queries';
 
@@ -92,10 +94,15 @@ export function OpenFailureArea({
     <ReportFailureContext value={setFailure}>
       {children}
       {failure && (
-        <FixedContent>
+        <View style={styles.failure}>
           <OpenFailureBanner failure={failure} isRemote={isRemote} />
-        </FixedContent>
+        </View>
       )}
     </ReportFailureContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // The alarm button rises above the tab bar.
+  failure: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 20 },
+});

@@ -32,14 +32,14 @@ export const accountDeletionMessages = {
     retained: {
       title: { zh: '物业自己的记录', en: 'The property’s own records' },
       body: {
-        zh: '业主名册、银行流水和禁入名单不受影响。未缴的费用仍需缴纳。',
+        zh: '业主名册、银行流水和黑名单不受影响。未缴的费用仍需缴纳。',
         en: 'The owner roster, bank statements and block list are unchanged. Unpaid bills are still due.',
       },
     },
   },
   confirmTitle: { zh: '确定注销账号？', en: 'Delete your account?' },
   confirmMessage: {
-    zh: '账号会立即删除，无法找回。业主名册、银行流水和禁入名单由物业保留。',
+    zh: '账号会立即删除，无法找回。业主名册、银行流水和黑名单由物业保留。',
     en: 'It’s deleted at once, for good. The property office keeps its roster, bank statements and block list.',
   },
   confirm: { zh: '永久注销', en: 'Delete for good' },

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { Card } from '../../ui/card';
 import { SingleChoiceField } from '../../ui/form/chip-fields';
 import { FormScreen } from '../../ui/form/form-screen';
+import { allowEmpty } from '../../ui/form/optional-field';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { navigateBack } from '../../ui/screen-header';
@@ -20,10 +21,7 @@ import { useCloseAlarm } from './queries';
 
 const formSchema = z.object({
   outcome: z.string().pipe(alarmOutcomeSchema),
-  note: z
-    .string()
-    .transform((note) => note.trim() || undefined)
-    .pipe(alarmClosureSchema.shape.note),
+  note: allowEmpty(alarmClosureSchema.shape.note.unwrap()),
 });
 
 function AlarmClosureForm({ alarm }: { alarm: Alarm }): ReactElement {

@@ -10,12 +10,13 @@ import { ButtonRow, Screen, ScrollContent } from '../../ui/screen';
 import { BackHeader, navigateBack } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { createStyles, RADII, SCREEN_MARGIN, useAppTheme } from '../../ui/theme';
+import { CallPropertyButton } from '../bindings/call-property-button';
 import { useOwnPosition } from '../maps/own-position';
+import { EmergencyNumbers } from '../phones/emergency-numbers';
 import { AlarmFacts } from './alarm-facts';
 import { AlarmGate } from './alarm-gate';
 import { AlarmStatusBadge } from './alarm-labels';
 import { AlarmTimeline } from './alarm-timeline';
-import { CallPropertyButton, EmergencyNumbers } from './call-buttons';
 import { CallSenderButton, HandlingActions } from './handling-actions';
 import { OwnAlarmHeading, OwnAlarmTypeSection, ReportMistakeButton } from './own-alarm-status';
 import { useAlarm } from './queries';
@@ -75,7 +76,7 @@ function OpenAlarmFooter({ alarm }: { alarm: Alarm }): ReactElement {
         <ButtonRow>
           {alarm.isOwn && !alarm.mistakeReportedAt && <ReportMistakeButton alarm={alarm} />}
           <CallSenderButton alarm={alarm} />
-          <CallPropertyButton />
+          <CallPropertyButton fill />
         </ButtonRow>
       )}
     </>

@@ -1,6 +1,7 @@
 import { formatPhoneNumber } from '@homeward/contracts/accounts';
 import type { Alarm } from '@homeward/contracts/alarms';
 import type { ReactElement } from 'react';
+import { joinDetails } from '../../i18n/use-format';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { AlarmBadges, useAlarmOrigin } from './alarm-labels';
@@ -15,7 +16,7 @@ export function SenderDetails({ alarm }: { alarm: Alarm }): ReactElement {
     <Column gap={4}>
       {senderPhoneNumber !== null && (
         <Text variant="caption" isTabular>
-          {[senderName, formatPhoneNumber(senderPhoneNumber)].filter(Boolean).join(' · ')}
+          {joinDetails([senderName, formatPhoneNumber(senderPhoneNumber)])}
         </Text>
       )}
       <AlarmBadges alarm={alarm} />

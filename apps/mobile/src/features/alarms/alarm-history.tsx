@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PagedQuery } from '../../api/query-types';
-import { formatClockTime, useFormat } from '../../i18n/use-format';
+import { formatClockTime, joinDetails, useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';
@@ -23,13 +23,11 @@ function AlarmSummaryRow({ alarm }: { alarm: AlarmSummary }): ReactElement {
       icon={ALARM_ICONS[type]}
       tone={status === 'closed' ? 'neutral' : 'error'}
       title={t(`alarms.typeTitles.${type}`)}
-      subtitle={[
+      subtitle={joinDetails([
         formatClockTime(createdAt),
         address && formatAddress(address),
         outcome && t(`alarms.outcomes.${outcome}`),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      ])}
       trailing={status !== 'closed' && <AlarmStatusBadge status={status} />}
       onPress={() => router.push(`/alarms/${id}`)}
     />

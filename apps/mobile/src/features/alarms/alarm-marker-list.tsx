@@ -3,7 +3,7 @@ import { formatBuildingName } from '@homeward/contracts/compounds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../../api/query-types';
-import { useFormat } from '../../i18n/use-format';
+import { joinDetails, useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -30,9 +30,7 @@ function MarkerRow({
       icon={ALARM_ICONS[type]}
       tone="error"
       title={t(`alarms.typeTitles.${type}`)}
-      subtitle={[address ? formatAddress(address) : area, formatShortTime(createdAt)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([address ? formatAddress(address) : area, formatShortTime(createdAt)])}
       trailing={<AlarmStatusBadge status={status} />}
       onPress={onPress}
     />

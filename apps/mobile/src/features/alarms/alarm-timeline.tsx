@@ -3,18 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
-import { Timeline, TimelineNote, type TimelineStep } from '../../ui/timeline';
+import { createTimelineStep, Timeline, TimelineNote, type TimelineStep } from '../../ui/timeline';
 
 export function AlarmTimeline({ alarm }: { alarm: Alarm }): ReactElement {
   const { t } = useTranslation();
   const { formatShortTime, formatList } = useFormat();
   const { escalatedAt, acceptedAt, acceptedByName, closedAt, outcome, closingNote } = alarm;
-
-  function createStep(title: string, time: string | null): TimelineStep {
-    return time
-      ? { title, state: 'done', time: formatShortTime(time) }
-      : { title, state: 'upcoming' };
-  }
 
   const recipients = [t('alarms.steps.staffCount', { count: alarm.notifiedStaffCount })];
   if (alarm.notifiedContactCount > 0)
@@ -22,19 +16,23 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }): ReactElement {
 
   const steps: TimelineStep[] = [
     {
-      ...createStep(t('alarms.steps.sent'), alarm.createdAt),
+      ...createTimelineStep(t('alarms.steps.sent'), formatShortTime(alarm.createdAt)),
       description: t('alarms.steps.notified', { recipients: formatList(recipients) }),
     },
   ];
-  if (escalatedAt) steps.push(createStep(t('alarms.steps.escalated'), escalatedAt));
+  if (escalatedAt)
+    steps.push(createTimelineStep(t('alarms.steps.escalated'), formatShortTime(escalatedAt)));
   if (acceptedAt || !closedAt) {
     const title = acceptedByName
       ? t('alarms.acceptedBy', { name: acceptedByName })
       : t('alarms.steps.acceptance');
-    steps.push(createStep(title, acceptedAt));
+    steps.push(createTimelineStep(title, acceptedAt && formatShortTime(acceptedAt)));
   }
   steps.push({
-    ...createStep(outcome ? t(`alarms.outcomes.${outcome}`) : t('alarms.steps.closure'), closedAt),
+    ...createTimelineStep(
+      outcome ? t(`alarms.outcomes.${outcome}`) : t('alarms.steps.closure'),
+      closedAt && formatShortTime(closedAt),
+    ),
     content: closingNote !== null && <TimelineNote text={closingNote} />,
   });
 

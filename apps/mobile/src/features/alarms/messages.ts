@@ -57,11 +57,6 @@ export const alarmMessages = {
     falseAlarm: { zh: '误报', en: 'False alarm' },
     notFound: { zh: '未找到报警人', en: 'Person not found' },
   },
-  services: {
-    police: { zh: '公安', en: 'Police' },
-    fire: { zh: '火警', en: 'Fire' },
-    ambulance: { zh: '急救', en: 'Medical' },
-  },
   hold: {
     prompt: { zh: '按住 2 秒', en: 'Hold for 2 s' },
     keepHolding: { zh: '请继续按住', en: 'Keep holding' },

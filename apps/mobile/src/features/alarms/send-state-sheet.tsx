@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import type { IconName } from '../../ui/icon';
 import { Sheet } from '../../ui/sheet';
-import { CallPropertyButton, EmergencyNumbers } from './call-buttons';
+import { CallPropertyButton } from '../bindings/call-property-button';
+import { EmergencyNumbers } from '../phones/emergency-numbers';
 import type { AlarmSender, SendState } from './use-alarm-sender';
 
 const STATE_ICONS: Record<SendState, IconName> = {
@@ -27,7 +28,7 @@ export function SendStateSheet({ sender }: { sender: AlarmSender }): ReactElemen
       title={t(`alarms.sendStates.${state}.title`)}
       message={t(`alarms.sendStates.${state}.message`)}
     >
-      <CallPropertyButton />
+      <CallPropertyButton fill />
       <EmergencyNumbers />
       <Button
         tone="primary"

@@ -104,14 +104,22 @@ describe('sending an alarm', () => {
     expect(await screen.findByText(SENT_HEADLINE)).toBeOnTheScreen();
   });
 
-  it('says at once that it was not sent without a connection, and offers 120', async () => {
+  it('says at once that it was not sent without a connection', async () => {
     const phone = await launchSender();
     await phone.setConnected(false);
 
     await holdAlarmButton();
-    await tapControl('Medical 120');
 
     expect(screen.getByText('No connection. Your alarm was not sent.')).toBeOnTheScreen();
+  });
+
+  it('offers 120 when it was not sent', async () => {
+    const phone = await launchSender();
+    await phone.setConnected(false);
+    await holdAlarmButton();
+
+    await tapControl('Medical 120');
+
     expect(phone.device.openDialer).toHaveBeenCalledWith('120');
   });
 

@@ -13,7 +13,9 @@ import { QueryContent } from '../../ui/query-content';
 import { QueryList } from '../../ui/query-list';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { SkeletonBlock } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
+import { RADII } from '../../ui/theme';
 import { useTabParameter } from '../../ui/use-tab-parameter';
 import { useBinding } from '../bindings/binding-selection';
 import { ItemBillRow } from './bill-rows';
@@ -26,8 +28,9 @@ function TotalDueCard(): ReactElement | null {
   const { t } = useTranslation();
   const { formatAddress } = useFormat();
   const { address, canPay } = useBinding();
-  const summary = useBillSummary().data;
+  const { data: summary, isPending } = useBillSummary();
   if (!canPay) return <Banner tone="info" icon="lock-outline" message={t('bills.notPermitted')} />;
+  if (isPending) return <SkeletonBlock height={128} borderRadius={RADII.hero} />;
   if (!summary || !address) return null;
 
   return (

@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { ConfirmedButton } from '../../ui/confirmation';
 import { ButtonRow } from '../../ui/screen';
 import { useDialer } from '../../ui/use-dialer';
-import { isApplication } from './binding-summary';
+import { isApplication } from './binding-rules';
 import { useLeaveBinding } from './queries';
 
 interface BindingActionsProps {

@@ -1,7 +1,7 @@
 import type { Binding, BindingRole, BindingStatus } from '@homeward/contracts/bindings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { joinDetails, useFormat } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
 import type { IconName } from '../../ui/icon';
 import type { RowContentProps } from '../../ui/list-row';
@@ -35,11 +35,11 @@ export function useDescribeBinding(): (binding: DescribedBinding) => string {
   const { t } = useTranslation();
   const { formatAddress } = useFormat();
   return ({ address, role, staffRoles = [] }) =>
-    [
-      ...(address ? [formatAddress(address)] : []),
+    joinDetails([
+      address && formatAddress(address),
       t(`bindings.roles.${role}`),
       ...staffRoles.map((staffRole) => t(`bindings.staffRoles.${staffRole}`)),
-    ].join(' · ');
+    ]);
 }
 
 /** Returns a function that gives the content of a list row for one of the user's own bindings. */

@@ -7,10 +7,7 @@ import { DetailRow } from '../../ui/list-row';
 import { StateView } from '../../ui/state-view';
 import { Timeline, TimelineNote, type TimelineStep } from '../../ui/timeline';
 import { STATUS_APPEARANCES, useDescribeBinding } from './binding-labels';
-
-export function isApplication({ status }: Binding): boolean {
-  return status === 'pending' || status === 'rejected';
-}
+import { isApplication } from './binding-rules';
 
 function ApplicationTimeline({ binding }: { binding: Binding }): ReactElement {
   const { t } = useTranslation();

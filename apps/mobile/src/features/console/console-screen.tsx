@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/use-format';
 import { useServices } from '../../services/services';
 import { ChipTabs } from '../../ui/chip';
 import { Screen } from '../../ui/screen';
@@ -23,10 +24,7 @@ function ConsoleHeader(): ReactElement {
     });
 
   return (
-    <BindingHeader
-      title={t('console.title')}
-      subtitle={[compound.name, doorStatus].filter(Boolean).join(' · ')}
-    />
+    <BindingHeader title={t('console.title')} subtitle={joinDetails([compound.name, doorStatus])} />
   );
 }
 

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { StateView } from '../../ui/state-view';
-import { useBinding, useCallProperty, useHasStaffRole } from '../bindings/binding-selection';
+import { useBinding, useHasStaffRole } from '../bindings/binding-selection';
+import { CallPropertyButton } from '../bindings/call-property-button';
 
 export function NoDoorsState({ isCompact }: { isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const isStaff = useBinding().role === 'staff';
   const isAdmin = useHasStaffRole('admin');
-  const callProperty = useCallProperty();
   const stateProps = {
     isCompact,
     icon: 'door-closed-lock',
@@ -32,7 +32,7 @@ export function NoDoorsState({ isCompact }: { isCompact?: boolean }): ReactEleme
       {...stateProps}
       message={isStaff ? t('doors.empty.staffMessage') : t('doors.empty.message')}
     >
-      <Button icon="phone" label={t('common.callProperty')} onPress={callProperty} />
+      <CallPropertyButton />
     </StateView>
   );
 }

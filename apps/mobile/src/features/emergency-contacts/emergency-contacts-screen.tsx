@@ -1,8 +1,10 @@
 import { formatPhoneNumber } from '@homeward/contracts/accounts';
 import type { ContactCandidate } from '@homeward/contracts/emergency-contacts';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/use-format';
+import { Avatar } from '../../ui/avatar';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
@@ -22,15 +24,15 @@ function CandidateRow({ candidate }: { candidate: ContactCandidate }): ReactElem
   const { t } = useTranslation();
   const { id, name, role, isSelected } = candidate;
   const setSelection = useSetContactSelection(id);
+  const roleName = t(`bindings.roles.${role}`);
   const phoneNumber = formatPhoneNumber(candidate.phoneNumber);
 
   return (
     <>
       <SwitchRow
-        icon="account-outline"
-        tone={ROLE_TONES[role]}
+        leading={<Avatar name={name ?? roleName} tone={ROLE_TONES[role]} />}
         title={name ?? phoneNumber}
-        subtitle={[t(`bindings.roles.${role}`), name && phoneNumber].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([roleName, name && phoneNumber])}
         isDisabled={setSelection.isPending}
         field={{
           value: setSelection.isPending ? setSelection.variables : isSelected,
@@ -44,7 +46,7 @@ function CandidateRow({ candidate }: { candidate: ContactCandidate }): ReactElem
 
 function CandidateList({ candidates }: { candidates: ContactCandidate[] }): ReactElement {
   const { t } = useTranslation();
-  const { address } = useBinding();
+  const { address, role } = useBinding();
   // A notification about a missed check-in names the member to call.
   const params = useLocalSearchParams();
   const member = candidates.find(({ id }) => id === params.member);
@@ -56,7 +58,15 @@ function CandidateList({ candidates }: { candidates: ContactCandidate[] }): Reac
         title={t('emergencyContacts.empty.title')}
         message={t('emergencyContacts.empty.message')}
       >
-        <Button tone="primary" label={t('common.goBack')} onPress={navigateBack} />
+        {role === 'owner' ? (
+          <Button
+            icon="plus"
+            label={t('household.add')}
+            onPress={() => router.push('/household/new')}
+          />
+        ) : (
+          <Button tone="primary" label={t('common.goBack')} onPress={navigateBack} />
+        )}
       </StateView>
     );
   }

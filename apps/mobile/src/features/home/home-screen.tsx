@@ -13,6 +13,7 @@ import { BindingHeader } from '../bindings/binding-header';
 import { useDescribeBinding } from '../bindings/binding-labels';
 import { useBinding } from '../bindings/binding-selection';
 import { useGrantedDoors } from '../doors/queries';
+import { usePhoneEntries } from '../phones/queries';
 import { HomeCareCard } from '../special-care/check-in-card';
 import { FavoriteDoorCard } from './favorite-door-card';
 import { HomeSummary } from './home-summary';
@@ -86,6 +87,8 @@ export function HomeScreen(): ReactElement {
   const binding = useBinding();
   const describeBinding = useDescribeBinding();
   const [isLargeText] = usePreference('isLargeText');
+  // Caches the directory, so that it is available offline before its screen has ever been opened.
+  usePhoneEntries();
 
   return (
     <Screen

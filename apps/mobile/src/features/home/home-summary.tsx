@@ -5,7 +5,6 @@ import { DueTotalRow } from '../bills/bill-rows';
 import { useBillSummary } from '../bills/queries';
 import { NoticeRow } from '../notices/notice-rows';
 import { useNotices } from '../notices/queries';
-import { usePhoneEntries } from '../phones/queries';
 import { useOwnTickets } from '../tickets/queries';
 import { OwnTicketRow } from '../tickets/ticket-row';
 
@@ -16,8 +15,6 @@ export function HomeSummary(): ReactElement | null {
   const billSummary = useBillSummary().data;
   const pinnedNotices = getLoadedItems(useNotices().data).filter((notice) => notice.isPinned);
   const tickets = getLoadedItems(useOwnTickets({ filter: 'unfinished' }).data);
-  // Caches the directory, so that it is available offline before its screen has ever been opened.
-  usePhoneEntries();
 
   const rows = [
     ...(billSummary?.billCount ? [<DueTotalRow key="bills" summary={billSummary} />] : []),

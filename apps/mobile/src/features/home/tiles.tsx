@@ -7,7 +7,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { type Tile, TileGrid } from '../../ui/tile-grid';
 import { useBillSummary } from '../bills/queries';
-import { isApplication } from '../bindings/binding-summary';
+import { isApplication } from '../bindings/binding-rules';
 import { useUnreadNoticeCount } from '../notices/queries';
 
 function useDoorTiles(): Tile[] {

@@ -2,7 +2,7 @@ import type { HouseholdMember } from '@homeward/contracts/household';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { joinDetails, useFormat } from '../../i18n/use-format';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { HeroCard, RowGroup } from '../../ui/card';
@@ -55,7 +55,7 @@ function MemberRow({ member }: { member: HouseholdMember }): ReactElement {
     <ListRow
       leading={<Avatar name={name} tone={ROLE_TONES[member.role]} />}
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={member.status !== 'active' && <BindingStatusBadge status={member.status} />}
       onPress={
         isSelf || member.canManage ? () => router.push(`/household/${member.id}`) : undefined

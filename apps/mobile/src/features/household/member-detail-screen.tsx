@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { Screen } from '../../ui/screen';
 import { MemberAccessDetails, MemberStatusActions } from '../bindings/member-access';
 import { MemberCard } from '../bindings/member-card';
@@ -44,19 +45,17 @@ export function MemberDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { memberId } = useLocalSearchParams<{ memberId: string }>();
   const memberQuery = useMember(memberId);
+  const visibleMember = useVisibleData(memberQuery);
   const editButton = (
     <Button
       icon="pencil-outline"
-      label={memberQuery.data?.status === 'expired' ? t('household.renew') : t('household.edit')}
+      label={visibleMember?.status === 'expired' ? t('household.renew') : t('household.edit')}
       onPress={() => router.push(`/household/${memberId}/edit`)}
     />
   );
 
   return (
-    <Screen
-      title={t('household.memberTitle')}
-      footer={memberQuery.isSuccess && memberQuery.data.canManage && editButton}
-    >
+    <Screen title={t('household.memberTitle')} footer={visibleMember?.canManage && editButton}>
       <QueryContent query={memberQuery}>
         {(member) => <MemberDetails member={member} />}
       </QueryContent>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreference, useServices } from '../../services/services';
+import { isActiveResident } from '../bindings/binding-rules';
 import { useBindingsByPreference } from '../bindings/binding-selection';
 
 /** An action only shows a screen. No link opens a door by itself. */
@@ -9,14 +10,12 @@ export function useQuickActions(): void {
   const { t } = useTranslation();
   const { quickActions } = useServices();
   const [, selectBinding] = usePreference('selectedBindingId');
-  const home = useBindingsByPreference().find(
-    ({ status, role }) => status === 'active' && role !== 'staff',
-  );
-  const hasHome = home !== undefined;
+  const residentBinding = useBindingsByPreference().find(isActiveResident);
+  const isResident = residentBinding !== undefined;
 
   const openPath = useEffectEvent((path: string) => {
-    if (!home) return;
-    selectBinding(home.id);
+    if (!residentBinding) return;
+    selectBinding(residentBinding.id);
     router.navigate(path);
   });
   useEffect(() => quickActions.subscribeToSelection((path) => openPath(path)), [quickActions]);
@@ -27,6 +26,6 @@ export function useQuickActions(): void {
       { title: t('qrCodes.label'), symbol: 'qrcode', path: '/doors?tab=qr' },
       { title: t('visitors.add'), symbol: 'person.badge.plus', path: '/visitors/new' },
     ];
-    quickActions.setActions(hasHome ? actions : []);
-  }, [quickActions, t, hasHome]);
+    quickActions.setActions(isResident ? actions : []);
+  }, [quickActions, t, isResident]);
 }

@@ -85,12 +85,14 @@ export function NoticeForm({ notice, buildings, saveNotice }: NoticeFormProps): 
       <TextField
         field={fields.title}
         label={t('publishing.titleField')}
+        placeholder={t('publishing.titlePlaceholder')}
         maxCodePointCount={MAX_NOTICE_TITLE_LENGTH}
       />
       <TextField
         multiline
         field={fields.body}
         label={t('publishing.bodyField')}
+        placeholder={t('publishing.bodyPlaceholder')}
         maxCodePointCount={MAX_NOTICE_BODY_LENGTH}
       />
       <SingleChoiceField

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
 import { QueryList } from '../../ui/query-list';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
-import { useCallProperty } from '../bindings/binding-selection';
+import { CallPropertyButton } from '../bindings/call-property-button';
 import { NoticeRow } from './notice-rows';
 import { useNotices } from './queries';
 
@@ -23,12 +22,7 @@ export function NoticeListScreen(): ReactElement {
             title={t('notices.empty.title')}
             message={t('notices.empty.message')}
           >
-            <Button
-              tone="primary"
-              icon="phone"
-              label={t('common.callProperty')}
-              onPress={useCallProperty()}
-            />
+            <CallPropertyButton tone="primary" />
           </StateView>
         }
       />

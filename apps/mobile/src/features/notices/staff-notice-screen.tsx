@@ -5,6 +5,7 @@ import { Card } from '../../ui/card';
 import { ProgressMeter } from '../../ui/progress-meter';
 import { PublicationActions } from '../../ui/publication-actions';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { Screen } from '../../ui/screen';
 import { NoticeArticle } from './notice-article';
 import { useStaffNotice, useWithdrawNotice } from './staff-queries';
@@ -13,10 +14,11 @@ export function StaffNoticeScreen(): ReactElement {
   const { t } = useTranslation();
   const { noticeId } = useLocalSearchParams<{ noticeId: string }>();
   const noticeQuery = useStaffNotice(noticeId);
+  const visibleNotice = useVisibleData(noticeQuery);
   const withdrawNotice = useWithdrawNotice(noticeId);
-  const footer = noticeQuery.isSuccess && (
+  const footer = visibleNotice && (
     <PublicationActions
-      isWithdrawn={noticeQuery.data.isWithdrawn}
+      isWithdrawn={visibleNotice.isWithdrawn}
       editPath={`/staff-notices/${noticeId}/edit`}
       withdrawalMessage={t('notices.withdrawalMessage')}
       onWithdraw={withdrawNotice.mutateAsync}

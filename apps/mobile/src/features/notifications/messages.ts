@@ -5,7 +5,6 @@ export const notificationMessages = {
   unread: { zh: '未读', en: 'Unread' },
   unreadCount: { zh: '{{unreadCount}} 条未读', en: '{{unreadCount}} unread' },
   readAll: { zh: '全部已读', en: 'Mark all read' },
-  actionFailed: { zh: '操作没有成功', en: 'That didn’t work' },
   empty: {
     title: { zh: '还没有消息', en: 'No notifications yet' },
     message: {

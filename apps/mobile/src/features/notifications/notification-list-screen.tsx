@@ -2,7 +2,7 @@ import type { ReceivedNotification } from '@homeward/contracts/notifications';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatClockTime, useFormat } from '../../i18n/use-format';
+import { formatClockTime, joinDetails, useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';
@@ -35,7 +35,7 @@ function NotificationRow({ notification }: { notification: ReceivedNotification 
       <Text variant="caption" color="onSurface" numberOfLines={2}>
         {body.replace(/\s+/g, ' ')}
       </Text>
-      <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+      <Text variant="caption">{joinDetails(details)}</Text>
     </ListRow>
   );
 }

@@ -4,7 +4,7 @@ export const phoneMessages = {
   title: { zh: '便民电话', en: 'Phones' },
   propertyOffice: { zh: '物业服务中心', en: 'Property office' },
   emergency: {
-    police: { zh: '报警', en: 'Police' },
+    police: { zh: '公安', en: 'Police' },
     fire: { zh: '火警', en: 'Fire' },
     ambulance: { zh: '急救', en: 'Medical' },
   },

@@ -1,7 +1,7 @@
 import type { PhoneEntry } from '@homeward/contracts/phones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { HeroCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -12,20 +12,14 @@ import { useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDialer } from '../../ui/use-dialer';
 import { useBinding, useCallProperty } from '../bindings/binding-selection';
+import { EmergencyNumbers } from './emergency-numbers';
 import { getRowContent, PhoneEntryList } from './phone-entry-list';
-
-const EMERGENCY_SERVICES = [
-  { name: 'police', phoneNumber: '110' },
-  { name: 'fire', phoneNumber: '119' },
-  { name: 'ambulance', phoneNumber: '120' },
-] as const;
 
 /** These need no request, so they show in every state of the list. */
 function EssentialNumbers(): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useAppTheme();
   const { propertyPhoneNumber } = useBinding().compound;
-  const dialNumber = useDialer();
 
   return (
     <>
@@ -48,18 +42,7 @@ function EssentialNumbers(): ReactElement {
           />
         </Row>
       </HeroCard>
-      <Row wrap gap={8}>
-        {EMERGENCY_SERVICES.map(({ name, phoneNumber }) => (
-          <Button
-            key={name}
-            fill
-            isCompact
-            tone="error"
-            label={`${t(`phones.emergency.${name}`)} ${phoneNumber}`}
-            onPress={() => dialNumber(phoneNumber)}
-          />
-        ))}
-      </Row>
+      <EmergencyNumbers />
     </>
   );
 }

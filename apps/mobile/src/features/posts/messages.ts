@@ -5,6 +5,7 @@ export const postMessages = {
     tab: { zh: '资讯', en: 'News' },
     title: { zh: '社区资讯', en: 'News' },
     create: { zh: '发布资讯', en: 'New article' },
+    edit: { zh: '编辑资讯', en: 'Edit article' },
     emptyTitle: { zh: '还没有资讯', en: 'No news yet' },
     emptyMessage: {
       zh: '小区里的新鲜事会出现在这里。',
@@ -15,6 +16,7 @@ export const postMessages = {
     tab: { zh: '服务', en: 'Services' },
     title: { zh: '生活服务', en: 'Service' },
     create: { zh: '发布服务', en: 'New service' },
+    edit: { zh: '编辑服务', en: 'Edit service' },
     emptyTitle: { zh: '还没有服务', en: 'No services yet' },
     emptyMessage: {
       zh: '物业推荐的家政、维修等服务会出现在这里。',
@@ -25,13 +27,13 @@ export const postMessages = {
     tab: { zh: '活动', en: 'Events' },
     title: { zh: '活动详情', en: 'Event' },
     create: { zh: '发布活动', en: 'New event' },
+    edit: { zh: '编辑活动', en: 'Edit event' },
     emptyTitle: { zh: '还没有活动', en: 'No events yet' },
     emptyMessage: {
       zh: '有新活动时，住户可以在社区页报名。',
       en: 'When there’s an event, residents can join it in Community.',
     },
   },
-  suggest: { zh: '给物业提建议', en: 'Suggest something' },
   call: { zh: '电话咨询', en: 'Call' },
   attendance: {
     join: { zh: '报名', en: 'Join' },
@@ -74,6 +76,7 @@ export const postMessages = {
     startsAt: { zh: '开始时间', en: 'Starts' },
     endsAt: { zh: '结束时间', en: 'Ends' },
     venue: { zh: '地点', en: 'Venue' },
+    venuePlaceholder: { zh: '如：中心花园', en: 'For example: the central garden' },
     capacity: { zh: '名额', en: 'Capacity' },
     capacityPlaceholder: { zh: '不填则不限人数', en: 'Leave empty for no limit' },
   },

@@ -54,7 +54,11 @@ function EventFields({ form }: { form: Form<PostFormValues> }): ReactElement {
         label={t('posts.form.endsAt')}
         dayCount={SCHEDULE_DAY_COUNT}
       />
-      <TextField field={fields.venue} label={t('posts.form.venue')} />
+      <TextField
+        field={fields.venue}
+        label={t('posts.form.venue')}
+        placeholder={t('posts.form.venuePlaceholder')}
+      />
       <TextField
         field={fields.capacity}
         label={t('posts.form.capacity')}
@@ -91,7 +95,7 @@ function PostForm({ kind, post, savePost }: PostFormProps): ReactElement {
 
   return (
     <FormScreen
-      title={post ? t('common.edit') : t(`posts.${kind}.create`)}
+      title={post ? t(`posts.${kind}.edit`) : t(`posts.${kind}.create`)}
       form={form}
       submitLabel={t(post ? 'common.save' : 'publishing.publish')}
       secondaryAction={
@@ -106,6 +110,7 @@ function PostForm({ kind, post, savePost }: PostFormProps): ReactElement {
       <TextField
         field={fields.title}
         label={t('publishing.titleField')}
+        placeholder={t('publishing.titlePlaceholder')}
         maxCodePointCount={MAX_POST_TITLE_LENGTH}
       />
       {kind === 'service' && (
@@ -116,6 +121,7 @@ function PostForm({ kind, post, savePost }: PostFormProps): ReactElement {
         multiline
         field={fields.body}
         label={t('publishing.bodyField')}
+        placeholder={t('publishing.bodyPlaceholder')}
         maxCodePointCount={MAX_POST_BODY_LENGTH}
       />
       <PhotoField

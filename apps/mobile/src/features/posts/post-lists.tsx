@@ -12,6 +12,7 @@ import { StateView } from '../../ui/state-view';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { CoverImage } from '../photos/cover-image';
+import { SuggestionButton } from '../tickets/suggestion-button';
 import { AttendanceButton, AttendanceMeter } from './attendance';
 import { KIND_APPEARANCES, useCoverPhoto } from './post-appearance';
 import { PostRow, PostSummary } from './post-row';
@@ -66,11 +67,7 @@ export function PostList({ kind }: { kind: PostKind }): ReactElement {
       renderItem={(post) => <PostRow post={post} path={`/posts/${post.id}`} />}
       emptyState={
         <NoPostsState kind={kind}>
-          <Button
-            tone="primary"
-            label={t('posts.suggest')}
-            onPress={() => router.push('/complaints')}
-          />
+          <SuggestionButton />
         </NoPostsState>
       }
     />

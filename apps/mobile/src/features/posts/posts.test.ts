@@ -1,5 +1,5 @@
-import { buildStaffBinding, COMPOUND, generateId, TIMESTAMP } from '@homeward/test/app/builders';
-import { advanceTime, createPhone, fillField, tapControl } from '@homeward/test/app/phone';
+import { buildStaffBinding, generateId, TIMESTAMP } from '@homeward/test/app/builders';
+import { createPhone, fillField, tapControl } from '@homeward/test/app/phone';
 import { buildErrorResponse, buildPage } from '@homeward/test/app/stub-api';
 import { screen } from '@testing-library/react-native';
 
@@ -42,6 +42,16 @@ describe('a resident', () => {
     expect(await screen.findByRole('button', { name: 'Full' })).toBeDisabled();
   });
 
+  it('reaches a suggestion form from an empty list', async () => {
+    const phone = createPhone();
+    phone.api.stubRoute('GET /bindings/:id/posts', buildPage());
+    await phone.launchApp('/community');
+
+    await tapControl('Suggest something');
+
+    expect(await screen.findByRole('radio', { name: 'Suggestion' })).toBeChecked();
+  });
+
   it('calls a service from its row', async () => {
     const phone = createPhone();
     phone.api.stubRoute(
@@ -54,84 +64,12 @@ describe('a resident', () => {
 
     expect(phone.device.openDialer).toHaveBeenCalledWith('0571-0000 3101');
   });
-
-  it('calls a directory entry offline, without having opened Phones before', async () => {
-    const phone = createPhone();
-    phone.api.stubRoute(
-      'GET /bindings/:id/phone-entries',
-      buildPage([
-        { id: generateId(), category: 'utilities', label: 'Power', phoneNumber: '95598' },
-      ]),
-    );
-    await phone.launchApp();
-    await phone.closeApp();
-    phone.api.isReachable = false;
-
-    await phone.launchApp('/phones');
-    await tapControl(/Call Power/);
-
-    expect(phone.device.openDialer).toHaveBeenCalledWith('95598');
-  });
-
-  it('marks a notice as read by opening it', async () => {
-    const phone = createPhone();
-    const notice = {
-      ...POST,
-      category: 'general',
-      isPinned: false,
-      buildingNames: [],
-      isUnread: true,
-    };
-    phone.api.stubRoute('GET /bindings/:id/notices', buildPage([notice]));
-    phone.api.stubRoute(`GET /bindings/:id/notices/${notice.id}`, notice);
-    phone.api.stubRoute('PUT /bindings/:id/notices/:id/read');
-    await phone.launchApp('/notices');
-
-    await tapControl(/Badminton/);
-    await advanceTime(500);
-
-    expect(phone.api.getRequests('PUT .*/read')).toHaveLength(1);
-  });
 });
 
 describe('staff', () => {
-  const BUILDING = { id: generateId(), name: '6', units: [] };
-
   function createStaffPhone() {
     return createPhone({ bindings: [buildStaffBinding('customerService')] });
   }
-
-  async function fillNoticeForBuildings() {
-    const phone = createStaffPhone();
-    phone.api.stubRoute('GET /compounds/:id', { ...COMPOUND, buildings: [BUILDING] });
-    phone.api.stubRoute('POST /compounds/:id/notices', { id: generateId() });
-    await phone.launchApp('/staff-notices/new');
-    await fillField('Title', 'Water off');
-    await fillField('Text', 'On Saturday.');
-    await tapControl('Chosen buildings', 'radio');
-    return phone;
-  }
-
-  it('cannot publish to chosen buildings without choosing one', async () => {
-    const phone = await fillNoticeForBuildings();
-
-    await tapControl('Publish');
-
-    expect(await screen.findByText('Please choose one')).toBeOnTheScreen();
-    expect(phone.api.getRequests('POST .*/notices')).toEqual([]);
-  });
-
-  it('publish a notice to one building', async () => {
-    const phone = await fillNoticeForBuildings();
-
-    await tapControl('Building 6', 'checkbox');
-    await tapControl('Publish');
-
-    await screen.findByText('Published');
-    expect(phone.api.getRequests('POST .*/notices')).toMatchObject([
-      { body: { title: 'Water off', buildingIds: [BUILDING.id] } },
-    ]);
-  });
 
   it('see an error beside each missing field of an event', async () => {
     await createStaffPhone().launchApp('/staff-posts/new?kind=event');

@@ -5,6 +5,7 @@ import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { PublicationActions } from '../../ui/publication-actions';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { Screen } from '../../ui/screen';
 import { useCoverPhoto } from './post-appearance';
 import { PostArticle } from './post-article';
@@ -15,12 +16,13 @@ export function StaffPostScreen(): ReactElement {
   const { t } = useTranslation();
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const postQuery = usePost(postId);
+  const visiblePost = useVisibleData(postQuery);
   const withdrawPost = useWithdrawPost(postId);
-  const cover = useCoverPhoto(postQuery.data);
-  const { kind, event } = postQuery.data ?? {};
-  const footer = postQuery.isSuccess && (
+  const cover = useCoverPhoto(visiblePost);
+  const { kind, event } = visiblePost ?? {};
+  const footer = visiblePost && (
     <PublicationActions
-      isWithdrawn={postQuery.data.isWithdrawn}
+      isWithdrawn={visiblePost.isWithdrawn}
       editPath={`/staff-posts/${postId}/edit`}
       withdrawalMessage={t(
         event && !event.hasEnded ? 'posts.cancellationMessage' : 'posts.withdrawalMessage',

@@ -10,6 +10,7 @@ const SECTIONS = [
   { name: 'account', icon: 'account-outline' },
   { name: 'access', icon: 'door-open' },
   { name: 'face', icon: 'face-recognition' },
+  { name: 'bills', icon: 'receipt-text-outline' },
   { name: 'tickets', icon: 'wrench-outline' },
   { name: 'safety', icon: 'alarm-light-outline' },
   { name: 'video', icon: 'cctv' },

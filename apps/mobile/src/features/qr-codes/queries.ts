@@ -2,6 +2,7 @@ import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-quer
 import { getData } from '../../api/api-client';
 import type { Query } from '../../api/query-types';
 import { type Services, useServices } from '../../services/services';
+import { isActiveResident } from '../bindings/binding-rules';
 import { useBinding } from '../bindings/binding-selection';
 import { useBindings } from '../bindings/queries';
 
@@ -32,10 +33,9 @@ export function useQrKeyRequest(): Query<boolean> {
   return useQuery(getQrKeyOptions(useServices(), useBinding().id));
 }
 
-/** Fetches every home's key in advance, so that its first QR code also works with no signal. */
+/** Fetches every resident binding's key in advance, so that its first QR code also works with no signal. */
 export function useQrKeySync(): void {
   const services = useServices();
-  const homes =
-    useBindings().data?.filter(({ status, role }) => status === 'active' && role !== 'staff') ?? [];
-  useQueries({ queries: homes.map((binding) => getQrKeyOptions(services, binding.id)) });
+  const residentBindings = useBindings().data?.filter(isActiveResident) ?? [];
+  useQueries({ queries: residentBindings.map((binding) => getQrKeyOptions(services, binding.id)) });
 }

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
+import { isActiveResident } from '../bindings/binding-rules';
 import { useBindings } from '../bindings/queries';
 
 export function SafetySection(): ReactElement | null {
   const { t } = useTranslation();
-  const hasHome = useBindings().data?.some(
-    ({ status, role }) => status === 'active' && role !== 'staff',
-  );
-  if (!hasHome) return null;
+  const isResident = useBindings().data?.some(isActiveResident);
+  if (!isResident) return null;
 
   return (
     <Section title={t('settings.safetySection')}>

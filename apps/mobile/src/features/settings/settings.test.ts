@@ -2,6 +2,7 @@ import { buildBinding } from '@homeward/test/app/builders';
 import { advanceTime, createPhone, tapControl } from '@homeward/test/app/phone';
 import { buildErrorResponse } from '@homeward/test/app/stub-api';
 import { screen } from '@testing-library/react-native';
+import { privacyMessages } from '../privacy/messages';
 
 it('withdraws a face photo', async () => {
   const binding = buildBinding({ hasFacePhoto: true });
@@ -17,6 +18,15 @@ it('withdraws a face photo', async () => {
 
   expect(await screen.findByText('No face photo stored')).toBeOnTheScreen();
 });
+
+it.each(Object.values(privacyMessages.sections))(
+  'shows the privacy policy section $title.en',
+  async ({ body }) => {
+    await createPhone().launchApp('/privacy-policy');
+
+    expect(screen.getByText(body.en)).toBeOnTheScreen();
+  },
+);
 
 describe('deleting the account', () => {
   async function confirmDeletion(response?: unknown) {

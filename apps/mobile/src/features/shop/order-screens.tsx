@@ -15,7 +15,7 @@ import { QueryList } from '../../ui/query-list';
 import { useVisibleData } from '../../ui/query-states';
 import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
-import { Timeline, type TimelineStep } from '../../ui/timeline';
+import { createTimelineStep, Timeline, type TimelineStep } from '../../ui/timeline';
 import { PayActions } from '../bills/pay-actions';
 import { useBill } from '../bills/queries';
 import { OrderRow } from './order-row';
@@ -51,25 +51,25 @@ function useOrderSteps({ status, createdAt, billClosedAt, deliveredAt }: Order):
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
 
-  function createStep(title: string, time: string | null): TimelineStep {
-    return time
-      ? { title, state: 'done', time: formatDateTime(time) }
-      : { title, state: 'upcoming' };
-  }
-
-  const placement = createStep(t('shop.orders.placed'), createdAt);
+  const placement = createTimelineStep(t('shop.orders.placed'), formatDateTime(createdAt));
   if (status === 'cancelled')
     return [
       placement,
-      { ...createStep(t('shop.orders.statuses.cancelled'), billClosedAt), state: 'failed' },
+      {
+        ...createTimelineStep(
+          t('shop.orders.statuses.cancelled'),
+          billClosedAt && formatDateTime(billClosedAt),
+        ),
+        state: 'failed',
+      },
     ];
   return [
     placement,
     {
-      ...createStep(t('shop.orders.payment'), billClosedAt),
+      ...createTimelineStep(t('shop.orders.payment'), billClosedAt && formatDateTime(billClosedAt)),
       description: status === 'unpaid' ? t('shop.orders.paymentHint') : undefined,
     },
-    createStep(t('shop.orders.delivery'), deliveredAt),
+    createTimelineStep(t('shop.orders.delivery'), deliveredAt && formatDateTime(deliveredAt)),
   ];
 }
 

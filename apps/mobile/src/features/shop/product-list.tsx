@@ -11,6 +11,7 @@ import { QueryList } from '../../ui/query-list';
 import { DetailSkeleton } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { Touchable } from '../../ui/touchable';
+import { SuggestionButton } from '../tickets/suggestion-button';
 import { ProductImage, ProductRow, StockBadge } from './product-parts';
 import { useProducts } from './queries';
 
@@ -66,11 +67,7 @@ export function ProductList(): ReactElement {
           title={t('shop.emptyTitle')}
           message={t('shop.emptyMessage')}
         >
-          <Button
-            tone="primary"
-            label={t('posts.suggest')}
-            onPress={() => router.push('/complaints')}
-          />
+          <SuggestionButton />
         </StateView>
       }
     />

@@ -12,7 +12,7 @@ import { QueryContent } from '../../ui/query-content';
 import { ButtonRow, Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { Text } from '../../ui/text';
-import { useCallProperty } from '../bindings/binding-selection';
+import { CallPropertyButton } from '../bindings/call-property-button';
 import { EmergencyContactsRow } from '../emergency-contacts/emergency-contacts-row';
 import { CheckInCard } from './check-in-card';
 import { PauseRow } from './pause-row';
@@ -96,7 +96,6 @@ function ConsentButtons({ canDecline }: { canDecline: boolean }): ReactElement {
 
 function OwnCare({ careFlag }: { careFlag: CareFlag | null }): ReactElement {
   const { t } = useTranslation();
-  const callProperty = useCallProperty();
   if (!careFlag) {
     return (
       <StateView
@@ -104,7 +103,7 @@ function OwnCare({ careFlag }: { careFlag: CareFlag | null }): ReactElement {
         title={t('specialCare.none.title')}
         message={t('specialCare.none.message')}
       >
-        <Button icon="phone" label={t('common.callProperty')} onPress={callProperty} />
+        <CallPropertyButton />
       </StateView>
     );
   }

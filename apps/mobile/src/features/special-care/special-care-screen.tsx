@@ -2,7 +2,7 @@ import type { WelfareCheck } from '@homeward/contracts/special-care';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { joinDetails, useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';
@@ -21,8 +21,8 @@ function ClosedCheckRow({ check }: { check: WelfareCheck }): ReactElement {
   const { displayName, address, closedAt, closedByName, closingNote } = check;
   return (
     <ListRow
-      title={[displayName, formatAddress(address)].filter(Boolean).join(' · ')}
-      subtitle={[closedAt && formatDateTime(closedAt), closedByName].filter(Boolean).join(' · ')}
+      title={joinDetails([displayName, formatAddress(address)])}
+      subtitle={joinDetails([closedAt && formatDateTime(closedAt), closedByName])}
     >
       {closingNote !== null && <TimelineNote text={closingNote} />}
     </ListRow>

@@ -29,6 +29,7 @@ export const ticketMessages = {
       en: 'Tell the property office about a problem or an idea. You can stay anonymous.',
     },
   },
+  suggest: { zh: '给物业提建议', en: 'Suggest something' },
   noFinished: {
     title: { zh: '还没有办结的记录', en: 'Nothing finished yet' },
     message: { zh: '处理完成的记录会保留在这里。', en: 'Tickets move here when the work is done.' },
@@ -138,7 +139,6 @@ export const ticketMessages = {
     },
     groupFilter: { zh: '按类型筛选', en: 'Filter by type' },
     age: { zh: '已等 {{duration}}', en: 'Waiting {{duration}}' },
-    specialCare: { zh: '特别关爱', en: 'Special care' },
     anonymousHint: {
       zh: '住户选择了匿名，仍会收到您的回复。',
       en: 'The resident chose to stay anonymous, and still gets your replies.',

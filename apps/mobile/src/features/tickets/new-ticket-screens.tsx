@@ -3,7 +3,9 @@ import {
   MAX_TICKET_TEXT_LENGTH,
   type TicketCategory,
   type TicketGroup,
+  type TicketKind,
 } from '@homeward/contracts/tickets';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../ui/card';
@@ -23,10 +25,11 @@ const CATEGORIES: Record<TicketGroup, TicketCategory[]> = {
   complaints: ['noise', 'cleanliness', 'parking', 'publicArea', 'service', 'other'],
 };
 
-function NewTicketScreen({ group }: { group: TicketGroup }): ReactElement {
+function NewTicketScreen({ initialKind }: { initialKind: TicketKind }): ReactElement {
   const { t } = useTranslation();
   const uploads = usePhotoUploads();
-  const form = useTicketForm(group === 'repairs' ? 'repair' : 'complaint', uploads);
+  const group = initialKind === 'repair' ? 'repairs' : 'complaints';
+  const form = useTicketForm(initialKind, uploads);
   const { fields, values } = form;
 
   /** Staff cannot contact an anonymous author, so the contact time is cleared and hidden. */
@@ -92,9 +95,10 @@ function NewTicketScreen({ group }: { group: TicketGroup }): ReactElement {
 }
 
 export function NewRepairScreen(): ReactElement {
-  return <NewTicketScreen group="repairs" />;
+  return <NewTicketScreen initialKind="repair" />;
 }
 
 export function NewComplaintScreen(): ReactElement {
-  return <NewTicketScreen group="complaints" />;
+  const { kind } = useLocalSearchParams();
+  return <NewTicketScreen initialKind={kind === 'suggestion' ? kind : 'complaint'} />;
 }

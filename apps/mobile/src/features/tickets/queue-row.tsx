@@ -41,9 +41,7 @@ export function QueueRow({ ticket }: { ticket: StaffTicket }): ReactElement {
           : missingAuthorText}
       </Text>
       <BadgeRow>
-        {careNote !== null && (
-          <Badge tone="warning" icon="heart" label={t('tickets.staff.specialCare')} />
-        )}
+        {careNote !== null && <Badge tone="warning" icon="heart" label={t('specialCare.title')} />}
         {isOperationAllowed(ticket.status, 'finish') ? (
           <AgeBadge createdAt={createdAt} />
         ) : (

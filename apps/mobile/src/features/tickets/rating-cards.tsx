@@ -14,7 +14,7 @@ function Star({ isFilled, size }: { isFilled: boolean; size?: number }): ReactEl
   return (
     <Icon
       name={isFilled ? 'star' : 'star-outline'}
-      color={isFilled ? 'primary' : 'outline'}
+      color={isFilled ? 'ratingStar' : 'outline'}
       size={size}
     />
   );

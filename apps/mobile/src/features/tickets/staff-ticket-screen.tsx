@@ -13,6 +13,7 @@ import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { ButtonRow, Screen } from '../../ui/screen';
 import { useCompoundPath } from '../bindings/binding-selection';
 import { MemberCard } from '../bindings/member-card';
@@ -94,10 +95,11 @@ export function StaffTicketScreen(): ReactElement {
   const { t } = useTranslation();
   const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
   const ticketQuery = useStaffTicket(ticketId);
+  const visibleTicket = useVisibleData(ticketQuery);
   const ticketPath = `/compounds/${useCompoundPath().compoundId}/tickets/${ticketId}`;
   const [isAssigning, setIsAssigning] = useState(false);
-  const footer = ticketQuery.isSuccess && ticketQuery.data.status !== 'closed' && (
-    <TicketFooter ticket={ticketQuery.data} onAssign={() => setIsAssigning(true)} />
+  const footer = visibleTicket && visibleTicket.status !== 'closed' && (
+    <TicketFooter ticket={visibleTicket} onAssign={() => setIsAssigning(true)} />
   );
 
   return (
@@ -110,7 +112,7 @@ export function StaffTicketScreen(): ReactElement {
               <Banner
                 tone="warning"
                 icon="heart"
-                title={t('tickets.staff.specialCare')}
+                title={t('specialCare.title')}
                 message={ticket.careNote}
               />
             )}

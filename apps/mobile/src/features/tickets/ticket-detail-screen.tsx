@@ -6,9 +6,11 @@ import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ConfirmedButton } from '../../ui/confirmation';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { ButtonRow, Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
-import { useBinding, useCallProperty } from '../bindings/binding-selection';
+import { useBinding } from '../bindings/binding-selection';
+import { CallPropertyButton } from '../bindings/call-property-button';
 import { useChangeOwnTicketStatus, useOwnTicket, useRateTicket } from './queries';
 import { RatingCard, RatingInputCard } from './rating-cards';
 import { TicketSummaryCard, TicketTimelineCard } from './ticket-cards';
@@ -16,7 +18,6 @@ import { TicketSummaryCard, TicketTimelineCard } from './ticket-cards';
 function TicketFooter({ ticket, rating }: { ticket: TicketDetail; rating: number }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const callProperty = useCallProperty();
   const rateTicket = useRateTicket(ticket.id);
   const replyProps = {
     label: t('tickets.reply.action'),
@@ -30,13 +31,7 @@ function TicketFooter({ ticket, rating }: { ticket: TicketDetail; rating: number
   if (!isOperationAllowed(ticket.status, 'rate')) {
     return (
       <ButtonRow>
-        <Button
-          fill
-          tone="primary"
-          icon="phone"
-          label={t('common.callProperty')}
-          onPress={callProperty}
-        />
+        <CallPropertyButton fill tone="primary" />
         {isOperationAllowed(ticket.status, 'reply') && (
           <Button fill icon="message-text-outline" {...replyProps} />
         )}
@@ -101,13 +96,14 @@ export function TicketDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
   const ticketQuery = useOwnTicket(ticketId);
+  const visibleTicket = useVisibleData(ticketQuery);
   const ticketPath = `/bindings/${useBinding().id}/tickets/${ticketId}`;
   const [rating, setRating] = useState(0);
 
   return (
     <Screen
       title={t('tickets.detailTitle')}
-      footer={ticketQuery.data && <TicketFooter ticket={ticketQuery.data} rating={rating} />}
+      footer={visibleTicket && <TicketFooter ticket={visibleTicket} rating={rating} />}
     >
       <QueryContent query={ticketQuery}>
         {(ticket) => (

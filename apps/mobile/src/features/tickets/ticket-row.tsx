@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../i18n/use-format';
+import { joinDetails, useFormat } from '../../i18n/use-format';
 import { IconBox, type IconName } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -52,7 +52,7 @@ export function OwnTicketRow({ ticket }: { ticket: Ticket }): ReactElement {
 
   return (
     <TicketRow ticket={ticket} path={`/tickets/${ticket.id}`}>
-      <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+      <Text variant="caption">{joinDetails(details)}</Text>
     </TicketRow>
   );
 }

@@ -60,7 +60,6 @@ export const visitorMessages = {
     zh: '这是您来{{compoundName}}的通行证，到门口打开链接即可进门：{{url}}',
     en: 'Your pass for {{compoundName}}. Open it at the gate: {{url}}',
   },
-  shareFailed: { zh: '没能打开分享，请重试', en: 'Couldn’t open sharing. Try again.' },
   inviteAgain: { zh: '再次邀请', en: 'Invite again' },
   revoke: {
     action: { zh: '撤销', en: 'Revoke' },

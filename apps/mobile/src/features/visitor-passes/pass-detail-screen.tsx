@@ -6,8 +6,10 @@ import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ConfirmedButton } from '../../ui/confirmation';
+import { Hint } from '../../ui/form/field-frame';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { ButtonRow, Screen } from '../../ui/screen';
 import { useBinding } from '../bindings/binding-selection';
 import { PassTicket } from './pass-ticket';
@@ -43,12 +45,15 @@ function PassActions({
 
   if (!credentials) {
     return (
-      <Button
-        icon="account-plus-outline"
-        label={t('visitors.inviteAgain')}
-        isDisabled={!canInviteVisitors}
-        onPress={() => router.replace({ pathname: '/visitors/new', params: { visitorName } })}
-      />
+      <>
+        {!canInviteVisitors && <Hint text={t('visitors.notPermitted')} />}
+        <Button
+          icon="account-plus-outline"
+          label={t('visitors.inviteAgain')}
+          isDisabled={!canInviteVisitors}
+          onPress={() => router.replace({ pathname: '/visitors/new', params: { visitorName } })}
+        />
+      </>
     );
   }
   return (
@@ -72,11 +77,12 @@ function PassActions({
 export function VisitorPassDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const passQuery = useVisitorPass(useLocalSearchParams<{ passId: string }>().passId);
+  const visiblePass = useVisibleData(passQuery);
 
   return (
     <Screen
       title={t('visitors.passTitle')}
-      footer={passQuery.data && <PassActions pass={passQuery.data} />}
+      footer={visiblePass && <PassActions pass={visiblePass} />}
     >
       <QueryContent query={passQuery}>
         {(pass) => (

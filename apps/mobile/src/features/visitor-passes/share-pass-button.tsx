@@ -2,23 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
-import { useToast } from '../../ui/toast';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useBinding } from '../bindings/binding-selection';
 
 export function SharePassButton({ url, label }: { url: string; label: string }): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const { compound } = useBinding();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   function sharePass(): void {
-    sharing.shareText(t('visitors.shareText', { compoundName: compound.name, url })).catch(() =>
-      showToast({
-        icon: 'alert-circle-outline',
-        tone: 'error',
-        title: t('visitors.shareFailed'),
-      }),
-    );
+    const text = t('visitors.shareText', { compoundName: compound.name, url });
+    sharing.shareText(text).catch(showErrorToast);
   }
 
   return <Button fill icon="share-variant" label={label} onPress={sharePass} />;

@@ -1,13 +1,9 @@
-import {
-  ADDRESS,
-  buildBinding,
-  buildDoor,
-  buildStaffBinding,
-  generateId,
-} from '@homeward/test/app/builders';
-import { createPhone, fillField, tapControl } from '@homeward/test/app/phone';
+import { buildBinding, buildDoor, generateId } from '@homeward/test/app/builders';
+import { createPhone, tapControl } from '@homeward/test/app/phone';
 import { buildPage } from '@homeward/test/app/stub-api';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { isTomorrow } from 'date-fns/isTomorrow';
 
 describe('Visitors', () => {
   const CREATE_ROUTE = 'POST /bindings/:id/visitor-passes';
@@ -45,6 +41,22 @@ describe('Visitors', () => {
     });
   });
 
+  it("keeps the pass's duration when its start moves", async () => {
+    const phone = createPhone();
+    await phone.launchApp('/visitors/new');
+    await tapControl(/^From/);
+    await fireEvent(screen.getByLabelText('Day'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    await tapControl('Done');
+
+    await tapControl('Create pass');
+
+    const { startsAt, endsAt } = phone.api.getRequests(CREATE_ROUTE)[0].body;
+    expect(isTomorrow(startsAt)).toBe(true);
+    expect(differenceInHours(endsAt, startsAt)).toBe(8);
+  });
+
   it('repeats the requestId when a failed submission is retried', async () => {
     const phone = createPhone();
     await phone.launchApp('/visitors/new');
@@ -79,70 +91,4 @@ describe('Visitors', () => {
     expect(await screen.findByText(/hasn’t allowed you to invite/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add visitor' })).toBeDisabled();
   });
-});
-
-describe('Household', () => {
-  const OWNER = {
-    id: generateId(),
-    displayName: 'Test Owner',
-    role: 'owner',
-    status: 'active',
-    endDate: null,
-    canManage: false,
-  };
-
-  async function fillTenantForm() {
-    const phone = createPhone();
-    phone.api.stubRoute('GET /bindings/:id/members/:id', {
-      ...OWNER,
-      address: ADDRESS,
-      doors: [],
-      livesInResidence: true,
-    });
-    await phone.launchApp('/household/new');
-    await tapControl('Tenant', 'radio');
-    await fillField('Name', 'Test Tenant');
-    await fillField('Phone number', '139 0000 0001');
-    return phone;
-  }
-
-  it('requires an end date for a tenant', async () => {
-    await fillTenantForm();
-
-    await tapControl('Add');
-
-    expect(await screen.findByText('Please choose a date')).toBeOnTheScreen();
-  });
-
-  it('sends whether the owner lives with a tenant', async () => {
-    const phone = await fillTenantForm();
-    await tapControl('6 months');
-
-    await tapControl('Add');
-
-    expect(phone.api.getRequests('POST /bindings/:id/members')[0].body).toMatchObject({
-      phoneNumber: '+8613900000001',
-      ownerLivesInResidence: true,
-    });
-  });
-
-  it('is read-only for a member', async () => {
-    const phone = createPhone({ bindings: [buildBinding({ role: 'family' })] });
-    phone.api.stubRoute('GET /bindings/:id/members', buildPage([OWNER]));
-
-    await phone.launchApp('/household');
-
-    expect(await screen.findByText('Test Owner')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Add member|Test Owner/ })).toBeNull();
-  });
-});
-
-it('refuses a block-list entry with only a name', async () => {
-  await createPhone({ bindings: [buildStaffBinding('guard')] }).launchApp('/people/block');
-  await fillField('Name', 'Test Person');
-  await fillField('Reason', 'Tailgating');
-
-  await tapControl('Block a person');
-
-  expect(await screen.findByRole('alert', { name: /Give a phone number/ })).toBeOnTheScreen();
 });

@@ -27,20 +27,22 @@ export function StepperRow({
     <Row>
       <IconButton
         icon="minus"
-        color={value > min ? 'primary' : 'outline'}
+        color="primary"
         background="surfaceVariant"
         label={t('common.decrease', { label: rowProps.title })}
-        onPress={() => onChange(Math.max(min, value - 1))}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
       />
       <Text aria-live="polite" variant="title" align="center" isTabular style={styles.value}>
         {value}
       </Text>
       <IconButton
         icon="plus"
-        color={value < max ? 'primary' : 'outline'}
+        color="primary"
         background="surfaceVariant"
         label={t('common.increase', { label: rowProps.title })}
-        onPress={() => onChange(Math.min(max, value + 1))}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
       />
     </Row>
   );

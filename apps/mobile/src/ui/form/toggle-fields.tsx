@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Switch } from 'react-native-paper';
-import { Icon, type IconName } from '../icon';
+import { Icon } from '../icon';
 import { Column, Row } from '../layout';
-import { ListRow } from '../list-row';
+import { ListRow, type RowContentProps } from '../list-row';
 import { Text } from '../text';
-import { createStyles, RADII, type Tone, useAppTheme } from '../theme';
+import { createStyles, RADII, useAppTheme } from '../theme';
 import { Touchable } from '../touchable';
 import { FieldError } from './field-frame';
 import type { Field } from './use-form';
@@ -41,12 +41,8 @@ export function CheckboxField({ field, label, link }: CheckboxFieldProps): React
   );
 }
 
-interface SwitchRowProps {
+interface SwitchRowProps extends Omit<RowContentProps, 'value' | 'trailing'> {
   field: Field<boolean>;
-  title: string;
-  subtitle?: string;
-  icon?: IconName;
-  tone?: Tone;
   isDisabled?: boolean;
 }
 

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDialer } from '../../ui/use-dialer';
-import { useCallProperty } from '../bindings/binding-selection';
 
 const EMERGENCY_NUMBERS = [
   { service: 'police', phoneNumber: '110' },
@@ -24,17 +22,12 @@ export function EmergencyNumbers(): ReactElement {
       {EMERGENCY_NUMBERS.map(({ service, phoneNumber }) => (
         <Touchable key={service} onPress={() => dialNumber(phoneNumber)} style={styles.number}>
           <Text variant="bodyStrong" color="error" align="center" maxFontSizeMultiplier={1.3}>
-            {`${t(`alarms.services.${service}`)} ${phoneNumber}`}
+            {`${t(`phones.emergency.${service}`)} ${phoneNumber}`}
           </Text>
         </Touchable>
       ))}
     </Row>
   );
-}
-
-export function CallPropertyButton(): ReactElement {
-  const { t } = useTranslation();
-  return <Button fill icon="phone" label={t('common.callProperty')} onPress={useCallProperty()} />;
 }
 
 const useStyles = createStyles(({ colors, sizes }) => ({

@@ -46,6 +46,11 @@ test('visitors and household', async ({ openPhone }) => {
   await phone.captureScreen('visitor-form', 'visitors.form.preset');
   await phone.tapButton('visitors.form.endsAt');
   await phone.captureScreen('time-picker', 'common.done');
+  await phone.getControl('slider', 'common.picker.day').getByText(/\d/).nth(1).click();
+  await phone.captureScreen('time-picker-later-day');
+  await phone.tapButton('common.done');
+  await phone.tapButton('visitors.form.submit');
+  await phone.captureScreen('visitor-form-too-long', 'validation.passTooLong');
 
   await phone.openPath('/household');
   await phone.captureScreen('household', '周子航');

@@ -37,6 +37,8 @@ export interface Formatters {
   formatCalendarDate: (calendarDate: string) => string;
   /** `Today`, `Jan 6` or `Dec 30, 2026`. */
   formatDay: (time: Time) => string;
+  /** Like `formatDay`, with `today` in lowercase. */
+  formatDayInSentence: (time: Time) => string;
   /** `Today` or `Sat, Jan 23`, with no year. */
   formatDayWithWeekday: (time: Time) => string;
   /** `S`, for a calendar's column. */
@@ -82,6 +84,10 @@ function getDayOffset(time: Time): number {
 }
 
 function createFormatters(language: Language): Formatters {
+  function getRelativeDayName(time: Time): string | undefined {
+    return RELATIVE_DAY_NAMES[getDayOffset(time)]?.[language];
+  }
+
   function formatAbsoluteDay(time: Time): string {
     return isThisYear(time)
       ? format(time, MONTH_AND_DAY_PATTERNS[language])
@@ -89,7 +95,7 @@ function createFormatters(language: Language): Formatters {
   }
 
   function formatDay(time: Time): string {
-    return RELATIVE_DAY_NAMES[getDayOffset(time)]?.[language] ?? formatAbsoluteDay(time);
+    return getRelativeDayName(time) ?? formatAbsoluteDay(time);
   }
 
   function addWeekday(dayText: string, time: Time): string {
@@ -98,7 +104,7 @@ function createFormatters(language: Language): Formatters {
   }
 
   function formatDayWithWeekday(time: Time): string {
-    const relativeName = RELATIVE_DAY_NAMES[getDayOffset(time)]?.[language];
+    const relativeName = getRelativeDayName(time);
     return relativeName ?? addWeekday(format(time, MONTH_AND_DAY_PATTERNS[language]), time);
   }
 
@@ -123,6 +129,8 @@ function createFormatters(language: Language): Formatters {
     formatAddress: (address) => formatAddress(address, language),
     formatCalendarDate: (calendarDate) => formatCalendarDate(calendarDate, language),
     formatDay,
+    formatDayInSentence: (time) =>
+      getRelativeDayName(time)?.toLowerCase() ?? formatAbsoluteDay(time),
     formatDayWithWeekday,
     formatWeekdayInitial: (time) => WEEKDAY_INITIALS[language].charAt(getDay(time)),
     formatMonth: (time) => format(time, MONTH_PATTERNS[language]),

@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
 import { Text } from './text';
-import { type ColorName, createStyles, RADII, type Tone, TONES, useAppTheme } from './theme';
+import {
+  type ColorName,
+  type ColorPair,
+  createStyles,
+  RADII,
+  type Tone,
+  TONES,
+  useAppTheme,
+} from './theme';
 import { Touchable } from './touchable';
 
 export interface ButtonProps {
@@ -22,6 +30,13 @@ export interface ButtonProps {
   accessibilityLabel?: string;
 }
 
+function getButtonColors(tone: Tone, isDisabled: boolean): ColorPair {
+  if (isDisabled)
+    return tone === 'plain' ? { ...TONES.neutral, background: 'transparent' } : TONES.neutral;
+  // With the tone's own gray label, a neutral button would look disabled.
+  return tone === 'neutral' ? { ...TONES.neutral, foreground: 'onSurface' } : TONES[tone];
+}
+
 export function Button(props: ButtonProps): ReactElement {
   const {
     label,
@@ -34,8 +49,7 @@ export function Button(props: ButtonProps): ReactElement {
   } = props;
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
-  const foreground = isDisabled ? TONES.neutral.foreground : TONES[tone].foreground;
-  const { background } = TONES[isDisabled && tone !== 'plain' ? 'neutral' : tone];
+  const { foreground, background } = getButtonColors(tone, isDisabled);
   const isDropdown = icon === 'chevron-down';
   const iconElement = icon && !isLoading && (
     <Icon name={icon} color={foreground} size={sizes.icon - 2} />

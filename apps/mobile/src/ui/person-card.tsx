@@ -7,7 +7,7 @@ import { Text } from './text';
 interface PersonCardProps {
   name: string;
   description: string;
-  action: ReactNode;
+  action?: ReactNode;
 }
 
 export function PersonCard({

@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors, sizes, dark }) => ({
+const useStyles = createStyles(({ colors, sizes }) => ({
   track: { padding: 3, borderRadius: RADII.button, backgroundColor: colors.surfaceVariant },
   segment: {
     flexGrow: 1,
@@ -55,5 +55,5 @@ const useStyles = createStyles(({ colors, sizes, dark }) => ({
     borderRadius: RADII.field,
     justifyContent: 'center',
   },
-  selected: { backgroundColor: dark ? colors.background : colors.surface },
+  selected: { backgroundColor: colors.raisedSurface },
 }));

@@ -18,6 +18,7 @@ const { hero: _translucentTone, plain: _transparentTone, ...opaqueTones } = TONE
 const COLOR_PAIRS = [
   ...Object.values(opaqueTones),
   { foreground: 'onSurfaceVariant', background: 'background' },
+  { foreground: 'onSurfaceVariant', background: 'raisedSurface' },
   { foreground: 'error', background: 'background' },
   { foreground: 'primary', background: 'background' },
   { foreground: 'onHeroVariant', background: 'heroStart' },

@@ -5,6 +5,7 @@ const LIGHT_COLORS = {
   background: '#F4F6F4',
   surface: '#FFFFFF',
   surfaceVariant: '#E9EEEB',
+  raisedSurface: '#FFFFFF',
   onSurface: '#12201B',
   onSurfaceVariant: '#55645E',
   outline: '#7A8882',
@@ -27,6 +28,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   background: '#0D1412',
   surface: '#18211E',
   surfaceVariant: '#242F2B',
+  raisedSurface: '#36433E',
   onSurface: '#E9F0EC',
   onSurfaceVariant: '#A2B1AA',
   outline: '#75847D',
@@ -70,7 +72,7 @@ const FIXED_COLORS = {
 
 export type ColorName = keyof typeof LIGHT_COLORS | keyof typeof FIXED_COLORS;
 
-interface ColorPair {
+export interface ColorPair {
   foreground: ColorName;
   background: ColorName;
 }

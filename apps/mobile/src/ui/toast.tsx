@@ -87,13 +87,13 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, dark }) => ({
+const useStyles = createStyles(({ colors }) => ({
   frame: {
     position: 'absolute',
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     borderRadius: RADII.card,
-    backgroundColor: dark ? colors.surfaceVariant : colors.surface,
+    backgroundColor: colors.raisedSurface,
     boxShadow: `0 6px 28px ${colors.strongShadow}`,
   },
   card: {

@@ -4,7 +4,7 @@ export const accountDeletionMessages = {
   title: { zh: '注销账号', en: 'Delete account' },
   introTitle: { zh: '注销后无法恢复', en: 'This can’t be undone' },
   introMessage: {
-    zh: '您将不能再用归家开门、报警或缴费。',
+    zh: '将不能再用归家开门、报警或缴费。',
     en: 'You’ll no longer be able to open doors, raise alarms or pay with Homeward.',
   },
   consequences: {

@@ -2,15 +2,17 @@ import { emailCodeRequestSchema } from '@homeward/contracts/accounts';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
-import { RowGroup } from '../../ui/card';
+import { Card } from '../../ui/card';
 import { ConfirmedButton } from '../../ui/confirmation';
 import { FormScreen } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { Intro } from '../../ui/intro';
-import { ListRow } from '../../ui/list-row';
+import { Row } from '../../ui/layout';
 import { Screen, ScrollContent } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { CodeEntry } from '../verification-codes/code-entry';
 import { useAccount, useConfirmEmail, useRemoveEmail, useRequestEmailCode } from './queries';
@@ -32,14 +34,13 @@ function VerifiedEmailCard({ email }: { email: string }): ReactElement {
   );
 
   return (
-    <RowGroup>
-      <ListRow
-        icon="email-check-outline"
-        title={email}
-        subtitle={t('accounts.email.verified')}
-        trailing={removeButton}
-      />
-    </RowGroup>
+    <Card>
+      <Text variant="title">{email}</Text>
+      <Row justify="space-between">
+        <Badge tone="primary" icon="check" label={t('accounts.email.verified')} />
+        {removeButton}
+      </Row>
+    </Card>
   );
 }
 

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { RowGroup } from '../../ui/card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { type Form, useForm } from '../../ui/form/use-form';
-import { DetailRow } from '../../ui/list-row';
+import { PersonCard } from '../../ui/person-card';
 import { QueryGate } from '../../ui/query-content';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { LargeHeader, navigateBack } from '../../ui/screen-header';
@@ -83,10 +82,11 @@ function ProfileForm({ account }: { account: Account }): ReactElement {
 
   return (
     <FormScreen title={t('accounts.profile')} form={form} submitLabel={t('common.save')}>
+      <PersonCard
+        name={form.values.displayName.trim() || t('accounts.unnamed')}
+        description={formatPhoneNumber(account.phoneNumber)}
+      />
       <NameField form={form} />
-      <RowGroup>
-        <DetailRow label={t('common.phoneNumber')} value={formatPhoneNumber(account.phoneNumber)} />
-      </RowGroup>
     </FormScreen>
   );
 }

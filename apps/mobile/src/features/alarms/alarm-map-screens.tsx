@@ -44,7 +44,7 @@ function AlarmMap(): ReactElement {
         <MapControls ownPosition={ownPosition} onCenterChange={centerMap} />
       </CompoundMapView>
       <ScrollContent style={styles.list}>
-        <AlarmMarkerList query={markersQuery} onSelect={selectAlarm} />
+        <AlarmMarkerList query={markersQuery} />
       </ScrollContent>
     </>
   );

@@ -1,5 +1,6 @@
 import type { AlarmMarker } from '@homeward/contracts/alarms';
 import { formatBuildingName } from '@homeward/contracts/compounds';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../../api/query-types';
@@ -11,13 +12,7 @@ import { StaleDataBanner } from '../../ui/query-states';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
 import { ALARM_ICONS, AlarmStatusBadge } from './alarm-labels';
 
-function MarkerRow({
-  marker,
-  onPress,
-}: {
-  marker: AlarmMarker;
-  onPress: () => void;
-}): ReactElement {
+function MarkerRow({ marker }: { marker: AlarmMarker }): ReactElement {
   const { t } = useTranslation();
   const { language, formatAddress, formatShortTime } = useFormat();
   const { type, status, address, buildingName, createdAt } = marker;
@@ -32,17 +27,12 @@ function MarkerRow({
       title={t(`alarms.typeTitles.${type}`)}
       subtitle={joinDetails([address ? formatAddress(address) : area, formatShortTime(createdAt)])}
       trailing={<AlarmStatusBadge status={status} />}
-      onPress={onPress}
+      onPress={marker.hasDetails ? () => router.push(`/alarms/${marker.id}`) : undefined}
     />
   );
 }
 
-interface AlarmMarkerListProps {
-  query: Query<AlarmMarker[]>;
-  onSelect: (markerId: string) => void;
-}
-
-export function AlarmMarkerList({ query, onSelect }: AlarmMarkerListProps): ReactElement {
+export function AlarmMarkerList({ query }: { query: Query<AlarmMarker[]> }): ReactElement {
   const { t } = useTranslation();
   if (query.isPending)
     return (
@@ -73,7 +63,7 @@ export function AlarmMarkerList({ query, onSelect }: AlarmMarkerListProps): Reac
           />
         )}
         {query.data.map((marker) => (
-          <MarkerRow key={marker.id} marker={marker} onPress={() => onSelect(marker.id)} />
+          <MarkerRow key={marker.id} marker={marker} />
         ))}
       </RowGroup>
     </>

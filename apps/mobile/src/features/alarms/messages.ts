@@ -83,7 +83,7 @@ export const alarmMessages = {
     unconfirmed: {
       title: { zh: '无法确认报警是否送达', en: 'Your alarm is not confirmed.' },
       message: {
-        zh: '保安可能没有收到，请立即打电话求助。',
+        zh: '保安可能没收到，请立即打电话。',
         en: 'The guards may not have it. Call now to get help.',
       },
     },

@@ -42,11 +42,12 @@ export function getDisplayedAmount({ dueMinor, amountMinor }: Bill): number {
 
 function useStatusText({ status, closedAt, overdueDayCount, dueDate }: Bill): string {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
-  if (status === 'paid' && closedAt) return t('bills.paidOn', { day: formatDay(closedAt) });
+  const { formatDayInSentence } = useFormat();
+  if (status === 'paid' && closedAt)
+    return t('bills.paidOn', { day: formatDayInSentence(closedAt) });
   if (status !== 'unpaid') return t(`bills.statuses.${status}`);
   if (overdueDayCount > 0) return t('bills.overdueDays', { count: overdueDayCount });
-  return t('bills.dueOn', { day: formatDay(parseISO(dueDate)) });
+  return t('bills.dueOn', { day: formatDayInSentence(parseISO(dueDate)) });
 }
 
 function getStatusColor({
@@ -128,11 +129,11 @@ export function AddressedBillRow(
 /** The total due, for Home. */
 export function DueTotalRow({ summary }: { summary: BillSummary }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
+  const { formatDayInSentence } = useFormat();
   const { dueMinor, billCount, overdueCount, earliestDueDate } = summary;
   const deadline =
     earliestDueDate && overdueCount === 0
-      ? t('bills.dueOn', { day: formatDay(parseISO(earliestDueDate)) })
+      ? t('bills.dueOn', { day: formatDayInSentence(parseISO(earliestDueDate)) })
       : t('bills.overdueCount', { count: overdueCount });
 
   return (

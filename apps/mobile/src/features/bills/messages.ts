@@ -52,7 +52,7 @@ export const billMessages = {
   payAgain: { zh: '重新支付', en: 'Pay again' },
   continuePayment: { zh: '查看付款信息', en: 'How to pay' },
   processingMessage: {
-    zh: '物业确认到账后会通知您，已付款的请不要重复支付。',
+    zh: '到账后会通知您，已付款请勿重复支付。',
     en: 'We’ll tell you when the money arrives. If you’ve paid, don’t pay again.',
   },
   failedMessage: {

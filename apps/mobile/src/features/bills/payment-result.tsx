@@ -1,12 +1,16 @@
 import type { BillDetail } from '@homeward/contracts/bills';
+import { formatMoney } from '@homeward/contracts/money';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
+import { RowGroup } from '../../ui/card';
+import { DetailRow } from '../../ui/list-row';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { StateView } from '../../ui/state-view';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { getDisplayedAmount } from './bill-rows';
 import { PayActions } from './pay-actions';
 import { ReceiptCard } from './receipt-card';
 
@@ -59,7 +63,13 @@ export function PaymentResult({ bill }: { bill: BillDetail }): ReactElement {
           title={t(titleKey)}
           message={t(messageKey)}
         />
-        {receipt && <ReceiptCard bill={bill} receipt={receipt} />}
+        {receipt ? (
+          <ReceiptCard bill={bill} receipt={receipt} />
+        ) : (
+          <RowGroup>
+            <DetailRow label={bill.item} value={formatMoney(getDisplayedAmount(bill))} />
+          </RowGroup>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -44,8 +44,6 @@ export function ReceiptCard({ bill, receipt, action }: ReceiptCardProps): ReactE
   return (
     <RowGroup>
       <ListRow
-        icon="receipt-text-check-outline"
-        tone={tone}
         title={t('bills.receipt.title')}
         subtitle={title}
         trailing={

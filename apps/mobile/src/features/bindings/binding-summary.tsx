@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Card, RowGroup } from '../../ui/card';
 import { DetailRow } from '../../ui/list-row';
 import { StateView } from '../../ui/state-view';
-import { Timeline, TimelineNote, type TimelineStep } from '../../ui/timeline';
+import { Timeline, type TimelineStep } from '../../ui/timeline';
 import { STATUS_APPEARANCES, useDescribeBinding } from './binding-labels';
 import { isApplication } from './binding-rules';
 
@@ -13,7 +13,7 @@ function ApplicationTimeline({ binding }: { binding: Binding }): ReactElement {
   const { t } = useTranslation();
   const { formatShortTime } = useFormat();
   const describeBinding = useDescribeBinding();
-  const { reviewedAt, rejectionReason } = binding;
+  const { status, reviewedAt } = binding;
 
   const submissionStep: TimelineStep = {
     state: 'done',
@@ -22,12 +22,11 @@ function ApplicationTimeline({ binding }: { binding: Binding }): ReactElement {
     description: `${binding.compound.name} · ${describeBinding(binding)}`,
   };
   const reviewStep: TimelineStep =
-    reviewedAt && rejectionReason
+    status === 'rejected' && reviewedAt
       ? {
           state: 'failed',
           title: t('bindings.timeline.rejected'),
           time: formatShortTime(reviewedAt),
-          content: <TimelineNote text={rejectionReason} />,
         }
       : { state: 'upcoming', title: t('bindings.timeline.review') };
 
@@ -62,13 +61,14 @@ function BindingDetails({ binding }: { binding: Binding }): ReactElement {
 export function BindingSummary({ binding }: { binding: Binding }): ReactElement {
   const { t } = useTranslation();
   const { status } = binding;
+  const rejectionReason = status === 'rejected' ? binding.rejectionReason : null;
   return (
     <>
       <StateView
         isCompact
         {...STATUS_APPEARANCES[status]}
         title={t(`bindings.statusTitles.${status}`)}
-        message={t(`bindings.statusMessages.${status}`)}
+        message={rejectionReason ?? t(`bindings.statusMessages.${status}`)}
       />
       {isApplication(binding) ? (
         <ApplicationTimeline binding={binding} />

@@ -35,7 +35,7 @@ export const bindingMessages = {
       en: 'We’ll tell you as soon as the property office has checked it.',
     },
     active: { zh: '您可以用手机开门了', en: 'You can open doors with your phone.' },
-    rejected: { zh: '请按物业的说明修改后重新申请', en: 'Read the note below, then apply again.' },
+    rejected: { zh: '请核对信息后重新申请', en: 'Check your details, then apply again.' },
     suspended: {
       zh: '暂时不能开门，请联系物业或业主恢复',
       en: 'Ask the property office or the owner to turn it back on.',

@@ -1,5 +1,6 @@
 import type { HealthCode, HealthCodeStatus } from '@homeward/contracts/health-codes';
 import { TOKEN_KINDS } from '@homeward/contracts/qr-codes';
+import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,14 +28,16 @@ function HealthCodeRow({
   onPress?: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatCalendarDate } = useFormat();
+  const { formatDayInSentence } = useFormat();
   return (
     <ListRow
       icon="heart-pulse"
       tone={STATUS_TONES[status]}
       title={t('healthCodes.title')}
       subtitle={
-        endDate ? t('healthCodes.validUntil', { date: formatCalendarDate(endDate) }) : undefined
+        endDate
+          ? t('healthCodes.validUntil', { date: formatDayInSentence(parseISO(endDate)) })
+          : undefined
       }
       trailing={<Badge tone={STATUS_TONES[status]} label={t(`healthCodes.statuses.${status}`)} />}
       onPress={onPress}

@@ -32,12 +32,12 @@ export function NoticeArticle({ notice }: { notice: ArticleContent }): ReactElem
             icon={NOTICE_ICONS[notice.category]}
             label={t(`notices.categories.${notice.category}`)}
           />
+          {notice.isPinned && <Badge tone="hero" icon="pin" label={t('notices.pinned')} />}
           <Badge
             tone="hero"
             icon="home-city-outline"
             label={useAudienceText(notice.buildingNames)}
           />
-          {notice.isPinned && <Badge tone="hero" icon="pin" label={t('notices.pinned')} />}
         </Row>
       </HeroCard>
       <Card>

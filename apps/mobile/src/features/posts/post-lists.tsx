@@ -54,7 +54,6 @@ function NoPostsState({ kind, children }: PropsWithChildren<{ kind: PostKind }>)
 }
 
 export function PostList({ kind }: { kind: PostKind }): ReactElement {
-  const { t } = useTranslation();
   const hasFeaturedPost = kind !== 'service';
 
   return (

@@ -15,7 +15,7 @@ export const sessionMessages = {
   code: {
     title: { zh: '输入验证码', en: 'Enter your code' },
     message: {
-      zh: '已为 {{phoneNumber}} 发送验证码，5 分钟内有效。',
+      zh: '已为 {{phoneNumber}} 发送，5 分钟内有效。',
       en: 'We sent a code for {{phoneNumber}}. It works for 5 minutes.',
     },
     submit: { zh: '登录', en: 'Sign in' },

@@ -27,7 +27,7 @@ export const specialCareMessages = {
   terms: {
     priority: { zh: '求助优先处理', en: 'You come first' },
     priorityDetails: {
-      zh: '您的报警和报修会排在最前面。',
+      zh: '您的报警和报修排在最前。',
       en: 'Your alarms and repairs go to the top of the list.',
     },
     visit: { zh: '没消息就来看您', en: 'Staff check on you' },
@@ -44,7 +44,7 @@ export const specialCareMessages = {
     question: { zh: '今天还好吗？', en: 'How are you today?' },
     done: { zh: '已报平安', en: 'You’ve checked in' },
     action: { zh: '报平安', en: 'I’m OK' },
-    last: { zh: '上次 {{time}}', en: 'Last check-in: {{time}}' },
+    last: { zh: '上次：{{time}}', en: 'Last check-in: {{time}}' },
     never: { zh: '还没有报过平安', en: 'No check-in yet' },
     success: { zh: '收到，祝您一天顺心', en: 'Got it. Have a good day.' },
   },

@@ -41,7 +41,7 @@ export const visitorMessages = {
   qrCode: { zh: '访客二维码', en: 'Visitor’s QR code' },
   passwordHint: {
     zh: '或在门口机选择 {{address}}，再输入密码',
-    en: 'Or choose {{address}} at the gate and enter',
+    en: 'Or choose {{address}} at the gate, then enter this password',
   },
   inactiveHint: { zh: '这张通行证已不能开门', en: 'This pass no longer opens any door' },
   period: { zh: '有效时间', en: 'Valid' },

@@ -40,6 +40,8 @@ function PassCredentials({ credentials }: Pick<VisitorPassDetail, 'credentials'>
   const { t } = useTranslation();
   const { formatAddress } = useFormat();
   const { address } = useBinding();
+  // With large text, a smaller code leaves the password in view.
+  const qrCodeSize = useAppTheme().isLargeText ? 152 : 172;
   if (!credentials || !address) {
     return (
       <>
@@ -52,7 +54,7 @@ function PassCredentials({ credentials }: Pick<VisitorPassDetail, 'credentials'>
   }
   return (
     <>
-      <QrCode text={credentials.qrToken} label={t('visitors.qrCode')} maxSize={172} />
+      <QrCode text={credentials.qrToken} label={t('visitors.qrCode')} maxSize={qrCodeSize} />
       <Text variant="caption" align="center">
         {t('visitors.passwordHint', { address: formatAddress(address) })}
       </Text>

@@ -46,7 +46,7 @@ export function StepperRow({
       />
     </Row>
   );
-  return <ListRow {...rowProps} trailing={stepper} />;
+  return <ListRow {...rowProps} shouldWrap={false} trailing={stepper} />;
 }
 
 const styles = StyleSheet.create({ value: { minWidth: 40 } });

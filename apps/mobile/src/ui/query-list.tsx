@@ -86,8 +86,9 @@ export function QueryList<Item extends { id: string }>(props: QueryListProps<Ite
     return query.error ? <QueryErrorState query={query} /> : <Skeleton>{skeleton}</Skeleton>;
   }
 
+  /** FlashList reports its end again after each render, which would retry a failed page without end. */
   function loadNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

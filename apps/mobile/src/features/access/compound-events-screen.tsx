@@ -14,6 +14,7 @@ import { Row } from '../../ui/layout';
 import { OptionPicker } from '../../ui/option-picker';
 import { QueryList } from '../../ui/query-list';
 import { FixedContent, Screen } from '../../ui/screen';
+import { navigateBack } from '../../ui/screen-header';
 import { StateView } from '../../ui/state-view';
 import { toDoorOptions } from '../doors/door-labels';
 import { useCompoundDoors } from '../doors/queries';
@@ -124,11 +125,15 @@ export function CompoundEventsScreen(): ReactElement {
             title={t('access.log.emptyTitle')}
             message={t('access.log.emptyMessage')}
           >
-            <Button
-              tone="primary"
-              label={t('access.log.clearFilters')}
-              onPress={() => setFilter({})}
-            />
+            {Object.values(filter).some(Boolean) ? (
+              <Button
+                tone="primary"
+                label={t('access.log.clearFilters')}
+                onPress={() => setFilter({})}
+              />
+            ) : (
+              <Button tone="primary" label={t('common.goBack')} onPress={navigateBack} />
+            )}
           </StateView>
         }
       />

@@ -41,7 +41,7 @@ export const accessMessages = {
     until: { zh: '{{date}}及之前', en: 'Up to {{date}}' },
     emptyTitle: { zh: '没有通行记录', en: 'No entries' },
     emptyMessage: {
-      zh: '每次开门和被拒绝的尝试都会记在这里。',
+      zh: '放行和拒绝都会记在这里。',
       en: 'Each opened door and each refused try is listed here.',
     },
     clearFilters: { zh: '清除筛选', en: 'Clear filters' },

@@ -11,10 +11,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { ButtonRow } from '../../ui/screen';
+import { Row } from '../../ui/layout';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { useBinding, useCallProperty } from '../bindings/binding-selection';
 import type { OpenFailure } from './queries';
+
+const ALTERNATIVE_TABS = ['qr', 'password'] as const;
 
 type DoorFailure = OpenFailure & { doorName: string };
 type ReportFailure = (failure: DoorFailure | null) => void;
@@ -43,6 +45,7 @@ function OpenFailureBanner({
     useBinding().role !== 'staff' &&
     !isRemote &&
     ['noConnection', 'unconfirmed'].includes(failure.kind);
+  const callAction = { label: t('common.callProperty'), onPress: useCallProperty() };
   const titleKey = failure.kind === 'unconfirmed' ? 'unconfirmedTitle' : 'title';
 
   return (
@@ -56,27 +59,22 @@ function OpenFailureBanner({
           ? t(`errors.${failure.code}`)
           : t(`access.failure.${failure.kind}`)
       }
-      action={{ label: t('common.callProperty'), onPress: useCallProperty() }}
+      action={hasAlternatives ? undefined : callAction}
     >
       {hasAlternatives && (
-        <ButtonRow>
-          <Button
-            isCompact
-            fill
-            tone="surface"
-            icon="qrcode"
-            label={t('access.tabs.qr')}
-            onPress={() => router.navigate('/doors?tab=qr')}
-          />
-          <Button
-            isCompact
-            fill
-            tone="surface"
-            icon="dialpad"
-            label={t('access.tabs.password')}
-            onPress={() => router.navigate('/doors?tab=password')}
-          />
-        </ButtonRow>
+        <Row wrap gap={6}>
+          {ALTERNATIVE_TABS.map((tab) => (
+            <Button
+              key={tab}
+              isCompact
+              fill
+              tone="surface"
+              label={t(`access.tabs.${tab}`)}
+              onPress={() => router.navigate(`/doors?tab=${tab}`)}
+            />
+          ))}
+          <Button isCompact fill tone="surface" {...callAction} />
+        </Row>
       )}
     </Banner>
   );

@@ -10,6 +10,7 @@ import { QueryList } from '../../ui/query-list';
 import { Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { StateView } from '../../ui/state-view';
+import { Text } from '../../ui/text';
 import { ALARM_ICONS, AlarmStatusBadge } from './alarm-labels';
 import { useOwnAlarms } from './queries';
 
@@ -23,14 +24,16 @@ function AlarmSummaryRow({ alarm }: { alarm: AlarmSummary }): ReactElement {
       icon={ALARM_ICONS[type]}
       tone={status === 'closed' ? 'neutral' : 'error'}
       title={t(`alarms.typeTitles.${type}`)}
-      subtitle={joinDetails([
-        formatClockTime(createdAt),
-        address && formatAddress(address),
-        outcome && t(`alarms.outcomes.${outcome}`),
-      ])}
+      subtitle={joinDetails([formatClockTime(createdAt), address && formatAddress(address)])}
       trailing={status !== 'closed' && <AlarmStatusBadge status={status} />}
       onPress={() => router.push(`/alarms/${id}`)}
-    />
+    >
+      {outcome && (
+        <Text variant="caption" color="onSurface">
+          {t(`alarms.outcomes.${outcome}`)}
+        </Text>
+      )}
+    </ListRow>
   );
 }
 

@@ -148,7 +148,7 @@ export const alarmMessages = {
     title: { zh: '报警记录', en: 'Alarm history' },
     emptyTitle: { zh: '没有报警记录', en: 'No alarms' },
     emptyMessage: {
-      zh: '您发出的报警和处理结果会保存在这里。',
+      zh: '报警和处理结果会保存在这里。',
       en: 'Alarms that you send, and their outcomes, are kept here.',
     },
   },

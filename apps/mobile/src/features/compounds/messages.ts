@@ -10,7 +10,7 @@ export const compoundMessages = {
   empty: {
     title: { zh: '没有找到这个小区', en: 'No compound found' },
     message: {
-      zh: '换个关键词，或问问物业是否已开通。',
+      zh: '换个关键词，或问物业是否已开通',
       en: 'Try part of its name, or ask your property office whether it uses Homeward.',
     },
   },

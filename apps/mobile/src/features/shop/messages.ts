@@ -5,7 +5,7 @@ export const shopMessages = {
   productTitle: { zh: '商品详情', en: 'Product' },
   emptyTitle: { zh: '还没有商品', en: 'Nothing on sale yet' },
   emptyMessage: {
-    zh: '物业审核过的商家会在这里上架商品。',
+    zh: '物业审核过的商家会在这里上架。',
     en: 'Products from vendors that the property office has approved appear here.',
   },
   soldOut: { zh: '已售罄', en: 'Sold out' },

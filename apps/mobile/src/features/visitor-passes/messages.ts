@@ -29,7 +29,7 @@ export const visitorMessages = {
     endsAt: { zh: '结束时间', en: 'Until' },
     durationHint: { zh: '最长 48 小时。', en: 'A pass lasts up to 48 hours.' },
     useCount: { zh: '开门次数', en: 'Entries' },
-    useCountHint: { zh: '每开一扇门算一次', en: 'Each door opened uses one' },
+    useCountHint: { zh: '每扇门算一次', en: 'Each door opened uses one' },
     submit: { zh: '生成通行证', en: 'Create pass' },
   },
   presets: {

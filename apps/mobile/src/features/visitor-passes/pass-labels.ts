@@ -16,9 +16,5 @@ export function getDisplayedStatus({
 
 export function usePassPeriodText({ startsAt, endsAt }: VisitorPass): string {
   const { formatDateTime } = useFormat();
-  const endText = isSameDay(startsAt, endsAt) ? formatClockTime(endsAt) : formatDateTime(endsAt);
-  // No-break spaces let the text wrap only at the dash.
-  return [formatDateTime(startsAt), endText]
-    .map((text) => text.replaceAll(' ', '\u00A0'))
-    .join(' – ');
+  return `${formatDateTime(startsAt)} – ${isSameDay(startsAt, endsAt) ? formatClockTime(endsAt) : formatDateTime(endsAt)}`;
 }

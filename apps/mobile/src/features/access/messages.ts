@@ -63,10 +63,10 @@ export const accessMessages = {
     title: { zh: '{{doorName}}没有打开', en: '{{doorName}} didn’t open' },
     unconfirmedTitle: { zh: '未能确认{{doorName}}是否打开', en: '{{doorName}}: not confirmed' },
     unconfirmed: {
-      zh: '门可能已经开了，请先推门试试。',
+      zh: '门可能已开，请先推门试试。',
       en: 'It may have opened. Try the door before you tap again.',
     },
-    noConnection: { zh: '手机没有联网，开门指令未发送。', en: 'No connection. Nothing was sent.' },
+    noConnection: { zh: '没有网络，开门指令未发送。', en: 'No connection. Nothing was sent.' },
     deviceFailure: { zh: '门禁设备出现故障。', en: 'The door’s lock isn’t responding.' },
   },
   history: {

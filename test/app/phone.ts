@@ -5,6 +5,7 @@ import { loadServices } from '@homeward/mobile/src/services/load-services';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { createElement } from 'react';
+import { AppState } from 'react-native';
 import { buildAccount, buildBinding, buildDoor } from './builders';
 import { createFakeDependencies } from './fake-dependencies';
 import { createFakeRealtimeServer } from './fake-realtime-server';
@@ -41,6 +42,11 @@ export function createPhone({
   const api = new StubApi();
   const realtime = createFakeRealtimeServer();
   const connectivityListeners = new Set<(isConnected: boolean) => void>();
+  const appStateListeners = new Set<(state: string) => void>();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
   const dependencies = {
     ...createFakeDependencies(),
     network: {
@@ -80,6 +86,11 @@ export function createPhone({
       await screen.unmount();
     },
     receiveEvent: (event: ServerEvent) => act(() => realtime.sendEvent(event)),
+    setAppState: (state: string) =>
+      act(() => {
+        AppState.currentState = state;
+        appStateListeners.forEach((listener) => listener(state));
+      }),
     setConnected: (isConnected: boolean) =>
       act(() => {
         api.isReachable = isConnected;

@@ -2,7 +2,6 @@ import { buildDoor, COMPOUND, generateId } from '@homeward/test/app/builders';
 import { advanceTime, createPhone } from '@homeward/test/app/phone';
 import { buildPage } from '@homeward/test/app/stub-api';
 import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { HEARTBEAT_INTERVAL_MS } from '@homeward/contracts/realtime-client';
 
 const TEXT = { title: 'You’re approved', body: 'Welcome.' };
@@ -40,6 +39,20 @@ it('keeps a connection that answers the heartbeat', async () => {
   expect(phone.realtime.getMessages('authenticate')).toHaveLength(1);
 });
 
+it.each([
+  ['opens a new connection', 'background', 2],
+  ['keeps its connection', 'inactive', 1],
+])('%s after the app state was %s', async (_outcome, appState, expectedConnectionCount) => {
+  const phone = await launchPhone();
+  await phone.setAppState(appState);
+  await advanceTime(1_000);
+
+  await phone.setAppState('active');
+  await advanceTime(1_000);
+
+  expect(phone.realtime.getMessages('authenticate')).toHaveLength(expectedConnectionCount);
+});
+
 it('refetches only the queries of the changed topic', async () => {
   const phone = await launchPhone();
   const earlierRequestCount = phone.api.getRequests().length;
@@ -61,7 +74,7 @@ it('shows and acknowledges a notification in the foreground', async () => {
 
 it('does not acknowledge a notification in the background', async () => {
   const phone = await launchPhone();
-  AppState.currentState = 'background';
+  await phone.setAppState('background');
 
   await phone.receiveEvent({ type: 'notification', notification: NOTIFICATION });
 

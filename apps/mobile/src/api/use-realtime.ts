@@ -1,7 +1,7 @@
 import type { ServerEvent } from '@homeward/contracts/realtime';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices, useSessionToken } from '../services/services';
-import { useIsAppActive } from '../services/use-is-app-active';
+import { useResumeCount } from '../services/use-resume-count';
 import { invalidateTopics, useIsOnline } from './query-client';
 
 export function useServerEvents(listener: (event: ServerEvent) => void): void {
@@ -17,13 +17,13 @@ export function useServerEvents(listener: (event: ServerEvent) => void): void {
 export function useRealtimeConnection(): void {
   const { realtimeClient, queryClient } = useServices();
   const sessionToken = useSessionToken();
-  const isAppActive = useIsAppActive();
+  const resumeCount = useResumeCount();
   const isOnline = useIsOnline();
 
   // A connection rarely survives a suspended app or a network change, so both start a new one.
   useEffect(
     () => (sessionToken ? realtimeClient.openConnection(sessionToken) : undefined),
-    [realtimeClient, sessionToken, isAppActive, isOnline],
+    [realtimeClient, sessionToken, resumeCount, isOnline],
   );
 
   useServerEvents((event) => {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
-import { callFromGate, expectDecodedFrames } from '../support/video';
+import { callFromGate, expectDecodedFrames, trackPeerConnections } from '../support/video';
 
 test('acceptance 11: a resident accepts a video call and opens the door', async ({
   openPhone,
@@ -25,6 +25,17 @@ test('acceptance 11: a resident accepts a video call and opens the door', async 
     result: 'ok',
   });
   expect(backend.getDoor('南门').simulator.openCount).toBe(1);
+});
+
+test('audio is negotiated only after Accept', async ({ openPhone, backend, page }) => {
+  const phone = await openPhone('owner');
+  const { getAudioDirection } = await trackPeerConnections(page);
+  await callFromGate(page, backend);
+  await expect.poll(getAudioDirection).toBe('inactive');
+
+  await phone.tapButton('Accept');
+
+  await expect.poll(getAudioDirection).toBe('sendrecv');
 });
 
 test('an app that opens during a call rings too, until another phone answers', async ({

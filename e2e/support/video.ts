@@ -18,3 +18,25 @@ export async function callFromGate(page: Page, backend: Backend) {
   await gateUnit.selectResidence();
   return gateUnit;
 }
+
+/** Records the page's peer connections. Call it before the page loads. */
+export async function trackPeerConnections(page: Page) {
+  await page.addInitScript(() => {
+    window.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(configuration) {
+        super(configuration);
+        window.lastPeerConnection = this;
+      }
+    };
+  });
+
+  return {
+    getAudioDirection: () =>
+      page.evaluate(
+        () =>
+          window.lastPeerConnection
+            ?.getTransceivers()
+            .find(({ receiver }) => receiver.track.kind === 'audio')?.currentDirection,
+      ),
+  };
+}

@@ -1,20 +1,22 @@
 function createFakePeerConnection() {
   const listeners = {};
-  const senders = {};
+  const transceivers = {};
   const connection = {
-    senders,
+    transceivers,
     connectionState: 'new',
+    signalingState: 'stable',
     localDescription: { type: 'offer', sdp: 'offer' },
     addEventListener: (type, listener) => (listeners[type] = listener),
-    addTransceiver(kind) {
-      senders[kind] = { track: null, replaceTrack: async (track) => (senders[kind].track = track) };
-      return { sender: senders[kind], receiver: { track: { kind } } };
+    addTransceiver(kind, { direction }) {
+      const sender = { track: null, replaceTrack: async (track) => (sender.track = track) };
+      transceivers[kind] = { direction, sender, receiver: { track: { kind } } };
+      return transceivers[kind];
     },
-    setLocalDescription: async () => undefined,
+    setLocalDescription: async () => void (connection.signalingState = 'have-local-offer'),
     close: jest.fn(),
     /** Acts as if the gate unit had answered, with this result. */
     completeNegotiation(connectionState) {
-      connection.connectionState = connectionState;
+      Object.assign(connection, { connectionState, signalingState: 'stable' });
       listeners.track();
       listeners.connectionstatechange();
     },

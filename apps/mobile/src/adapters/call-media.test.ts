@@ -1,14 +1,13 @@
 import { mediaDevices } from 'react-native-webrtc';
-import { nativeCallMedia } from './call-media';
+import { createNativeCallMedia } from './call-media';
 
-jest.mock('react-native-incall-manager', () => ({}));
 jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() } }));
 
 it("releases a track's whole stream", async () => {
   const stream = { getTracks: () => [{}], release: jest.fn() };
   mediaDevices.getUserMedia.mockResolvedValue(stream);
 
-  (await nativeCallMedia.captureTrack('video')).release();
+  (await createNativeCallMedia({}).captureTrack('video')).release();
 
   expect(stream.release).toHaveBeenCalledTimes(1);
 });
@@ -16,5 +15,7 @@ it("releases a track's whole stream", async () => {
 it('rejects when the stream has no track', async () => {
   mediaDevices.getUserMedia.mockResolvedValue({ getTracks: () => [] });
 
-  await expect(nativeCallMedia.captureTrack('audio')).rejects.toThrow('no track of kind audio');
+  await expect(createNativeCallMedia({}).captureTrack('audio')).rejects.toThrow(
+    'no track of kind audio',
+  );
 });

@@ -5,15 +5,12 @@ import {
 } from 'expo-brightness';
 import { Platform } from 'react-native';
 import type { Display } from '../ports/display';
+import { createTaskQueue } from './task-queue';
 
 export function createNativeDisplay(): Display {
   let originalBrightness = 1;
-  let lastChange = Promise.resolve();
-
   // In sequence, so that a second QR code never reads the raised value as the original one.
-  function enqueueChange(applyChange: () => Promise<void>): void {
-    lastChange = lastChange.then(applyChange).catch(() => undefined);
-  }
+  const enqueueChange = createTaskQueue();
 
   return {
     raiseBrightness() {

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { AppConfig } from '../config';
 import type { AppDependencies } from '../dependencies';
-import { nativeCallMedia, NativeCallVideo } from './call-media';
+import { createCallAudio } from './call-audio';
+import { createNativeCallMedia } from './call-media';
+import { NativeCallVideo } from './call-video';
 import { nativeClipboard } from './clipboard';
 import { createNativeDevice } from './device';
 import { createNativeDisplay } from './display';
@@ -20,12 +22,15 @@ import { nativeSecureStorage } from './secure-storage';
 import { nativeSharing } from './sharing';
 import { createNativeSoundPlayer } from './sound-player';
 import { NativeStreamPlayer } from './stream-player';
-import { nativeWakeLock } from './wake-lock';
+import { createNativeWakeLock } from './wake-lock';
 import { NativeWebView } from './web-view';
 
 export function createNativeDependencies(config: AppConfig): AppDependencies {
+  const wakeLock = createNativeWakeLock();
+  const callAudio = createCallAudio(wakeLock);
+
   return {
-    callMedia: nativeCallMedia,
+    callMedia: createNativeCallMedia(callAudio),
     clipboard: nativeClipboard,
     config,
     device: createNativeDevice(),
@@ -40,9 +45,9 @@ export function createNativeDependencies(config: AppConfig): AppDependencies {
     quickActions: createNativeQuickActions(),
     secureStorage: nativeSecureStorage,
     sharing: nativeSharing,
-    soundPlayer: createNativeSoundPlayer(),
+    soundPlayer: createNativeSoundPlayer(callAudio),
     storage: AsyncStorage,
-    wakeLock: nativeWakeLock,
+    wakeLock,
     CallVideo: NativeCallVideo,
     FaceCamera: NativeFaceCamera,
     QrScanner: NativeQrScanner,

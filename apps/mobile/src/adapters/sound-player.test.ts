@@ -10,13 +10,17 @@ jest.mock('expo-audio', () => ({
 jest.useFakeTimers();
 const cancelVibration = jest.spyOn(Vibration, 'cancel');
 
+function createSoundPlayer({ isCallActive = false } = {}) {
+  return createNativeSoundPlayer({ isActive: () => isCallActive });
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   setAudioModeAsync.mockResolvedValue();
 });
 
 it('asks to play in silent mode', () => {
-  createNativeSoundPlayer().loopSound('alarm');
+  createSoundPlayer().loopSound('alarm');
 
   expect(setAudioModeAsync.mock.lastCall[0].playsInSilentMode).toBe(true);
 });
@@ -24,14 +28,14 @@ it('asks to play in silent mode', () => {
 it('plays when the audio mode is refused', async () => {
   setAudioModeAsync.mockRejectedValue(new Error('A phone call is active'));
 
-  createNativeSoundPlayer().loopSound('alarm');
+  createSoundPlayer().loopSound('alarm');
   await jest.advanceTimersByTimeAsync(0);
 
   expect(mockPlayer.play).toHaveBeenCalledTimes(1);
 });
 
 it('does not start a player that was released in the meantime', async () => {
-  const stopSound = createNativeSoundPlayer().loopSound('alarm');
+  const stopSound = createSoundPlayer().loopSound('alarm');
 
   stopSound();
   await jest.advanceTimersByTimeAsync(0);
@@ -40,7 +44,7 @@ it('does not start a player that was released in the meantime', async () => {
 });
 
 it('keeps vibrating for an alarm when the ringtone stops', () => {
-  const soundPlayer = createNativeSoundPlayer();
+  const soundPlayer = createSoundPlayer();
   soundPlayer.loopSound('alarm');
   const stopRingtone = soundPlayer.loopSound('ringtone');
 
@@ -50,9 +54,24 @@ it('keeps vibrating for an alarm when the ringtone stops', () => {
 });
 
 it('stops vibrating when the last sound stops', () => {
-  const stopSound = createNativeSoundPlayer().loopSound('alarm');
+  const stopSound = createSoundPlayer().loopSound('alarm');
 
   stopSound();
 
   expect(cancelVibration).toHaveBeenCalledTimes(1);
+});
+
+it("keeps a call's audio mode", () => {
+  createSoundPlayer({ isCallActive: true }).loopSound('alarm');
+
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
+});
+
+it('stops by releasing the player, which leaves the audio session active', () => {
+  const stopSound = createSoundPlayer().loopSound('ringtone');
+
+  stopSound();
+
+  expect(mockPlayer.release).toHaveBeenCalledTimes(1);
+  expect(mockPlayer.pause).not.toHaveBeenCalled();
 });

@@ -3,13 +3,23 @@ import { Vibration } from 'react-native';
 import alarmSound from '../../assets/alarm.wav';
 import ringtoneSound from '../../assets/ringtone.wav';
 import type { SoundName, SoundPlayer } from '../ports/sound-player';
+import type { CallAudio } from './call-audio';
 
 const SOUND_ASSETS: Record<SoundName, number> = { alarm: alarmSound, ringtone: ringtoneSound };
 const VIBRATION_PATTERN_MS = [0, 700, 500];
+/** With `mixWithOthers` Android requests no audio focus, so no call or other app pauses a siren. */
+const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' } as const;
 
-export function createNativeSoundPlayer(): SoundPlayer {
+export function createNativeSoundPlayer(callAudio: CallAudio): SoundPlayer {
   // Sounds share one vibrator, so the end of a call must not stop an alarm's vibration.
   let activeSoundCount = 0;
+
+  async function prepareAudioMode(): Promise<void> {
+    // On iOS the playback mode would turn off a call's microphone.
+    if (callAudio.isActive()) return;
+    // If the mode is refused, as during a phone call, the sound plays in the current mode.
+    await setAudioModeAsync(AUDIO_MODE).catch(() => undefined);
+  }
 
   return {
     loopSound(soundName) {
@@ -18,21 +28,15 @@ export function createNativeSoundPlayer(): SoundPlayer {
       player.loop = true;
       activeSoundCount += 1;
       Vibration.vibrate(VIBRATION_PATTERN_MS, true);
-
-      function startPlayback(): void {
+      void prepareAudioMode().then(() => {
         if (!isStopped) player.play();
-      }
-      // If the mode is refused, as during a phone call, the sound plays in the current mode.
-      void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).then(
-        startPlayback,
-        startPlayback,
-      );
+      });
 
       return () => {
         isStopped = true;
         activeSoundCount -= 1;
         if (activeSoundCount === 0) Vibration.cancel();
-        player.pause();
+        // `pause` would deactivate iOS's audio session 100 ms later, and silence an accepted call.
         player.release();
       };
     },

@@ -9,6 +9,7 @@ export interface MediaTrack {
 }
 
 export interface Transceiver {
+  direction: string;
   sender: { replaceTrack(track: MediaTrack | null): Promise<void> };
   /** On a phone, `track` is null until the answer has arrived. */
   receiver: { track: MediaTrack | null };
@@ -16,7 +17,8 @@ export interface Transceiver {
 
 export type PeerConnection = NegotiableConnection & {
   readonly connectionState: string;
-  addTransceiver(kind: TrackKind, options: { direction: 'sendrecv' }): Transceiver;
+  readonly signalingState: string;
+  addTransceiver(kind: TrackKind, options: { direction: 'sendrecv' | 'inactive' }): Transceiver;
   addEventListener(type: 'connectionstatechange' | 'track', listener: () => void): void;
   close(): void;
 };

@@ -96,7 +96,7 @@ interface ActiveCallProps {
 /** A call that rings, or that this phone has answered. */
 export function ActiveCall({ call, peerId, onLeave }: ActiveCallProps): ReactElement {
   const { t } = useTranslation();
-  const { callMedia, soundPlayer } = useServices();
+  const { callMedia, soundPlayer, wakeLock } = useServices();
   const answerCall = useAnswerCall(call.id, peerId);
   const peer = usePeerConnection(call, peerId);
   const [isMuted, setIsMuted] = useState(false);
@@ -109,6 +109,7 @@ export function ActiveCall({ call, peerId, onLeave }: ActiveCallProps): ReactEle
     isAnswered && !isMuted ? peer.transceivers?.audio : undefined,
   );
   const camera = useLocalTrack('video', isCameraOn ? peer.transceivers?.video : undefined);
+  useEffect(() => wakeLock.keepScreenAwake(), [wakeLock]);
   useEffect(
     () => (isRinging ? soundPlayer.loopSound('ringtone') : undefined),
     [soundPlayer, isRinging],

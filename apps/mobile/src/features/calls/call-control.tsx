@@ -38,6 +38,7 @@ export function CallControl({
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
+      disabled={isLoading}
       onPress={onPress}
       style={styles.button}
     >

@@ -10,11 +10,13 @@ export interface PeerState {
   status: 'connecting' | 'connected' | 'failed';
   remoteVideoTrack?: MediaTrack | null;
   transceivers?: Record<TrackKind, Transceiver>;
+  /** Set once the first negotiation has finished. */
+  negotiateAudio?: () => void;
 }
 
 /**
- * Offers audio and video without tracks. The phone sends nothing until `replaceTrack` adds one, which
- * needs no second negotiation. Returns the function that closes the connection.
+ * Receives the caller's video. The phone sends nothing until `replaceTrack` gives a transceiver a
+ * track. Returns the function that closes the connection.
  */
 function openPeerConnection(
   { callMedia, realtimeClient }: Services,
@@ -24,7 +26,8 @@ function openPeerConnection(
 ): () => void {
   const connection = callMedia.createPeerConnection(call.peerConfiguration);
   const transceivers = {
-    audio: connection.addTransceiver('audio', { direction: 'sendrecv' }),
+    // Negotiated audio would make iOS open the microphone and move the ringtone to the earpiece.
+    audio: connection.addTransceiver('audio', { direction: 'inactive' }),
     video: connection.addTransceiver('video', { direction: 'sendrecv' }),
   };
   const link = createPeerLink(connection, {
@@ -42,8 +45,21 @@ function openPeerConnection(
     reportChange({ status: 'failed' });
   }
 
+  function sendOffer(): void {
+    link.sendOffer().catch(reportFailure);
+  }
+
+  function negotiateAudio(): void {
+    transceivers.audio.direction = 'sendrecv';
+    sendOffer();
+  }
+
   connection.addEventListener('track', () =>
-    reportChange({ transceivers, remoteVideoTrack: transceivers.video.receiver.track }),
+    reportChange({
+      transceivers,
+      negotiateAudio,
+      remoteVideoTrack: transceivers.video.receiver.track,
+    }),
   );
   connection.addEventListener('connectionstatechange', () => {
     if (connection.connectionState === 'failed') reportFailure();
@@ -54,10 +70,11 @@ function openPeerConnection(
   });
 
   // An app that opens during a call learns of it before its WebSocket is ready.
-  if (realtimeClient.isReady) link.sendOffer().catch(reportFailure);
+  if (realtimeClient.isReady) sendOffer();
   const unsubscribe = realtimeClient.subscribeToEvents((event) => {
-    if (event.type === 'ready' && connection.connectionState === 'new')
-      link.sendOffer().catch(reportFailure);
+    const lacksAnswer =
+      connection.connectionState === 'new' || connection.signalingState === 'have-local-offer';
+    if (event.type === 'ready' && lacksAnswer) sendOffer();
     if (event.type === 'callSignal' && event.peerId === peerId)
       link.receiveSignal(event.signal).catch(reportFailure);
   });
@@ -85,6 +102,13 @@ export function usePeerConnection(call: IncomingCall, peerId: string): PeerState
     }
   });
   useEffect(() => openConnection(), []);
+
+  const { negotiateAudio } = state;
+  const isAnswered = call.status === 'connected';
+  useEffect(() => {
+    if (isAnswered) negotiateAudio?.();
+  }, [isAnswered, negotiateAudio]);
+
   useTimeout(state.status === 'connecting' ? CONNECTION_TIMEOUT_MS : null, () =>
     applyChange({ status: 'failed' }),
   );

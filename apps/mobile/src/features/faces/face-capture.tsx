@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import type { FaceCameraHandle } from '../../ports/face-camera';
 import { useServices } from '../../services/services';
 import { useIsAppActive } from '../../services/use-is-app-active';
@@ -12,6 +11,7 @@ import { PermissionGate } from '../../ui/permission-gate';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { BackHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
+import { FullScreenModal } from '../photos/full-screen-modal';
 import { CaptureTips, FaceFrame } from './face-frame';
 
 interface FaceCaptureProps {
@@ -58,12 +58,7 @@ export function FaceCapture({ onCapture, onClose, alternative }: FaceCaptureProp
   );
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <FullScreenModal animationType="slide" onClose={onClose}>
       <Screen
         header={<BackHeader title={t('faces.photo')} onBack={onClose} />}
         footer={hasPermission && footer}
@@ -88,6 +83,6 @@ export function FaceCapture({ onCapture, onClose, alternative }: FaceCaptureProp
           </PermissionGate>
         </ScrollContent>
       </Screen>
-    </Modal>
+    </FullScreenModal>
   );
 }

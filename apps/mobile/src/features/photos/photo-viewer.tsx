@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, useAppTheme } from '../../ui/theme';
+import { FullScreenModal } from './full-screen-modal';
 import { ServerPhoto } from './server-photo';
 
 const BUTTON_COLORS = { color: 'onHero', background: 'backdrop' } as const;
@@ -33,12 +34,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <FullScreenModal animationType="fade" onClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's root view, so it needs its own. */}
       <GestureHandlerRootView style={[styles.viewer, { backgroundColor }]}>
@@ -88,7 +84,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           </Row>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -11,12 +11,31 @@ export const browserDevice: Device = {
 };
 
 export const browserLocalFiles: LocalFiles = {
-  openFile: async (uri) => (await fetch(uri)).blob(),
   deleteFile: (uri) => URL.revokeObjectURL(uri),
 };
 
+export async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
 export const browserNetwork: Network = {
   fetch: (request, init) => fetch(request, init),
+  async uploadFile({ method, url, headers }, { uri, onProgress, signal }) {
+    const body = new FormData();
+    body.append('file', await readBlob(uri));
+
+    return new Promise((resolve, reject) => {
+      const request = new XMLHttpRequest();
+      request.open(method, url);
+      headers.forEach((value, name) => request.setRequestHeader(name, value));
+      request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
+      request.onload = () =>
+        resolve(new Response(request.responseText, { status: request.status }));
+      request.onerror = request.onabort = () => reject(new Error(`The upload to ${url} failed`));
+      signal.addEventListener('abort', () => request.abort());
+      request.send(body);
+    });
+  },
   WebSocket,
   subscribeToConnectivity(listener) {
     const subscription = new AbortController();

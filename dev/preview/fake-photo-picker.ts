@@ -1,12 +1,12 @@
 import type { PhotoPicker } from '@homeward/mobile/src/ports/photo-picker';
 import { REPAIR_SVGS } from '../pictures/repairs';
-import { browserLocalFiles } from './browser-adapters';
+import { readBlob } from './browser-adapters';
 import { renderSvgAsJpeg } from './svg-images';
 
 /** The camera returns a drawing. The library is the browser's file chooser, which has no limit. */
 export const fakePhotoPicker: PhotoPicker = {
   async takePhoto() {
-    const jpeg = await browserLocalFiles.openFile(await renderSvgAsJpeg(REPAIR_SVGS.pipe));
+    const jpeg = await readBlob(await renderSvgAsJpeg(REPAIR_SVGS.pipe));
     return [URL.createObjectURL(jpeg)];
   },
   pickFromLibrary: (maxCount) =>

@@ -48,7 +48,7 @@ export function createFakeDependencies() {
     },
     display: { raiseBrightness: jest.fn(() => jest.fn()) },
     haptics: mock(),
-    localFiles: { openFile: async () => new Blob(['content']), deleteFile: jest.fn() },
+    localFiles: { deleteFile: jest.fn() },
     permissions: {
       camera: createFakePermission(),
       location: createFakePermission(),

@@ -51,6 +51,7 @@ export function createPhone({
     ...createFakeDependencies(),
     network: {
       fetch: (request, { signal }) => api.handleRequest(request, signal),
+      uploadFile: jest.fn((request, { signal }) => api.handleRequest(request, signal)),
       WebSocket: realtime.WebSocket,
       subscribeToConnectivity(listener) {
         connectivityListeners.add(listener);

@@ -1,7 +1,7 @@
 import { errorResponseSchema, isErrorCode, parseJson } from '@homeward/contracts/common';
 import createClient, { type Client } from 'openapi-fetch';
 import type { OpenapiQueryClient } from 'openapi-react-query';
-import type { Network } from '../ports/network';
+import type { FileUpload, Network } from '../ports/network';
 import { ApiError } from './api-error';
 import type { paths } from './schema.generated';
 import { runWithTimeout } from './timeout';
@@ -9,6 +9,8 @@ import { runWithTimeout } from './timeout';
 /** Every failed request rejects with an `ApiError`. */
 export type ApiClient = Client<paths>;
 export type ApiQueries = OpenapiQueryClient<paths>;
+
+type RequestSender = (request: Request) => Promise<Response>;
 
 interface ApiClientOptions {
   apiUrl: string;
@@ -28,8 +30,8 @@ async function readApiError(response: Response): Promise<ApiError> {
   return new ApiError(code, body?.message ?? `Response has status ${response.status}`);
 }
 
-export function createApiClient(options: ApiClientOptions): ApiClient {
-  async function sendRequest(request: Request): Promise<Response> {
+function createRequestSender(options: ApiClientOptions): RequestSender {
+  return async (request) => {
     const sessionToken = options.getSessionToken();
     request.headers.set('authorization', getAuthorizationHeader(sessionToken));
 
@@ -46,9 +48,31 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const isCurrentSession = sessionToken !== null && sessionToken === options.getSessionToken();
     if (response.status === 401 && isCurrentSession) options.onUnauthenticated();
     throw await readApiError(response);
-  }
+  };
+}
 
-  return createClient<paths>({ baseUrl: options.apiUrl, fetch: sendRequest });
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  return createClient<paths>({ baseUrl: options.apiUrl, fetch: createRequestSender(options) });
+}
+
+/** Options for one `api.POST` call, whose `fetch` supplies a file as the body. */
+export interface UploadOptions extends Record<string, unknown> {
+  body: undefined;
+  fetch: RequestSender;
+}
+
+export function createUploadOptions(
+  options: ApiClientOptions,
+  { uploadFile }: Network,
+  upload: FileUpload,
+): UploadOptions {
+  return {
+    body: undefined,
+    fetch: createRequestSender({
+      ...options,
+      fetch: (request, { signal }) => uploadFile(request, { ...upload, signal }),
+    }),
+  };
 }
 
 /** Returns the response body of a request that has one. */

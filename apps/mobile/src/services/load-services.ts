@@ -1,5 +1,5 @@
 import createApiQueries from 'openapi-react-query';
-import { createApiClient } from '../api/api-client';
+import { createApiClient, createUploadOptions } from '../api/api-client';
 import { createQueryClient } from '../api/query-client';
 import { persistQueryCache } from '../api/query-persistence';
 import { RealtimeClient } from '@homeward/contracts/realtime-client';
@@ -9,7 +9,7 @@ import type { Services } from './services';
 import { credentialsSchema, loadPersistedStore, preferencesSchema } from './stores';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const LONG_REQUEST_TIMEOUT_MS = 120_000;
 
 /** Reads local storage only, so the first screen never waits for the network. */
 export async function loadServices(dependencies: AppDependencies): Promise<Services> {
@@ -35,6 +35,7 @@ export async function loadServices(dependencies: AppDependencies): Promise<Servi
     onUnauthenticated: clearSession,
   };
   const api = createApiClient({ ...apiOptions, timeoutMs: REQUEST_TIMEOUT_MS });
+  const longTimeoutOptions = { ...apiOptions, timeoutMs: LONG_REQUEST_TIMEOUT_MS };
 
   if (!credentialStore.getState().sessionToken) queryClient.clear();
   return {
@@ -43,6 +44,7 @@ export async function loadServices(dependencies: AppDependencies): Promise<Servi
     apiQueries: createApiQueries(api),
     credentialStore,
     i18n: await createI18n(preferenceStore, device),
+    longTimeoutApi: createApiClient(longTimeoutOptions),
     preferenceStore,
     queryClient,
     realtimeClient: new RealtimeClient({
@@ -50,7 +52,7 @@ export async function loadServices(dependencies: AppDependencies): Promise<Servi
       WebSocket: network.WebSocket,
       onUnauthenticated: clearSession,
     }),
-    uploadApi: createApiClient({ ...apiOptions, timeoutMs: UPLOAD_TIMEOUT_MS }),
     clearSession,
+    createUploadOptions: (upload) => createUploadOptions(longTimeoutOptions, network, upload),
   };
 }

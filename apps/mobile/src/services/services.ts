@@ -2,9 +2,10 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import { createContext, use } from 'react';
 import { type StoreApi, useStore } from 'zustand';
-import type { ApiClient, ApiQueries } from '../api/api-client';
+import type { ApiClient, ApiQueries, UploadOptions } from '../api/api-client';
 import type { RealtimeClient } from '@homeward/contracts/realtime-client';
 import type { AppDependencies } from '../dependencies';
+import type { FileUpload } from '../ports/network';
 import type { Credentials, Preferences } from './stores';
 
 /** The injected dependencies, and the objects that the app builds on them once. */
@@ -13,13 +14,14 @@ export interface Services extends AppDependencies {
   apiQueries: ApiQueries;
   credentialStore: StoreApi<Credentials>;
   i18n: I18n;
+  /** Like `api`, for downloads and for requests that the server needs longer to answer. */
+  longTimeoutApi: ApiClient;
   preferenceStore: StoreApi<Preferences>;
   queryClient: QueryClient;
   realtimeClient: RealtimeClient;
-  /** Like `api`, with a longer timeout. */
-  uploadApi: ApiClient;
   /** Deletes the credentials and every cached response from the phone. */
   clearSession: () => void;
+  createUploadOptions: (upload: FileUpload) => UploadOptions;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

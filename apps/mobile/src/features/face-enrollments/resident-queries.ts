@@ -17,12 +17,12 @@ export function useFaceEnrollment(bindingId: string): Query<FaceEnrollment> {
 }
 
 export function useSubmitFacePhoto(bindingId: string): Mutation<CapturedFace> {
-  const { uploadApi } = useServices();
+  const { longTimeoutApi } = useServices();
   const uploadFacePhoto = useUploadFacePhoto();
   return useMutation({
-    // The photo can wait in the recognizer's queue, so this request has an upload's timeout.
+    // The photo can wait in the recognizer's queue.
     mutationFn: async (face) =>
-      uploadApi.PUT('/api/v1/bindings/{bindingId}/face-photo', {
+      longTimeoutApi.PUT('/api/v1/bindings/{bindingId}/face-photo', {
         params: { path: { bindingId } },
         body: await uploadFacePhoto(face),
       }),

@@ -13,7 +13,7 @@ export interface CapturedFace {
 export function useUploadFacePhoto(): (face: CapturedFace) => Promise<FaceSubmission> {
   const uploadPhoto = useUploadPhoto();
   return async ({ facePhotoUri, isGuardian }) => ({
-    photoId: await uploadPhoto.mutateAsync(facePhotoUri),
+    photoId: await uploadPhoto.mutateAsync({ uri: facePhotoUri }),
     consenter: isGuardian ? 'guardian' : 'self',
   });
 }

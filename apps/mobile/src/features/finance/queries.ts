@@ -62,12 +62,12 @@ export function useBatchPreview(batch: BillBatch | undefined): Query<BillBatchPr
 }
 
 export function useIssueBatch(): Mutation<BillBatch> {
-  const { uploadApi } = useServices();
+  const { longTimeoutApi } = useServices();
   const params = { path: useCompoundPath() };
   const requestId = useRequestId();
   return useMutation({
     mutationFn: (batch) =>
-      uploadApi.POST('/api/v1/compounds/{compoundId}/bill-batches', {
+      longTimeoutApi.POST('/api/v1/compounds/{compoundId}/bill-batches', {
         params,
         body: { ...batch, requestId },
       }),
@@ -117,14 +117,14 @@ export function useRefundReceipt(receiptId: string): Mutation<ReceiptRefund> {
 }
 
 export function useShareExport(): (selection: ExportSelection) => Promise<void> {
-  const { uploadApi } = useServices();
+  const { longTimeoutApi } = useServices();
   const { language } = useFormat();
   const shareWorkbook = useShareWorkbook();
   const path = useCompoundPath();
   return (selection) =>
     shareWorkbook(
       `${EXPORT_NAMES[selection.kind][language]} ${toCalendarDate(Date.now())}`,
-      uploadApi.GET('/api/v1/compounds/{compoundId}/finance-export', {
+      longTimeoutApi.GET('/api/v1/compounds/{compoundId}/finance-export', {
         params: { path, query: { ...selection, language } },
         parseAs: 'arrayBuffer',
       }),

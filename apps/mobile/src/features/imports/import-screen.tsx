@@ -48,30 +48,36 @@ function ImportIntro({ kind, title, intro }: ImportScreenProps): ReactElement {
   );
 }
 
+interface ImportProgressViewProps {
+  mode: ImportMode;
+  fileName: string;
+  sentFraction: number;
+}
+
+/** Counts the file's bytes, and then the rows that the server has processed. */
 function ImportProgressView({
   mode,
   fileName,
-}: {
-  mode: ImportMode;
-  fileName: string;
-}): ReactElement {
+  sentFraction,
+}: ImportProgressViewProps): ReactElement {
   const { t } = useTranslation();
   const { processedRowCount = 0, rowCount = 0 } = useImportProgress() ?? {};
+
   return (
     <>
       <StateView icon="file-sync-outline" title={t(`imports.working.${mode}`)} message={fileName}>
         <Spinner />
       </StateView>
       <Card>
-        <ProgressMeter
-          label={
-            rowCount > 0
-              ? t('imports.progress', { processedRowCount, rowCount })
-              : t('imports.uploading')
-          }
-          value={processedRowCount}
-          max={rowCount}
-        />
+        {rowCount > 0 ? (
+          <ProgressMeter
+            label={t('imports.progress', { processedRowCount, rowCount })}
+            value={processedRowCount}
+            max={rowCount}
+          />
+        ) : (
+          <ProgressMeter label={t('imports.uploading')} value={sentFraction} max={1} />
+        )}
       </Card>
     </>
   );
@@ -84,18 +90,25 @@ export function ImportScreen(props: ImportScreenProps): ReactElement {
   const { documents, localFiles } = useServices();
   const showErrorToast = useErrorToast();
   const [file, setFile] = useState<PickedDocument | null>(null);
+  const [sentFraction, setSentFraction] = useState(0);
   const previewImport = useImport(kind, []);
   const applyImport = useImport(kind, topics);
   const report = applyImport.data ?? previewImport.data;
   const isPending = previewImport.isPending || applyImport.isPending;
   useEffect(() => (file ? () => localFiles.deleteFile(file.uri) : undefined), [file, localFiles]);
 
+  function startImport(pickedFile: PickedDocument, mode: ImportMode): void {
+    const { mutate } = mode === 'apply' ? applyImport : previewImport;
+    setSentFraction(0);
+    mutate({ file: pickedFile, mode, onProgress: setSentFraction });
+  }
+
   async function pickFile(): Promise<void> {
     const pickedFile = await documents.pickDocument();
     if (!pickedFile) return;
     setFile(pickedFile);
     applyImport.reset();
-    previewImport.mutate({ file: pickedFile, mode: 'preview' });
+    startImport(pickedFile, 'preview');
   }
 
   function renderContent(): ReactElement {
@@ -104,6 +117,7 @@ export function ImportScreen(props: ImportScreenProps): ReactElement {
         <ImportProgressView
           mode={applyImport.isPending ? 'apply' : 'preview'}
           fileName={file.name}
+          sentFraction={sentFraction}
         />
       );
     return file && report ? (
@@ -128,11 +142,7 @@ export function ImportScreen(props: ImportScreenProps): ReactElement {
             onPress={() => void pickFile().catch(showErrorToast)}
           />
           {canApply && (
-            <Button
-              fill
-              label={t('imports.apply')}
-              onPress={() => applyImport.mutate({ file, mode: 'apply' })}
-            />
+            <Button fill label={t('imports.apply')} onPress={() => startImport(file, 'apply')} />
           )}
         </ButtonRow>
       </>

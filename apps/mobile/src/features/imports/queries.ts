@@ -13,31 +13,35 @@ import { ApiError } from '../../api/api-error';
 import type { Mutation } from '../../api/query-types';
 import { useFormat } from '../../i18n/use-format';
 import type { PickedDocument } from '../../ports/documents';
+import type { FileUpload } from '../../ports/network';
 import { useServices } from '../../services/services';
 import { useCompoundPath } from '../bindings/binding-selection';
 
 const PROGRESS_INTERVAL_MS = 600;
 
+interface ImportRequest extends Pick<FileUpload, 'onProgress'> {
+  file: PickedDocument;
+  mode: ImportMode;
+}
+
 export function useImport(
   kind: ImportKind,
   topics: Topic[],
-): Mutation<{ file: PickedDocument; mode: ImportMode }, ImportReport> {
-  const { uploadApi, localFiles } = useServices();
+): Mutation<ImportRequest, ImportReport> {
+  const { api, createUploadOptions } = useServices();
   const path = useCompoundPath();
   return useMutation({
-    async mutationFn({ file: { uri, byteCount = 0 }, mode }) {
+    async mutationFn({ file: { uri, byteCount = 0 }, mode, onProgress }) {
       if (byteCount > MAX_SPREADSHEET_BYTES) {
         throw new ApiError(
           'spreadsheetTooLarge',
           `byteCount must be at most ${MAX_SPREADSHEET_BYTES}, received ${byteCount}`,
         );
       }
-      const body = new FormData();
-      body.append('file', await localFiles.openFile(uri));
       return getData(
-        uploadApi.POST(`/api/v1/compounds/{compoundId}/imports/${kind}`, {
+        api.POST(`/api/v1/compounds/{compoundId}/imports/${kind}`, {
           params: { path, query: { mode } },
-          body,
+          ...createUploadOptions({ uri, onProgress }),
         }),
       );
     },
@@ -73,14 +77,14 @@ export function useShareWorkbook(): (
 }
 
 export function useShareTemplate(kind: ImportKind, baseName: string): Mutation {
-  const { uploadApi } = useServices();
+  const { longTimeoutApi } = useServices();
   const shareWorkbook = useShareWorkbook();
   const params = { path: useCompoundPath(), query: { language: useFormat().language } };
   return useMutation({
     mutationFn: () =>
       shareWorkbook(
         baseName,
-        uploadApi.GET(`/api/v1/compounds/{compoundId}/imports/${kind}/template`, {
+        longTimeoutApi.GET(`/api/v1/compounds/{compoundId}/imports/${kind}/template`, {
           params,
           parseAs: 'arrayBuffer',
         }),

@@ -35,6 +35,11 @@ export function EditablePhoto({
       {uploadState?.isPending && (
         <View style={styles.overlay}>
           <Spinner color="onHero" />
+          <Text
+            variant="captionStrong"
+            color="onHero"
+            isTabular
+          >{`${Math.floor(100 * uploadState.sentFraction)}%`}</Text>
         </View>
       )}
       {Boolean(uploadState?.error) && (

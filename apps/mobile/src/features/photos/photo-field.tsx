@@ -79,7 +79,7 @@ export function PhotoField({
       {uploadStates.some((state) => state?.isPending) && (
         <ProgressMeter
           label={t('photos.progress', { uploadedCount, photoCount: photos.length })}
-          value={uploadedCount}
+          value={uploadStates.reduce((sum, state) => sum + (state?.sentFraction ?? 1), 0)}
           max={photos.length}
         />
       )}

@@ -41,6 +41,11 @@ export function PhotoSourceSheet({
     },
   });
 
+  function pickFrom(source: 'camera' | 'library'): void {
+    // The sheet stays open while the picked photos are resized.
+    if (!picking.isPending) picking.mutate(source);
+  }
+
   return (
     <Sheet title={t('photos.add')} {...sheetProps}>
       {picking.isError && (
@@ -69,7 +74,7 @@ export function PhotoSourceSheet({
             icon="camera-outline"
             title={t('photos.camera')}
             subtitle={t('photos.cameraReason')}
-            onPress={() => picking.mutate('camera')}
+            onPress={() => pickFrom('camera')}
           />
         )}
         <ListRow
@@ -77,7 +82,7 @@ export function PhotoSourceSheet({
           tone="info"
           title={t('photos.library')}
           subtitle={t('photos.libraryHint')}
-          onPress={() => picking.mutate('library')}
+          onPress={() => pickFrom('library')}
         />
       </RowGroup>
       <Button

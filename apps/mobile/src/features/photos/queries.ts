@@ -1,18 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { getData } from '../../api/api-client';
 import type { Mutation } from '../../api/query-types';
+import type { FileUpload } from '../../ports/network';
 import { useServices } from '../../services/services';
 
-/** Uploads the local photo at a URI, and resolves with its ID. */
-export function useUploadPhoto(): Mutation<string, string> {
-  const { uploadApi, localFiles } = useServices();
+/** Uploads a local photo, and resolves with its ID. */
+export function useUploadPhoto(): Mutation<FileUpload, string> {
+  const { api, createUploadOptions } = useServices();
+
   return useMutation({
     // Uploads run one at a time, so that on a slow connection each finishes within its timeout.
     scope: { id: 'photoUpload' },
-    async mutationFn(uri) {
-      const formData = new FormData();
-      formData.append('file', await localFiles.openFile(uri));
-      const { id } = await getData(uploadApi.POST('/api/v1/photos', { body: formData }));
+    async mutationFn(upload) {
+      const { id } = await getData(api.POST('/api/v1/photos', createUploadOptions(upload)));
       return id;
     },
   });

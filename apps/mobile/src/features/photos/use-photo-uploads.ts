@@ -6,6 +6,8 @@ import { useUploadPhoto } from './queries';
 
 export interface UploadState {
   isPending: boolean;
+  /** The fraction of the file's bytes that have been sent. */
+  sentFraction: number;
   error?: unknown;
 }
 
@@ -43,14 +45,17 @@ export function usePhotoUploads(): PhotoUploads {
     const earlierUpload = photoIdsByUri.current.get(uri);
     if (earlierUpload) return earlierUpload;
 
-    const upload = uploadPhoto.mutateAsync(uri);
+    const upload = uploadPhoto.mutateAsync({
+      uri,
+      onProgress: (sentFraction) => setUploadState(uri, { isPending: true, sentFraction }),
+    });
     photoIdsByUri.current.set(uri, upload);
-    setUploadState(uri, { isPending: true });
+    setUploadState(uri, { isPending: true, sentFraction: 0 });
     upload.then(
-      () => setUploadState(uri, { isPending: false }),
+      () => setUploadState(uri, { isPending: false, sentFraction: 1 }),
       (error: unknown) => {
         photoIdsByUri.current.set(uri, null);
-        setUploadState(uri, { isPending: false, error });
+        setUploadState(uri, { isPending: false, sentFraction: 0, error });
       },
     );
     return upload;

@@ -1,13 +1,16 @@
 // Exports the Android and iOS bundles, and checks their contents, their size and the permissions.
+import { existsSync } from 'node:fs';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+import mobilePackage from '../../apps/mobile/package.json' with { type: 'json' };
 import { MOBILE_DIRECTORY, runExpo } from '../expo-cli';
 
 const OUTPUT_DIRECTORY = path.resolve('artifacts/native');
 const MAX_BUNDLE_BYTES = 9_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /\/(dev|test|e2e)\/|\.test\.|fake|simulator/i;
 const BROWSER_PACKAGE_PATTERN = /\/node_modules\/(react-native-web|react-dom)\//;
+const USES_PERMISSION_PATTERN = /(?<=<uses-permission\s+android:name=")[^"]+/g;
 
 const EXPECTED_PERMISSIONS = {
   android: [
@@ -81,15 +84,31 @@ async function checkBundle(platform: string): Promise<void> {
   }
 }
 
+/** Gradle merges each library's manifest into the app's, which `expo config` does not show. */
+async function readLibraryPermissions(): Promise<string[]> {
+  const manifestPaths = Object.keys(mobilePackage.dependencies)
+    .map((name) => path.resolve('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter((manifestPath) => existsSync(manifestPath));
+  const manifests = await Promise.all(
+    manifestPaths.map((manifestPath) => readFile(manifestPath, 'utf8')),
+  );
+  return manifests.flatMap((manifest) => manifest.match(USES_PERMISSION_PATTERN) ?? []);
+}
+
 async function readPermissions(): Promise<typeof EXPECTED_PERMISSIONS> {
   const { stdout } = await runExpo(['config', '--type', 'introspect', '--json'], {
     cwd: MOBILE_DIRECTORY,
   });
   const { ios, _internal: internal } = nativeConfigSchema.parse(JSON.parse(stdout));
+  const elements = internal.modResults.android.manifest.manifest['uses-permission'];
+  const androidNames = new Set(await readLibraryPermissions());
+  for (const { $: attributes } of elements) {
+    if (attributes['tools:node'] === 'remove') androidNames.delete(attributes['android:name']);
+    else androidNames.add(attributes['android:name']);
+  }
+
   return {
-    android: internal.modResults.android.manifest.manifest['uses-permission']
-      .filter((element) => element.$['tools:node'] !== 'remove')
-      .map((element) => element.$['android:name'].replace('android.permission.', '')),
+    android: [...androidNames].map((name) => name.replace('android.permission.', '')),
     ios: Object.keys(ios.infoPlist).filter((key) =>
       /UsageDescription$|^UIBackgroundModes$/.test(key),
     ),

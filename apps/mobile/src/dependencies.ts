@@ -23,31 +23,31 @@ import type { WebViewProps } from './ports/web-view';
 
 /** What an entry point hands to `createApp`. */
 export interface AppDependencies {
-  config: AppConfig;
   callMedia: CallMedia;
+  clipboard: Clipboard;
+  config: AppConfig;
   device: Device;
   display: Display;
+  documents: Documents;
   haptics: Haptics;
   localFiles: LocalFiles;
+  locationProvider: LocationProvider;
   network: Network;
   permissions: Permissions;
+  photoPicker: PhotoPicker;
   quickActions: QuickActions;
-  sharing: Sharing;
   /** For credentials. The operating system encrypts it. */
   secureStorage: KeyValueStorage;
+  sharing: Sharing;
+  soundPlayer: SoundPlayer;
   /** For preferences and cached lists. */
   storage: KeyValueStorage;
+  wakeLock: WakeLock;
   CallVideo: ComponentType<CallVideoProps>;
   FaceCamera: ComponentType<FaceCameraProps>;
   QrScanner: ComponentType<QrScannerProps>;
-  StreamPlayer: ComponentType<StreamPlayerProps>;
   /** Wraps every screen, inside the router's own providers. */
   RootView: ComponentType<PropsWithChildren>;
-  locationProvider: LocationProvider;
-  soundPlayer: SoundPlayer;
-  wakeLock: WakeLock;
+  StreamPlayer: ComponentType<StreamPlayerProps>;
   WebView: ComponentType<WebViewProps>;
-  photoPicker: PhotoPicker;
-  clipboard: Clipboard;
-  documents: Documents;
 }

@@ -1,5 +1,5 @@
 import { Location } from 'expo-location/next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 import type { Permissions } from '../ports/permissions';
 
@@ -9,6 +9,11 @@ const VISION_CAMERA_STATUSES = {
   denied: 'denied',
   restricted: 'denied',
 } as const;
+
+/** Android's location switch is separate from the permission. iOS reports it as a denial. */
+function needsLocationServices(): boolean {
+  return Platform.OS === 'android' && !Location.hasLocationServicesEnabled();
+}
 
 export const nativePermissions: Permissions = {
   camera: {
@@ -20,11 +25,12 @@ export const nativePermissions: Permissions = {
   location: {
     async getStatus() {
       const { granted, canAskAgain } = await Location.getForegroundPermissions();
-      if (granted) return 'granted';
+      if (granted) return needsLocationServices() ? 'undetermined' : 'granted';
       return canAskAgain ? 'undetermined' : 'denied';
     },
     async requestAccess() {
-      await Location.requestForegroundPermissions();
+      const { granted } = await Location.requestForegroundPermissions();
+      if (granted && needsLocationServices()) await Location.enableLocationServices();
     },
   },
   openSettings: () => Linking.openSettings(),

@@ -5,6 +5,8 @@ import type { WebViewProps, WebViewSource } from '../ports/web-view';
 
 /** The library hands a URL outside this list to another app, so `isUrlAllowed` filters instead. */
 const ALL_ORIGINS = ['*'];
+/** iOS would turn a bank account number into a phone link. */
+const NO_DATA_DETECTORS: 'none'[] = ['none'];
 
 function isUrlAllowed(url: string, source: WebViewSource): boolean {
   if ('html' in source) return url === 'about:blank';
@@ -41,6 +43,7 @@ export function NativeWebView({
       automaticallyAdjustContentInsets={false}
       // Android scales a page's text with the system font, which would misplace the map's labels.
       textZoom={'html' in source ? 100 : undefined}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       bounces={false}
       style={styles.page}
     />

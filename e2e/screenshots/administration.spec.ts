@@ -121,7 +121,7 @@ test('map editor', async ({ openPhone }) => {
   await phone.getText('validation.fenceCrossesItself').waitFor({ state: 'hidden' });
   await phone.tapButton('mapEditor.tiles.title');
   await phone.captureScreen('map-editor-tiles', 'mapEditor.tiles.message');
-  await phone.tapButton('common.cancel');
+  await phone.tapButton('common.back');
   await phone.getControl('tab', 'mapEditor.layers.gates').click();
   await phone.getControl('tab', '东门').click();
   await phone.captureScreen('map-editor-gates', 'mapEditor.removeLandmark');

@@ -10,12 +10,9 @@ import { QueryList } from '../../ui/query-list';
 import { StateView } from '../../ui/state-view';
 import { useFormat } from '../../i18n/use-format';
 import { ROLE_TONES, useDescribeBinding } from '../bindings/binding-labels';
-import { CardVerificationsLink } from '../cards/card-verifications';
-import { useCardVerificationCount } from '../cards/queries';
-import { FaceReviewsLink } from '../face-enrollments/review-list';
 import { BlockListBadge } from '../person-lists/block-list-warning';
 import { useApplications } from './queries';
-import { RosterMatchesLink } from './roster-matches';
+import { QueueLinks } from './queue-links';
 
 function ApplicationRow({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
@@ -55,13 +52,7 @@ export function ApplicationList(): ReactElement {
   return (
     <QueryList
       query={useApplications()}
-      header={
-        <>
-          {useCardVerificationCount() > 0 && <CardVerificationsLink />}
-          <FaceReviewsLink />
-          <RosterMatchesLink />
-        </>
-      }
+      header={<QueueLinks />}
       getSectionTitle={(application) => formatDay(application.createdAt)}
       renderItem={(application) => <ApplicationRow application={application} />}
       emptyState={

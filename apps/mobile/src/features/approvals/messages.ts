@@ -20,8 +20,6 @@ export const approvalMessages = {
   },
   matches: {
     title: { zh: '批量审核', en: 'Bulk approval' },
-    count_one: { zh: '{{count}} 位业主与名册一致', en: '{{count}} owner matches the roster' },
-    count_other: { zh: '{{count}} 位业主与名册一致', en: '{{count}} owners match the roster' },
     intro: {
       zh: '这些业主的房号和手机号都与名册一致，也不在黑名单上。',
       en: 'Each of these owners has the room and number on the roster, and none is on the block list.',

@@ -8,7 +8,6 @@ import { useFormat } from '../../i18n/use-format';
 import { Avatar } from '../../ui/avatar';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { RowGroup } from '../../ui/card';
 import { Hint } from '../../ui/form/field-frame';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';
@@ -17,23 +16,6 @@ import { navigateBack } from '../../ui/screen-header';
 import { StateView } from '../../ui/state-view';
 import { useToast } from '../../ui/toast';
 import { useApproveRosterMatches, useRosterMatches } from './queries';
-
-export function RosterMatchesLink(): ReactElement | null {
-  const { t } = useTranslation();
-  const count = getLoadedItems(useRosterMatches().data).length;
-  if (count === 0) return null;
-
-  return (
-    <RowGroup>
-      <ListRow
-        icon="check-all"
-        title={t('approvals.matches.title')}
-        subtitle={t('approvals.matches.count', { count })}
-        onPress={() => router.push('/roster-matches')}
-      />
-    </RowGroup>
-  );
-}
 
 function MatchRow({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
+import { formatPhoneNumber } from '@homeward/contracts/accounts';
 import { auditCategorySchema, type AuditFilter } from '@homeward/contracts/audit-entries';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLoadedItems } from '../../api/query-types';
 import { toCalendarDate, useFormat } from '../../i18n/use-format';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { DayPicker } from '../../ui/form/day-picker';
 import { Row } from '../../ui/layout';
 import { OptionPicker } from '../../ui/option-picker';
@@ -13,10 +14,6 @@ import { useStaff } from '../staff/queries';
 interface AuditFiltersProps {
   filter: AuditFilter;
   onChange: (filter: AuditFilter) => void;
-}
-
-export function isFilterActive(filter: AuditFilter): boolean {
-  return Object.values(filter).some(Boolean);
 }
 
 function DateFilter({ filter, onChange }: AuditFiltersProps): ReactElement {
@@ -55,7 +52,7 @@ export function AuditFilters({ filter, onChange }: AuditFiltersProps): ReactElem
   }));
   const staffOptions = getLoadedItems(useStaff().data).map(({ id, name, phoneNumber }) => ({
     value: id,
-    label: name ?? phoneNumber,
+    label: name ?? formatPhoneNumber(phoneNumber),
   }));
 
   return (
@@ -73,13 +70,6 @@ export function AuditFilters({ filter, onChange }: AuditFiltersProps): ReactElem
         onChange={(staffBindingId) => onChange({ ...filter, staffBindingId })}
       />
       <DateFilter filter={filter} onChange={onChange} />
-      {isFilterActive(filter) && (
-        <IconButton
-          icon="filter-remove-outline"
-          label={t('auditLog.clearFilters')}
-          onPress={() => onChange({})}
-        />
-      )}
     </Row>
   );
 }

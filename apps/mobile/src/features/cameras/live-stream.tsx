@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getErrorCode } from '../../api/api-error';
-import type { StreamPlayerProps } from '../../ports/stream-player';
+import type { StreamPlayerProps, StreamStatus } from '../../ports/stream-player';
 import { useServices } from '../../services/services';
 import { useTimeout } from '../../services/use-timeout';
 import { Icon } from '../../ui/icon';
@@ -21,7 +21,7 @@ function ConnectingState(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.state]}>
+    <View style={[StyleSheet.absoluteFill, styles.state, styles.passThrough]}>
       <Spinner color="onHeroVariant" />
       <Text variant="caption" color="onHeroVariant" maxFontSizeMultiplier={1.2}>
         {t('cameras.connecting')}
@@ -52,12 +52,12 @@ function Playback({
   const { t } = useTranslation();
   const { StreamPlayer } = useServices();
   const styles = useStyles();
-  const [status, setStatus] = useState('connecting');
+  const [status, setStatus] = useState<StreamStatus>('connecting');
   useTimeout(status === 'connecting' ? CONNECTION_TIMEOUT_MS : null, () => setStatus('failed'));
   if (status === 'failed') return <NoSignalState onRetry={onRetry} />;
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.picture]}>
+    <View style={[StyleSheet.absoluteFill, styles.passThrough]}>
       <StreamPlayer {...playerProps} onStatusChange={setStatus} />
       {status === 'connecting' ? (
         <ConnectingState />
@@ -97,7 +97,7 @@ export function LiveStream({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  picture: { pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'none' },
   state: {
     paddingHorizontal: 8,
     paddingBottom: 20,

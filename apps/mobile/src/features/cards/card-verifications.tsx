@@ -1,12 +1,11 @@
-import type { CardDecision, CardVerification } from '@homeward/contracts/cards';
-import { router } from 'expo-router';
+import type { CardVerification } from '@homeward/contracts/cards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
 import { Banner, ErrorBanner } from '../../ui/banner';
-import { Button, type ButtonProps } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Card, RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';
@@ -14,21 +13,14 @@ import { ButtonRow, Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { StateView } from '../../ui/state-view';
 import { CARD_ICONS } from './card-row';
-import { useCardVerificationCount, useCardVerifications, useReviewCard } from './queries';
+import { useCardVerifications, useReviewCard } from './queries';
 
 function VerificationCard({ card }: { card: CardVerification }): ReactElement {
   const { t } = useTranslation();
   const { formatAddress } = useFormat();
   const reviewCard = useReviewCard(card.id);
   const name = card.displayName ?? t('accounts.unnamed');
-
-  function getButtonProps(decision: CardDecision): ButtonProps {
-    return {
-      label: t(`approvals.${decision}`),
-      isLoading: reviewCard.isPending && reviewCard.variables === decision,
-      onPress: () => reviewCard.mutate(decision),
-    };
-  }
+  const isApproving = reviewCard.variables === 'approve';
 
   return (
     <RowGroup>
@@ -41,10 +33,24 @@ function VerificationCard({ card }: { card: CardVerification }): ReactElement {
         }
       />
       <Card>
-        <ErrorBanner error={reviewCard.error} />
+        {isApproving && <ErrorBanner error={reviewCard.error} />}
         <ButtonRow>
-          <Button tone="error" {...getButtonProps('reject')} />
-          <Button fill {...getButtonProps('approve')} />
+          <ConfirmedButton
+            label={t('approvals.reject')}
+            onConfirm={() => reviewCard.mutateAsync('reject')}
+            confirmation={{
+              icon: 'card-remove-outline',
+              title: t('cards.verification.rejectionTitle', { name }),
+              message: t('cards.verification.rejectionMessage'),
+              confirmLabel: t('approvals.reject'),
+            }}
+          />
+          <Button
+            fill
+            label={t('approvals.approve')}
+            isLoading={isApproving && reviewCard.isPending}
+            onPress={() => reviewCard.mutate('approve')}
+          />
         </ButtonRow>
       </Card>
     </RowGroup>
@@ -73,20 +79,5 @@ export function CardVerificationsScreen(): ReactElement {
         }
       />
     </Screen>
-  );
-}
-
-export function CardVerificationsLink(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <RowGroup>
-      <ListRow
-        icon={CARD_ICONS.idCard}
-        tone="info"
-        title={t('cards.verification.title')}
-        trailing={<Badge tone="info" label={String(useCardVerificationCount())} />}
-        onPress={() => router.push('/card-verifications')}
-      />
-    </RowGroup>
   );
 }

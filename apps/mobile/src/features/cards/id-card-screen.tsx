@@ -2,11 +2,15 @@ import { idCardNumberSchema } from '@homeward/contracts/cards';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Banner } from '../../ui/banner';
+import { HeroCard } from '../../ui/card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
+import { IconBox } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/screen-header';
+import { Text } from '../../ui/text';
 import { CardNumberField } from './card-number-field';
+import { CARD_ICONS } from './card-row';
 import { useSubmitIdCard } from './queries';
 
 export function IdCardScreen(): ReactElement {
@@ -20,7 +24,17 @@ export function IdCardScreen(): ReactElement {
 
   return (
     <FormScreen title={t('cards.idCard.add')} form={form} submitLabel={t('cards.idCard.submit')}>
-      <Banner tone="info" icon="shield-lock-outline" message={t('cards.idCard.privacy')} />
+      <HeroCard>
+        <Row gap={12}>
+          <IconBox name={CARD_ICONS.idCard} tone="accent" />
+          <Text role="heading" variant="title" color="onHero">
+            {t('cards.idCard.introTitle')}
+          </Text>
+        </Row>
+        <Text variant="caption" color="onHeroVariant">
+          {t('cards.idCard.privacy')}
+        </Text>
+      </HeroCard>
       <CardNumberField
         autoFocus
         field={form.fields.cardNumber}

@@ -25,6 +25,7 @@ export const cardMessages = {
   },
   idCard: {
     add: { zh: '登记身份证', en: 'Add your ID card' },
+    introTitle: { zh: '刷身份证也能进门', en: 'Get in with your ID card' },
     addHint: {
       zh: '没带手机时，刷身份证也能开门',
       en: 'Get in with it when you don’t have your phone',
@@ -50,6 +51,11 @@ export const cardMessages = {
     hint: {
       zh: '请核对住户出示的身份证：姓名和号码后四位都一致才能通过。',
       en: 'Look at the resident’s card. Approve only if the name and the last four characters match.',
+    },
+    rejectionTitle: { zh: '驳回{{name}}的身份证？', en: 'Decline {{name}}’s ID card?' },
+    rejectionMessage: {
+      zh: '住户需要重新提交号码。',
+      en: 'The resident will need to submit the number again.',
     },
     emptyTitle: { zh: '没有待核验的身份证', en: 'No ID cards to verify' },
     emptyMessage: {

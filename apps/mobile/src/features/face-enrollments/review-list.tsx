@@ -6,7 +6,6 @@ import { useFormat } from '../../i18n/use-format';
 import { Avatar } from '../../ui/avatar';
 import { Badge, BadgeRow } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';
 import { Screen } from '../../ui/screen';
@@ -14,7 +13,7 @@ import { navigateBack } from '../../ui/screen-header';
 import { StateView } from '../../ui/state-view';
 import { ROLE_TONES, useDescribeBinding } from '../bindings/binding-labels';
 import { BlockListBadge } from '../person-lists/block-list-warning';
-import { useFaceReviewCount, useFaceReviews } from './staff-queries';
+import { useFaceReviews } from './staff-queries';
 
 function ReviewRow({ review }: { review: FaceReview }): ReactElement {
   const { t } = useTranslation();
@@ -57,23 +56,5 @@ export function FaceReviewListScreen(): ReactElement {
         }
       />
     </Screen>
-  );
-}
-
-/** Renders nothing while no photo is waiting. */
-export function FaceReviewsLink(): ReactElement | null {
-  const { t } = useTranslation();
-  const reviewCount = useFaceReviewCount();
-  if (reviewCount === 0) return null;
-  return (
-    <RowGroup>
-      <ListRow
-        icon="face-recognition"
-        tone="info"
-        title={t('faceEnrollments.review.title')}
-        trailing={<Badge tone="info" label={String(reviewCount)} />}
-        onPress={() => router.push('/face-reviews')}
-      />
-    </RowGroup>
   );
 }

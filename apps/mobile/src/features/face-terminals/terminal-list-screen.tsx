@@ -1,4 +1,5 @@
 import type { TerminalSummary } from '@homeward/contracts/face-terminals';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -15,6 +16,7 @@ import { SkeletonRows } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
+import { useHasStaffRole } from '../bindings/binding-selection';
 import { isFailure, useFaceTerminals } from './queries';
 
 type DisplayStatus = TerminalSummary['status'] | 'syncing';
@@ -45,6 +47,7 @@ function getDisplayStatus(terminal: TerminalSummary): DisplayStatus {
 function TerminalCard({ terminal }: { terminal: TerminalSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatShortTime } = useFormat();
+  const isAdmin = useHasStaffRole('admin');
   const { status, syncedAt } = terminal;
   const displayStatus = getDisplayStatus(terminal);
   const tone = STATUS_TONES[displayStatus];
@@ -61,6 +64,7 @@ function TerminalCard({ terminal }: { terminal: TerminalSummary }): ReactElement
             : t('faceTerminals.neverSynced')
         }
         trailing={<Badge tone={tone} label={t(`faceTerminals.statuses.${displayStatus}`)} />}
+        onPress={isAdmin ? () => router.push(`/door-settings/${terminal.id}`) : undefined}
       />
       <Card>
         <Row wrap gap={12} justify="space-around">
@@ -91,13 +95,22 @@ function TerminalCard({ terminal }: { terminal: TerminalSummary }): ReactElement
 
 export function TerminalListScreen(): ReactElement {
   const { t } = useTranslation();
+  const isAdmin = useHasStaffRole('admin');
   const emptyState = (
     <StateView
       icon="face-recognition"
       title={t('faceTerminals.empty.title')}
       message={t('faceTerminals.empty.message')}
     >
-      <Button tone="primary" label={t('common.goBack')} onPress={navigateBack} />
+      {isAdmin ? (
+        <Button
+          icon="cog-outline"
+          label={t('doorSettings.title')}
+          onPress={() => router.push('/door-settings')}
+        />
+      ) : (
+        <Button tone="primary" label={t('common.goBack')} onPress={navigateBack} />
+      )}
     </StateView>
   );
 

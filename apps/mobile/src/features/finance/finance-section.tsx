@@ -27,6 +27,7 @@ function MissingAccountBanner(): ReactElement {
     <Banner
       tone="warning"
       icon="bank-off-outline"
+      title={isAdmin ? undefined : t('finance.askAdmin')}
       message={t('finance.noBankAccount')}
       action={isAdmin ? action : undefined}
     />

@@ -5,9 +5,10 @@ export const financeMessages = {
   title: { zh: '收费', en: 'Finance' },
   bills: { zh: '查账收款', en: 'Bills' },
   noBankAccount: {
-    zh: '小区还没有收款账户，住户暂时只能到前台缴费。请管理员添加。',
-    en: 'The compound has no bank account, so residents can pay only at the counter. Ask an admin to add one.',
+    zh: '小区还没有收款账户，住户暂时只能到前台缴费。',
+    en: 'The compound has no bank account, so residents can pay only at the counter.',
   },
+  askAdmin: { zh: '请管理员添加收款账户', en: 'Ask an admin to add an account' },
   report: {
     rate: { zh: '近一年收缴率', en: 'Collected in the past year' },
     totals: { zh: '已收 {{paid}} / 应收 {{billed}}', en: '{{paid}} of {{billed}}' },

@@ -21,6 +21,14 @@ export const gateUnitMessages = {
     title: { zh: '配对成功', en: 'Paired' },
     message: { zh: '门口机已经可以使用了。', en: 'The gate unit is ready to use.' },
   },
+  expired: {
+    title: { zh: '配对码已失效', en: 'The code has expired' },
+    message: {
+      zh: '门口机准备好后，再获取一个新的。',
+      en: 'Get another once the gate unit is ready.',
+    },
+    action: { zh: '重新获取', en: 'Get a new code' },
+  },
   revoke: {
     action: { zh: '停用', en: 'Revoke' },
     label: { zh: '停用：{{doorName}}的门口机', en: 'Revoke the gate unit at {{doorName}}' },

@@ -1,72 +1,41 @@
 import { selectedIdSchema } from '@homeward/contracts/common';
-import type { PairingCode } from '@homeward/contracts/gate-units';
+import type { Door } from '@homeward/contracts/doors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { formatClockTime } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
-import { HeroCard, RowGroup } from '../../ui/card';
-import { SingleChoiceField } from '../../ui/form/chip-fields';
+import { RowGroup, Section } from '../../ui/card';
+import { FieldError } from '../../ui/form/field-frame';
 import { FormScreen } from '../../ui/form/form-screen';
-import { useForm } from '../../ui/form/use-form';
-import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
+import { type Field, useForm } from '../../ui/form/use-form';
+import { RadioRow } from '../../ui/list-row';
 import { QueryGate } from '../../ui/query-content';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
-import { Spinner } from '../../ui/spinner';
-import { StateView } from '../../ui/state-view';
-import { Text } from '../../ui/text';
-import { toDoorOptions } from '../doors/door-labels';
+import { DOOR_ICONS } from '../doors/door-labels';
+import { NoDoorsState } from '../doors/no-doors-state';
 import { useCompoundDoors } from '../doors/queries';
-import { useCreatePairingCode, useGateUnits } from './queries';
+import { PairingProgress } from './pairing-progress';
+import { useCreatePairingCode } from './queries';
 
-function PairingProgress({
-  gateUnitId,
-  pairingCode,
-  pageUrl,
-  expiresAt,
-}: PairingCode): ReactElement {
+function DoorField({ field, doors }: { field: Field<string>; doors: Door[] }): ReactElement {
   const { t } = useTranslation();
-  const isPaired = useGateUnits().data?.some(({ id }) => id === gateUnitId);
-  if (isPaired)
-    return (
-      <StateView
-        icon="check-circle-outline"
-        title={t('gateUnits.paired.title')}
-        message={t('gateUnits.paired.message')}
-      />
-    );
 
   return (
-    <>
-      <HeroCard>
-        <Column align="center" gap={6}>
-          <Text variant="label" color="onHeroVariant">
-            {t('gateUnits.pairingCode')}
-          </Text>
-          <Text variant="display" color="onHero" isTabular>
-            {pairingCode.replace(/\d{3}(?=\d)/g, '$& ')}
-          </Text>
-          <Text variant="caption" color="onHeroVariant">
-            {t('gateUnits.validUntil', { time: formatClockTime(expiresAt) })}
-          </Text>
-        </Column>
-      </HeroCard>
+    <Section title={t('gateUnits.door')}>
+      <FieldError error={field.error} />
       <RowGroup>
-        <ListRow
-          icon="numeric-1-circle-outline"
-          title={t('gateUnits.openPage')}
-          subtitle={pageUrl}
-        />
-        <ListRow
-          icon="numeric-2-circle-outline"
-          title={t('gateUnits.enterCode')}
-          subtitle={t('gateUnits.waiting')}
-          trailing={<Spinner />}
-        />
+        {doors.map(({ id, kind, name }) => (
+          <RadioRow
+            key={id}
+            icon={DOOR_ICONS[kind]}
+            title={name}
+            isSelected={id === field.value}
+            onPress={() => field.onChange(id)}
+          />
+        ))}
       </RowGroup>
-    </>
+    </Section>
   );
 }
 
@@ -85,22 +54,26 @@ export function GateUnitPairingScreen(): ReactElement {
     return (
       <Screen title={title} footer={<Button label={t('common.done')} onPress={navigateBack} />}>
         <ScrollContent>
-          <PairingProgress {...createPairingCode.data} />
+          <PairingProgress pairing={createPairingCode.data} onRestart={form.submitForm} />
         </ScrollContent>
       </Screen>
     );
   }
   return (
     <QueryGate title={title} query={doorsQuery}>
-      {(doors) => (
-        <FormScreen title={title} form={form} submitLabel={t('gateUnits.createCode')}>
-          <SingleChoiceField
-            field={form.fields.doorId}
-            label={t('gateUnits.door')}
-            options={toDoorOptions(doors)}
-          />
-        </FormScreen>
-      )}
+      {(doors) =>
+        doors.length === 0 ? (
+          <Screen title={title}>
+            <ScrollContent>
+              <NoDoorsState />
+            </ScrollContent>
+          </Screen>
+        ) : (
+          <FormScreen title={title} form={form} submitLabel={t('gateUnits.createCode')}>
+            <DoorField field={form.fields.doorId} doors={doors} />
+          </FormScreen>
+        )
+      }
     </QueryGate>
   );
 }

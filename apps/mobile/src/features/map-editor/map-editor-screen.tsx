@@ -16,7 +16,7 @@ import { useCompoundMap } from '../maps/queries';
 import { MapWorkspace } from './map-workspace';
 import { useSaveMap } from './queries';
 import { StartPointScreen } from './start-point-screen';
-import { TileSettingsForm } from './tile-settings-form';
+import { TileSettingsScreen } from './tile-settings-screen';
 import { type MapDraft, useMapDraft } from './use-map-draft';
 
 /** Its actions are in the header, because a footer would leave a small phone little room for the map. */
@@ -91,13 +91,11 @@ function MapEditor({ savedMap }: { savedMap: CompoundMap }): ReactElement {
   return (
     <>
       {isEditingTiles ? (
-        <Screen title={t('mapEditor.title')}>
-          <TileSettingsForm
-            tiles={draft.map.tiles}
-            onChange={changeTiles}
-            onCancel={() => setIsEditingTiles(false)}
-          />
-        </Screen>
+        <TileSettingsScreen
+          tiles={draft.map.tiles}
+          onChange={changeTiles}
+          onCancel={() => setIsEditingTiles(false)}
+        />
       ) : (
         <DraftScreen draft={draft}>
           <MapWorkspace
@@ -107,7 +105,7 @@ function MapEditor({ savedMap }: { savedMap: CompoundMap }): ReactElement {
           />
         </DraftScreen>
       )}
-      <DiscardGuard isEnabled={draft.isDirty} />
+      <DiscardGuard isEnabled={draft.isDirty && !isEditingTiles} />
     </>
   );
 }

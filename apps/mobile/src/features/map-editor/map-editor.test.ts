@@ -2,6 +2,7 @@ import { buildDoor, buildStaffBinding } from '@homeward/test/app/builders';
 import { createPhone, fillField, tapControl } from '@homeward/test/app/phone';
 import { buildPage } from '@homeward/test/app/stub-api';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { convertToGcj02 } from '../maps/datum';
 
 const SAVE_ROUTE = 'PUT /compounds/:id/map';
@@ -80,4 +81,23 @@ it('targets the next gate after each tap', async () => {
     { id: GATES[0].id, coordinates: SOUTH_WEST },
     { id: GATES[1].id, coordinates: NORTH_WEST },
   ]);
+});
+
+it("returns from the base map's form to the draft on the system's Back", async () => {
+  await tapMap(SOUTH_WEST, SOUTH_EAST, NORTH_EAST);
+  await tapControl('Base map');
+
+  await act(() => router.back());
+
+  expect((await saveMap()).fence).toEqual([SOUTH_WEST, SOUTH_EAST, NORTH_EAST]);
+});
+
+it("still asks before it discards the draft after the base map's form", async () => {
+  await tapMap(SOUTH_WEST);
+  await tapControl('Base map');
+  await tapControl('Back');
+
+  await tapControl('Back');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });

@@ -52,6 +52,7 @@ export const mapEditorMessages = {
   removeLandmark: { zh: '移除', en: 'Remove' },
   tiles: {
     title: { zh: '底图', en: 'Base map' },
+    introTitle: { zh: '显示周边道路', en: 'Show the streets around' },
     message: {
       zh: '可选。请使用已获授权的瓦片服务。',
       en: 'Optional. Use a tile service that you are licensed for.',

@@ -11,6 +11,7 @@ import { ConfirmedButton } from '../../ui/confirmation';
 import { DetailRow } from '../../ui/list-row';
 import { PersonCard } from '../../ui/person-card';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { ButtonRow, Screen } from '../../ui/screen';
 import { navigateBack } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
@@ -97,6 +98,7 @@ export function PersonEntryScreen(): ReactElement {
   const { t } = useTranslation();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const entryQuery = usePersonEntry(entryId);
+  const visibleEntry = useVisibleData(entryQuery);
   const editButton = (
     <IconButton
       icon="pencil-outline"
@@ -108,8 +110,8 @@ export function PersonEntryScreen(): ReactElement {
   return (
     <Screen
       title={t('personLists.title')}
-      actions={entryQuery.data?.list === 'allow' && editButton}
-      footer={entryQuery.data && <EntryActions entry={entryQuery.data} />}
+      actions={visibleEntry?.list === 'allow' && editButton}
+      footer={visibleEntry && <EntryActions entry={visibleEntry} />}
     >
       <QueryContent query={entryQuery}>{(entry) => <EntryDetails entry={entry} />}</QueryContent>
     </Screen>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { Screen } from '../../ui/screen';
 import { MemberAccessDetails, MemberStatusActions } from '../bindings/member-access';
 import { MemberCard } from '../bindings/member-card';
@@ -48,7 +49,7 @@ export function ResidentDetailScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('residents.title')} footer={residentQuery.isSuccess && editButton}>
+    <Screen title={t('residents.title')} footer={useVisibleData(residentQuery) && editButton}>
       <QueryContent query={residentQuery}>
         {(resident) => <ResidentDetails resident={resident} />}
       </QueryContent>

@@ -10,6 +10,7 @@ import { FixedContent } from '../../ui/screen';
 import { SearchBar, useDebouncedSearch } from '../../ui/search-bar';
 import { StateView } from '../../ui/state-view';
 import { BindingStatusBadge, ROLE_TONES, useDescribeBinding } from '../bindings/binding-labels';
+import { useHasStaffRole } from '../bindings/binding-selection';
 import { useResidents } from './queries';
 
 function ResidentRow({
@@ -42,6 +43,7 @@ export function ResidentSearch({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
+  const canApprove = useHasStaffRole('customerService');
 
   const noMatchState = (
     <StateView
@@ -58,10 +60,12 @@ export function ResidentSearch({
       title={t('residents.empty.title')}
       message={t('residents.empty.message')}
     >
-      <Button
-        label={t('residents.empty.action')}
-        onPress={() => router.dismissTo('/console?section=approvals')}
-      />
+      {canApprove && (
+        <Button
+          label={t('residents.empty.action')}
+          onPress={() => router.dismissTo('/console?section=approvals')}
+        />
+      )}
     </StateView>
   );
 

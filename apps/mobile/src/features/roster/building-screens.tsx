@@ -9,7 +9,9 @@ import { RowGroup } from '../../ui/card';
 import { FigureCard } from '../../ui/figure-card';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { ButtonRow, Screen, ScrollContent } from '../../ui/screen';
+import { SkeletonRows } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { BuildingGate } from './building-gate';
 import { useBuildings } from './building-queries';
@@ -55,8 +57,11 @@ export function BuildingListScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('roster.buildings.title')} footer={buildingsQuery.isSuccess && addButton}>
-      <QueryContent query={buildingsQuery}>
+    <Screen
+      title={t('roster.buildings.title')}
+      footer={useVisibleData(buildingsQuery) && addButton}
+    >
+      <QueryContent query={buildingsQuery} skeleton={<SkeletonRows />}>
         {(buildings) => <BuildingList buildings={buildings} />}
       </QueryContent>
     </Screen>

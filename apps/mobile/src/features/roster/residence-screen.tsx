@@ -17,6 +17,7 @@ import { RowGroup, Section } from '../../ui/card';
 import { FigureCard } from '../../ui/figure-card';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
+import { useVisibleData } from '../../ui/query-states';
 import { Screen } from '../../ui/screen';
 import { BindingStatusBadge, ROLE_TONES } from '../bindings/binding-labels';
 import { useRouteResidence } from './residence-queries';
@@ -139,11 +140,12 @@ function ResidenceDetails({ residence }: { residence: ResidenceDetail }): ReactE
 export function ResidenceScreen(): ReactElement {
   const { t } = useTranslation();
   const residenceQuery = useRouteResidence();
-  const editButton = residenceQuery.isSuccess && (
+  const visibleResidence = useVisibleData(residenceQuery);
+  const editButton = visibleResidence && (
     <Button
       icon="pencil-outline"
       label={t('roster.residence.edit')}
-      onPress={() => router.push(`/roster/${residenceQuery.data.id}/edit`)}
+      onPress={() => router.push(`/roster/${visibleResidence.id}/edit`)}
     />
   );
 

@@ -117,7 +117,7 @@ test('moving in and out', async ({ openPhone }) => {
   await phone.captureScreen('residence-add-resident', 'roster.addResident.intro');
   await phone.tapButton('common.back');
   await phone.tapButton('roster.moveOut.title');
-  await phone.page.getByRole('checkbox').first().click();
+  await phone.page.getByRole('switch').first().click();
   await phone.captureScreen('residence-move-out', 'roster.moveOut.ownerWarning');
 });
 

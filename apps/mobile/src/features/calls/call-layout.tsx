@@ -60,16 +60,19 @@ export function CallLayout({
         </Text>
         {badge && <Badge {...badge} />}
       </LinearGradient>
+      <Column fill align="flex-end">
+        {' '}
+        {selfTrack && (
+          <View style={styles.selfView}>
+            <CallVideo isSelfView track={selfTrack} />
+          </View>
+        )}
+      </Column>
       <LinearGradient
         colors={[transparent, videoScrim, videoScrim]}
         style={{ paddingBottom: insets.bottom + 24 }}
       >
         <Column gap={16} style={styles.controls}>
-          {selfTrack && (
-            <View style={styles.selfView}>
-              <CallVideo isSelfView track={selfTrack} />
-            </View>
-          )}
           {children}
         </Column>
       </LinearGradient>
@@ -78,7 +81,7 @@ export function CallLayout({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.onAccent },
+  screen: { flex: 1, backgroundColor: colors.onAccent },
   heading: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 56, alignItems: 'center', gap: 6 },
   controls: {
     width: '100%',
@@ -88,10 +91,11 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: 40,
   },
   selfView: {
-    alignSelf: 'flex-end',
-    width: 96,
+    flexShrink: 1,
     height: 128,
-    marginRight: 8,
+    aspectRatio: 3 / 4,
+    marginTop: -44,
+    marginRight: SCREEN_MARGIN,
     borderRadius: RADII.field,
     overflow: 'hidden',
   },

@@ -2,6 +2,8 @@ import { type Camera, cameraUpdateSchema, streamUrlSchema } from '@homeward/cont
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsScreenVisible } from '../../services/use-is-screen-visible';
 import { ConfirmedButton } from '../../ui/confirmation';
 import { FormScreen } from '../../ui/form/form-screen';
 import { allowEmpty } from '../../ui/form/optional-field';
@@ -9,9 +11,23 @@ import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { QueryGate } from '../../ui/query-content';
 import { navigateBack } from '../../ui/screen-header';
+import { StateView } from '../../ui/state-view';
+import { createStyles, RADII } from '../../ui/theme';
+import { LiveStream } from './live-stream';
 import { useCamera, useRemoveCamera, useSaveCamera } from './queries';
 
 const EXAMPLE_STREAM_URL = 'rtsp://admin:password@10.0.0.21/stream';
+
+function CameraPreview({ cameraId }: { cameraId: string }): ReactElement {
+  const styles = useStyles();
+  const isVisible = useIsScreenVisible();
+
+  return (
+    <View style={styles.preview}>
+      {isVisible && <LiveStream cameraId={cameraId} contentFit="cover" />}
+    </View>
+  );
+}
 
 function RemoveCameraButton({ cameraId }: { cameraId: string }): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +72,21 @@ export function CameraFormScreen({ camera }: { camera?: Camera }): ReactElement 
       submitLabel={t('cameras.saveAndTest')}
       secondaryAction={camera && <RemoveCameraButton cameraId={camera.id} />}
     >
-      <TextField field={form.fields.name} label={t('cameras.name')} />
+      {camera ? (
+        <CameraPreview cameraId={camera.id} />
+      ) : (
+        <StateView
+          isCompact
+          icon="cctv"
+          title={t('cameras.intro.title')}
+          message={t('cameras.intro.message')}
+        />
+      )}
+      <TextField
+        field={form.fields.name}
+        label={t('cameras.name')}
+        placeholder={t('cameras.namePlaceholder')}
+      />
       <TextField
         field={form.fields.streamUrl}
         label={t('cameras.streamUrl')}
@@ -84,3 +114,12 @@ export function CameraEditScreen(): ReactElement {
     </QueryGate>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  preview: {
+    aspectRatio: 16 / 9,
+    borderRadius: RADII.card,
+    backgroundColor: colors.onAccent,
+    overflow: 'hidden',
+  },
+}));

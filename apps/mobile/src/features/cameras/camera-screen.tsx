@@ -22,22 +22,19 @@ function FullScreenView({ camera }: { camera: Camera }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const [areaHeight, setAreaHeight] = useState(0);
   const isVisible = useIsScreenVisible();
   const isAdmin = useHasStaffRole('admin');
   // The app is locked to portrait, so the picture turns instead of the screen.
   const [isRotated, setIsRotated] = useState(false);
   const pictureStyle = isRotated
-    ? { width: Math.min(height, width * VIDEO_ASPECT_RATIO), transform: [{ rotate: '90deg' }] }
+    ? { width: Math.min(areaHeight, width * VIDEO_ASPECT_RATIO), transform: [{ rotate: '90deg' }] }
     : { width };
 
   return (
-    <Column fill align="center" justify="center" style={styles.screen}>
-      <View style={[{ aspectRatio: VIDEO_ASPECT_RATIO }, pictureStyle]}>
-        {isVisible && <StatusBar style="light" />}
-        {isVisible && <LiveStream cameraId={camera.id} contentFit="contain" />}
-      </View>
-      <Row gap={2} style={[styles.header, { paddingTop: insets.top }]}>
+    <Column fill style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <Row gap={2} style={styles.header}>
         <IconButton
           icon="chevron-left"
           color="onHero"
@@ -67,6 +64,18 @@ function FullScreenView({ camera }: { camera: Camera }): ReactElement {
           />
         )}
       </Row>
+      <Column
+        fill
+        align="center"
+        justify="center"
+        onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
+      >
+        {' '}
+        <View style={[{ aspectRatio: VIDEO_ASPECT_RATIO }, pictureStyle]}>
+          {isVisible && <StatusBar style="light" />}
+          {isVisible && <LiveStream cameraId={camera.id} contentFit="contain" />}
+        </View>
+      </Column>
     </Column>
   );
 }
@@ -83,13 +92,5 @@ export function CameraScreen(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { backgroundColor: colors.scrim, overflow: 'hidden' },
-  header: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    paddingHorizontal: 6,
-    paddingBottom: 6,
-    backgroundColor: colors.videoScrim,
-  },
+  header: { paddingHorizontal: 6, paddingBottom: 6 },
 }));

@@ -8,7 +8,7 @@ export const cameraMessages = {
   empty: {
     title: { zh: '还没有摄像头', en: 'No cameras yet' },
     message: {
-      zh: '管理员添加摄像头后，可以在这里查看实时画面。',
+      zh: '管理员添加后，这里会显示实时画面。',
       en: 'Live pictures appear here once an admin adds cameras.',
     },
   },
@@ -16,7 +16,15 @@ export const cameraMessages = {
   edit: { zh: '编辑摄像头', en: 'Edit camera' },
   rotate: { zh: '横屏查看', en: 'Rotate' },
   auditNotice: { zh: '每次查看都会记入操作日志', en: 'Each view is recorded in the audit log' },
+  intro: {
+    title: { zh: '接入现有的摄像头', en: 'Connect a camera' },
+    message: {
+      zh: '支持 RTSP 的摄像头和录像机都可以。',
+      en: 'Any camera or recorder with RTSP works.',
+    },
+  },
   name: { zh: '名称', en: 'Name' },
+  namePlaceholder: { zh: '如：南门、中心花园', en: 'For example, South gate' },
   streamUrl: { zh: 'RTSP 地址', en: 'RTSP address' },
   streamUrlHint: {
     zh: '请使用 H.264 码流。地址会加密保存，不会再显示。',

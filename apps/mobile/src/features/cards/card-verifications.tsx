@@ -7,6 +7,7 @@ import { Badge } from '../../ui/badge';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card, RowGroup } from '../../ui/card';
+import { ConfirmedButton } from '../../ui/confirmation';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';
 import { ButtonRow, Screen } from '../../ui/screen';

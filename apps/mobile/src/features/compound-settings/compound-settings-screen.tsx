@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
 import { RowGroup, Section } from '../../ui/card';
+import { FigureCard } from '../../ui/figure-card';
 import { SingleChoiceField } from '../../ui/form/chip-fields';
 import { Hint } from '../../ui/form/field-frame';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -61,6 +62,8 @@ function BankAccountFields({ fields }: FormFields<SettingsFormValues>): ReactEle
       <Section title={t('compoundSettings.payments')}>
         <RowGroup>
           <SwitchRow
+            icon="bank-outline"
+            tone="info"
             field={fields.acceptsTransfers}
             title={t('compoundSettings.acceptsTransfers')}
             subtitle={t('compoundSettings.acceptsTransfersHint')}
@@ -88,16 +91,20 @@ function AccessOptions({ fields }: FormFields<SettingsFormValues>): ReactElement
     <Section title={t('compoundSettings.access')}>
       <RowGroup>
         <SwitchRow
+          icon="face-recognition"
           field={fields.requiresFace}
           title={t('compoundSettings.requiresFace')}
           subtitle={t('compoundSettings.requiresFaceHint')}
         />
         <SwitchRow
+          icon="heart-pulse"
           field={fields.usesHealthCodes}
           title={t('compoundSettings.usesHealthCodes')}
           subtitle={t('compoundSettings.usesHealthCodesHint')}
         />
         <ListRow
+          icon="account-alert-outline"
+          tone="warning"
           title={t('compoundSettings.snapshotMatching')}
           subtitle={t('compoundSettings.snapshotMatchingHint')}
           onPress={() => router.push('/face-alerts')}
@@ -128,6 +135,7 @@ function SettingsForm({
 
   return (
     <FormScreen title={t('compoundSettings.title')} form={form} submitLabel={t('common.save')}>
+      <FigureCard label={settings.streetAddress} figure={settings.name} />
       <TextField field={fields.name} label={t('compoundSettings.name')} />
       <TextField field={fields.streetAddress} label={t('compoundSettings.streetAddress')} />
       <TextField

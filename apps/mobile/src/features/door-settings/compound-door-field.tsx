@@ -9,7 +9,6 @@ import { DoorChoiceField } from '../doors/door-choice-field';
 interface CompoundDoorFieldProps {
   field: Field<string[]>;
   doors: Door[];
-  hint?: string;
 }
 
 /** An admin's choice of doors. In a compound without any, it leads to adding one. */

@@ -1,10 +1,13 @@
 import type { DoorSettings } from '@homeward/contracts/door-settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { SingleChoiceField } from '../../ui/form/chip-fields';
 import { TextField } from '../../ui/form/text-field';
 import type { Form } from '../../ui/form/use-form';
+import { Column, Row } from '../../ui/layout';
+import { CARD_GAP } from '../../ui/theme';
 import { FACTORY_SETTINGS, RELAY_PRESETS } from './device-presets';
 import { canKeepPassword, type DoorFormValues } from './door-form-values';
 
@@ -106,13 +109,19 @@ export function ConnectionFields({ form, door }: DoorFieldsProps): ReactElement 
         options={DRIVERS.map((value) => ({ value, label: t(`doorSettings.drivers.${value}`) }))}
       />
       {driver === 'hikvision' && <HikvisionFields form={form} />}
-      <TextField
-        {...VERBATIM_INPUT}
-        field={fields.host}
-        label={t('doorSettings.host')}
-        keyboardType="numbers-and-punctuation"
-      />
-      <TextField field={fields.port} label={t('doorSettings.port')} inputMode="numeric" />
+      <Row wrap gap={CARD_GAP} align="flex-start">
+        <Column style={styles.host}>
+          <TextField
+            {...VERBATIM_INPUT}
+            field={fields.host}
+            label={t('doorSettings.host')}
+            keyboardType="numbers-and-punctuation"
+          />
+        </Column>
+        <Column style={styles.port}>
+          <TextField field={fields.port} label={t('doorSettings.port')} inputMode="numeric" />
+        </Column>
+      </Row>
       {driver === 'weigeng' && (
         <TextField
           field={fields.serialNumber}
@@ -134,3 +143,8 @@ export function ConnectionFields({ form, door }: DoorFieldsProps): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  host: { flexGrow: 3, flexBasis: 200 },
+  port: { flexGrow: 1, flexBasis: 110 },
+});

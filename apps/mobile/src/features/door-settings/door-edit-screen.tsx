@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/api-error';
 import { ConfirmedButton } from '../../ui/confirmation';
+import { FigureCard } from '../../ui/figure-card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
 import { QueryGate } from '../../ui/query-content';
 import { navigateBack } from '../../ui/screen-header';
 import { useToast } from '../../ui/toast';
+import { DoorBadges } from './door-badges';
 import { DoorFields } from './door-fields';
 import { createDoorFormSchema, toFormValues } from './door-form-values';
 import { useDoorSettings, useRemoveDoor, useUpdateDoor } from './queries';
@@ -59,6 +61,9 @@ function DoorEditForm({ door }: { door: DoorSettings }): ReactElement {
       submitTone={mayAbandonFaces ? 'solidError' : undefined}
       secondaryAction={<RemoveDoorButton door={door} />}
     >
+      <FigureCard label={t(`doorSettings.kinds.${door.kind}`)} figure={door.name}>
+        <DoorBadges door={door} />
+      </FigureCard>
       <DoorFields form={form} door={door} />
     </FormScreen>
   );

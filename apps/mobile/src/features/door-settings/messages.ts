@@ -12,9 +12,14 @@ export const doorSettingsMessages = {
       en: 'Have each controller’s IP address and password ready, and start with the main gate.',
     },
   },
-  unitCount: { zh: '{{unitCount}} 个单元', en: 'Units: {{unitCount}}' },
+
   noUnits: { zh: '未分配单元', en: 'No units' },
   wrongPassword: { zh: '密码错误', en: 'Wrong password' },
+  groups: {
+    basics: { zh: '基本信息', en: 'About the door' },
+    connection: { zh: '设备连接', en: 'Connection' },
+    access: { zh: '通行权限', en: 'Access' },
+  },
   name: { zh: '名称', en: 'Name' },
   namePlaceholder: { zh: '如：南门、6栋2单元门', en: 'For example, South gate' },
   kind: { zh: '类型', en: 'Type' },

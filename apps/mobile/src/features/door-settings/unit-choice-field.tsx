@@ -1,3 +1,4 @@
+import { formatUnitAddress } from '@homeward/contracts/compounds';
 import type { UnitDoors } from '@homeward/contracts/door-settings';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { useFormat } from '../../i18n/use-format';
 import { useUnitDoors } from './queries';
-import { formatUnitLabel, groupByBuilding } from './unit-groups';
+import { groupByBuilding } from './unit-groups';
 
 interface UnitChipProps {
   field: Field<string[]>;
@@ -46,7 +47,7 @@ function UnitChips({ field, units }: UnitChipProps): ReactElement {
     ),
   );
   const groups = showsUnits
-    ? units.map((unit) => ({ label: formatUnitLabel(unit, language), units: [unit] }))
+    ? units.map((unit) => ({ label: formatUnitAddress(unit, language), units: [unit] }))
     : buildings;
 
   return (

@@ -1,3 +1,4 @@
+import { formatBuildingName, formatUnitName } from '@homeward/contracts/compounds';
 import type { UnitDoors } from '@homeward/contracts/door-settings';
 import { type Door, doorIdsSchema } from '@homeward/contracts/doors';
 import { useLocalSearchParams } from 'expo-router';
@@ -5,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormat } from '../../i18n/use-format';
+import { FigureCard } from '../../ui/figure-card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
 import { QueryGate, RefusalScreen } from '../../ui/query-content';
@@ -13,7 +15,6 @@ import { useToast } from '../../ui/toast';
 import { useCompoundDoors } from '../doors/queries';
 import { CompoundDoorField } from './compound-door-field';
 import { useChangeDefaultDoors, useUnitDoors } from './queries';
-import { formatUnitLabel } from './unit-groups';
 
 function UnitDoorsForm({ unit, doors }: { unit: UnitDoors; doors: Door[] }): ReactElement {
   const { t } = useTranslation();
@@ -36,8 +37,13 @@ function UnitDoorsForm({ unit, doors }: { unit: UnitDoors; doors: Door[] }): Rea
   });
 
   return (
-    <FormScreen title={formatUnitLabel(unit, language)} form={form} submitLabel={t('common.save')}>
-      <CompoundDoorField field={form.fields.doorIds} doors={doors} hint={t('defaultDoors.hint')} />
+    <FormScreen title={t('defaultDoors.title')} form={form} submitLabel={t('common.save')}>
+      <FigureCard
+        label={formatBuildingName(unit.buildingName, language)}
+        figure={formatUnitName(unit.unitName, language)}
+        caption={t('defaultDoors.hint')}
+      />
+      <CompoundDoorField field={form.fields.doorIds} doors={doors} />
     </FormScreen>
   );
 }

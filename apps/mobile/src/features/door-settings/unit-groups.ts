@@ -1,5 +1,5 @@
 import type { Language } from '@homeward/contracts/common';
-import { formatBuildingName, formatUnitName } from '@homeward/contracts/compounds';
+import { formatBuildingName } from '@homeward/contracts/compounds';
 import type { UnitDoors } from '@homeward/contracts/door-settings';
 
 export function groupByBuilding(
@@ -11,8 +11,4 @@ export function groupByBuilding(
     label: formatBuildingName(buildingName, language),
     units: units.filter((unit) => unit.buildingName === buildingName),
   }));
-}
-
-export function formatUnitLabel({ buildingName, unitName }: UnitDoors, language: Language): string {
-  return `${formatBuildingName(buildingName, language)} ${formatUnitName(unitName, language)}`;
 }

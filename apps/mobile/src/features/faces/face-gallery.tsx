@@ -13,7 +13,7 @@ export interface GalleryPhoto {
   /** The photo's route, below /api/v1. */
   path: string;
   label: string;
-  /** A camera's whole view, which gets its own row. */
+  /** A camera's whole view, which is wider than a portrait. */
   isWide?: boolean;
 }
 
@@ -24,7 +24,7 @@ export function FaceGallery({ photos }: { photos: GalleryPhoto[] }): ReactElemen
 
   return (
     <Card>
-      <Row wrap gap={10} align="flex-start" justify="center">
+      <Row gap={10} align="flex-start" justify="center">
         {photos.map(({ path, label, isWide }, index) => (
           <Column key={path} gap={6} style={isWide ? styles.wideFigure : styles.figure}>
             <Touchable
@@ -58,7 +58,8 @@ export function FaceGallery({ photos }: { photos: GalleryPhoto[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: '45%', maxWidth: 170 },
-  wideFigure: { width: '100%' },
+  // Each width is proportional to its aspect ratio, so the photos have one height.
+  figure: { flex: 1, maxWidth: 170 },
+  wideFigure: { flex: 16 / 9, maxWidth: 302 },
   button: { borderRadius: RADII.field },
 });

@@ -2,6 +2,7 @@ import type { StaffBillDetail } from '@homeward/contracts/bills';
 import { reportAs } from '@homeward/contracts/common';
 import {
   counterMethodSchema,
+  MAX_REASON_LENGTH,
   type Receipt,
   receiptRefundSchema,
   voidRequestSchema,
@@ -112,6 +113,7 @@ function VoidForm({ bill }: { bill: StaffBillDetail }): ReactElement {
         field={form.fields.reason}
         label={t('finance.voiding.reason')}
         hint={t('finance.voiding.hint')}
+        maxCodePointCount={MAX_REASON_LENGTH}
       />
       {bill.voidableSiblingCount > 0 && (
         <RowGroup>

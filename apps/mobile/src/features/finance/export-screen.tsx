@@ -12,8 +12,16 @@ import { RowGroup } from '../../ui/card';
 import { DateField } from '../../ui/form/date-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useForm } from '../../ui/form/use-form';
+import type { IconName } from '../../ui/icon';
 import { RadioRow } from '../../ui/list-row';
 import { useShareExport } from './queries';
+
+const EXPORT_ICONS: Record<ExportSelection['kind'], IconName> = {
+  bills: 'receipt-text-outline',
+  arrears: 'clock-alert-outline',
+  receipts: 'receipt-text-check-outline',
+  credits: 'bank-outline',
+};
 
 function getInitialSelection(): ExportSelection {
   const now = Date.now();
@@ -44,6 +52,8 @@ export function ExportScreen(): ReactElement {
         {exportKindSchema.options.map((value) => (
           <RadioRow
             key={value}
+            icon={EXPORT_ICONS[value]}
+            tone="info"
             title={t(`finance.export.kinds.${value}`)}
             subtitle={t(`finance.export.descriptions.${value}`)}
             isSelected={value === kind.value}

@@ -2,6 +2,7 @@ import type { StaffBillDetail } from '@homeward/contracts/bills';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { CallButton } from '../../ui/call-button';
 import { RowGroup } from '../../ui/card';
@@ -40,6 +41,7 @@ function StaffBill({ bill }: { bill: StaffBillDetail }): ReactElement {
         {bill.owners.map(({ name, phoneNumber }, index) => (
           <ListRow
             key={index}
+            leading={<Avatar name={name} tone="neutral" />}
             title={name}
             subtitle={t('finance.owner')}
             trailing={phoneNumber !== null && <CallButton name={name} phoneNumber={phoneNumber} />}

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { FormScreen } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
-import { Intro } from '../../ui/intro';
+import { StateView } from '../../ui/state-view';
 import { useOwnPosition } from '../maps/own-position';
 import { OwnPositionButton } from './own-position-button';
 
@@ -40,7 +40,12 @@ export function StartPointScreen({
 
   return (
     <FormScreen title={t('mapEditor.title')} form={form} submitLabel={t('mapEditor.start.confirm')}>
-      <Intro title={t('mapEditor.start.title')} message={t('mapEditor.start.message')} />
+      <StateView
+        isCompact
+        icon="map-marker-radius-outline"
+        title={t('mapEditor.start.title')}
+        message={t('mapEditor.start.message')}
+      />
       <OwnPositionButton
         label={t('mapEditor.start.useOwnPosition')}
         ownPosition={ownPosition}

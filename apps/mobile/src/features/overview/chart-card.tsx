@@ -2,11 +2,15 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Bar, BarChart } from '../../ui/bar-chart';
 import { Card } from '../../ui/card';
+import { IconBox, type IconName } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
 import { useIsTablet } from '../../ui/use-is-tablet';
 
 interface ChartCardProps {
+  icon: IconName;
+  tone: Tone;
   title: string;
   figure: string;
   caption: string;
@@ -17,22 +21,25 @@ interface ChartCardProps {
 
 /** An item of a wrapping row: one per line on a phone, and two on a tablet. */
 export function ChartCard(props: PropsWithChildren<ChartCardProps>): ReactElement {
-  const { title, figure, caption, bars, isEmpty, emptyMessage, children } = props;
+  const { icon, tone, title, figure, caption, bars, isEmpty, emptyMessage, children } = props;
   return (
     <Card style={[styles.card, { flexBasis: useIsTablet() ? '45%' : '100%' }]}>
-      <Column gap={2}>
-        <Row wrap gap={4} justify="space-between">
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {!isEmpty && (
-            <Text variant="headline" color="primary" isTabular>
-              {figure}
+      <Row gap={12}>
+        <IconBox name={icon} tone={tone} />
+        <Column fill>
+          <Row wrap gap={4} justify="space-between">
+            <Text role="heading" variant="title">
+              {title}
             </Text>
-          )}
-        </Row>
-        <Text variant="caption">{isEmpty ? emptyMessage : caption}</Text>
-      </Column>
+            {!isEmpty && (
+              <Text variant="headline" color="primary" isTabular>
+                {figure}
+              </Text>
+            )}
+          </Row>
+          <Text variant="caption">{isEmpty ? emptyMessage : caption}</Text>
+        </Column>
+      </Row>
       {!isEmpty && <BarChart bars={bars} />}
       {children}
     </Card>

@@ -35,6 +35,8 @@ export function CollectionChart(): ReactElement {
   const { totals, paidByMonth } = reportQuery.data;
   return (
     <ChartCard
+      icon="currency-cny"
+      tone="info"
       title={t('overview.collections.title')}
       figure={formatCollectionRate(totals)}
       caption={t('overview.collections.caption', { amount: formatMoney(totals.overdueMinor) })}

@@ -25,6 +25,8 @@ export function EntryChart({ days }: Pick<Overview, 'days'>): ReactElement {
   const totalCount = days.reduce((sum, day) => sum + day.entryCount, 0);
   return (
     <ChartCard
+      icon="door-open"
+      tone="primary"
       title={t('overview.entries.title')}
       figure={abbreviateNumber(totalCount, language)}
       caption={t('overview.recentDays', { dayCount: days.length })}
@@ -49,6 +51,8 @@ export function AvailabilityChart({
   const meanFraction = fractions.reduce((sum, fraction) => sum + fraction, 0) / fractions.length;
   return (
     <ChartCard
+      icon="lan-connect"
+      tone="primary"
       title={t('overview.availability.title')}
       figure={`${formatPercentage(meanFraction)}%`}
       caption={t('overview.availability.caption', { dayCount: days.length })}

@@ -19,6 +19,8 @@ export function AlarmResponseChart({ alarms }: Pick<Overview, 'alarms'>): ReactE
   );
   return (
     <ChartCard
+      icon="alarm-light-outline"
+      tone="warning"
       title={t('overview.alarms.title')}
       figure={seconds === null ? '–' : t('overview.alarms.seconds', { seconds })}
       caption={t('overview.alarms.caption', { dayCount: ALARM_RESPONSE_DAY_COUNT })}
@@ -37,6 +39,8 @@ export function TicketAgeChart({ ticketCounts }: Pick<Overview, 'ticketCounts'>)
   const totalCount = bars.reduce((sum, bar) => sum + bar.value, 0);
   return (
     <ChartCard
+      icon="wrench-outline"
+      tone="info"
       title={t('overview.tickets.title')}
       figure={String(totalCount)}
       caption={t('overview.tickets.caption')}

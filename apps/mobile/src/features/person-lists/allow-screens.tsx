@@ -10,6 +10,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '../../i18n/use-format';
+import { Banner } from '../../ui/banner';
 import { DateField } from '../../ui/form/date-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { PhoneNumberField } from '../../ui/form/phone-number-box';
@@ -63,8 +64,17 @@ function AllowForm({ doors, entry }: { doors: Door[]; entry?: PersonEntryDetail 
 
   return (
     <FormScreen title={t('personLists.lists.allow')} form={form} submitLabel={t('common.save')}>
+      <Banner
+        tone="primary"
+        icon="account-check-outline"
+        message={t('personLists.purposes.allow')}
+      />
       <TextField field={fields.name} label={t('personLists.name')} />
-      <TextField field={fields.note} label={t('personLists.notes.allow')} />
+      <TextField
+        field={fields.note}
+        label={t('personLists.notes.allow')}
+        placeholder={t('personLists.purposePlaceholder')}
+      />
       <PhoneNumberField field={fields.phoneNumber} hint={t('personLists.optionalPhoneHint')} />
       <CardNumberField
         field={fields.cardNumber}

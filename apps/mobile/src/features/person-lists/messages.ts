@@ -13,7 +13,7 @@ export const personListMessages = {
   },
   purposes: {
     allow: {
-      zh: '给保洁、护工等常来的人开通指定的门和日期。',
+      zh: '为保洁、护工等常来的人开通门禁。',
       en: 'Give regular cleaners and carers certain doors for certain dates.',
     },
     block: {
@@ -23,6 +23,7 @@ export const personListMessages = {
   },
   notes: { allow: { zh: '来访事由', en: 'Purpose' }, block: { zh: '原因', en: 'Reason' } },
   name: { zh: '姓名', en: 'Name' },
+  purposePlaceholder: { zh: '如：保洁，每周二、周五', en: 'For example, cleaning on Tuesdays' },
   pickResident: { zh: '从住户中选择', en: 'Choose a resident' },
   notResident: { zh: '不是住户，手动填写', en: 'Not a resident? Enter their details' },
   identifierHint: {

@@ -34,6 +34,11 @@ function EntryDetails({ entry }: { entry: PersonEntryDetail }): ReactElement {
         description={t(`personLists.lists.${list}`)}
         action={entry.isExpired && <Badge tone="hero" label={t('personLists.expired')} />}
       />
+      <Section title={t(`personLists.notes.${list}`)}>
+        <Card>
+          <Text>{entry.note}</Text>
+        </Card>
+      </Section>
       {list === 'block' && phoneNumber === null && characters === null && <PhotoOnlyBanner />}
       {photos.length > 0 && <FaceGallery photos={photos} />}
       <RowGroup>
@@ -61,11 +66,6 @@ function EntryDetails({ entry }: { entry: PersonEntryDetail }): ReactElement {
           value={[entry.authorName, formatDay(entry.createdAt)].filter(Boolean).join(' · ')}
         />
       </RowGroup>
-      <Section title={t(`personLists.notes.${list}`)}>
-        <Card>
-          <Text>{entry.note}</Text>
-        </Card>
-      </Section>
     </>
   );
 }

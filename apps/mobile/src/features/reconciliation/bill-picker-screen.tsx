@@ -1,7 +1,9 @@
 import type { AddressedBill } from '@homeward/contracts/bills';
+import { formatMoney } from '@homeward/contracts/money';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/banner';
 import { QueryList } from '../../ui/query-list';
 import { FixedContent, Screen } from '../../ui/screen';
 import { SearchBar, useDebouncedSearch } from '../../ui/search-bar';
@@ -24,6 +26,16 @@ export function BillPickerScreen(): ReactElement {
       </FixedContent>
       <QueryList
         query={useCompoundBills({ filter: 'unpaid', search: useDebouncedSearch(searchText) })}
+        header={
+          credit && (
+            <Banner
+              tone="info"
+              icon="bank-transfer-in"
+              title={`${credit.payerName || t('reconciliation.unknownPayer')} · ${formatMoney(credit.unappliedMinor)}`}
+              message={credit.memo || t('reconciliation.noMemo')}
+            />
+          )
+        }
         renderItem={(bill) => (
           <AddressedBillRow bill={bill} onPress={() => setSelectedBill(bill)} />
         )}

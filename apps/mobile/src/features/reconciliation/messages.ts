@@ -34,6 +34,7 @@ export const reconciliationMessages = {
   unknownPayer: { zh: '未注明付款人', en: 'No payer given' },
   receivedOn: { zh: '{{date}}到账 {{amount}}', en: '{{amount}} received {{date}}' },
   memo: { zh: '附言', en: 'Memo' },
+  noMemo: { zh: '没有附言', en: 'No memo' },
   suggestions: { zh: '可能对应的账单', en: 'Likely bills' },
   matchKinds: {
     reference: { zh: '缴费编号相符', en: 'Same reference' },

@@ -3,8 +3,6 @@ import { newResidentSchema, type Residence } from '@homeward/contracts/roster';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
-import { Banner } from '../../ui/banner';
 import { SingleChoiceField } from '../../ui/form/chip-fields';
 import { FormScreen } from '../../ui/form/form-screen';
 import { allowEmpty } from '../../ui/form/optional-field';
@@ -14,6 +12,7 @@ import { useForm } from '../../ui/form/use-form';
 import { QueryGate } from '../../ui/query-content';
 import { useToast } from '../../ui/toast';
 import { EndDateField } from '../bindings/terms-fields';
+import { ResidenceHero } from './residence-hero';
 import { useAddResident, useRouteResidence } from './residence-queries';
 
 const residentFormSchema = newResidentSchema
@@ -25,7 +24,6 @@ const residentFormSchema = newResidentSchema
 
 function ResidentForm({ residence }: { residence: Residence }): ReactElement {
   const { t } = useTranslation();
-  const { formatAddress } = useFormat();
   const showToast = useToast();
   const addResident = useAddResident(residence.id);
   const form = useForm({
@@ -49,12 +47,7 @@ function ResidentForm({ residence }: { residence: Residence }): ReactElement {
       form={form}
       submitLabel={t('roster.addResident.submit')}
     >
-      <Banner
-        tone="info"
-        icon="home-outline"
-        title={formatAddress(residence.address)}
-        message={t('roster.addResident.intro')}
-      />
+      <ResidenceHero address={residence.address} caption={t('roster.addResident.intro')} />
       <TextField field={form.fields.displayName} label={t('roster.owners.name')} />
       <PhoneNumberField field={form.fields.phoneNumber} hint={t('roster.addResident.phoneHint')} />
       <SingleChoiceField

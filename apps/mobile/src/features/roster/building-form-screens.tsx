@@ -14,8 +14,10 @@ import { StepperRow } from '../../ui/form/stepper-row';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { navigateBack } from '../../ui/screen-header';
+import { StateView } from '../../ui/state-view';
 import { useToast } from '../../ui/toast';
 import { BuildingGate } from './building-gate';
+import { BuildingHero } from './building-hero';
 import { useAddBuilding, useDeleteBuilding, useRenameBuilding } from './building-queries';
 import { DeleteButton } from './delete-button';
 import { NameForm } from './name-form';
@@ -37,6 +39,12 @@ export function NewBuildingScreen(): ReactElement {
 
   return (
     <FormScreen title={t('roster.buildings.add')} form={form} submitLabel={t('common.save')}>
+      <StateView
+        isCompact
+        icon="office-building-plus-outline"
+        title={t('roster.buildings.introTitle')}
+        message={t('roster.buildings.introMessage')}
+      />
       <TextField
         field={form.fields.name}
         label={t('roster.buildings.name')}
@@ -68,15 +76,17 @@ function BuildingEditor({ building }: { building: RosterBuilding }): ReactElemen
       schema={buildingUpdateSchema}
       initialName={building.name}
       mutation={useRenameBuilding(building.id)}
-    >
-      <DeleteButton
-        label={t('roster.buildings.delete')}
-        name={formatBuildingName(building.name, language)}
-        message={t('roster.buildings.deleteMessage', { homes })}
-        deletion={useDeleteBuilding(building.id)}
-        returnPath="/buildings"
-      />
-    </NameForm>
+      hero={<BuildingHero building={building} />}
+      deleteButton={
+        <DeleteButton
+          label={t('roster.buildings.delete')}
+          name={formatBuildingName(building.name, language)}
+          message={t('roster.buildings.deleteMessage', { homes })}
+          deletion={useDeleteBuilding(building.id)}
+          returnPath="/buildings"
+        />
+      }
+    />
   );
 }
 

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
-import { FigureCard } from '../../ui/figure-card';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
 import { useVisibleData } from '../../ui/query-states';
@@ -14,6 +13,7 @@ import { ButtonRow, Screen, ScrollContent } from '../../ui/screen';
 import { SkeletonRows } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
 import { BuildingGate } from './building-gate';
+import { BuildingHero } from './building-hero';
 import { useBuildings } from './building-queries';
 import { countResidences } from './residence-counts';
 
@@ -87,11 +87,7 @@ function BuildingDetails({ building }: { building: RosterBuilding }): ReactEleme
   return (
     <Screen title={t('roster.buildings.title')} footer={footer}>
       <ScrollContent>
-        <FigureCard
-          label={t('roster.units.count', { count: building.units.length })}
-          figure={formatBuildingName(building.name, language)}
-          caption={t('roster.homeCount', { count: countResidences([building]) })}
-        />
+        <BuildingHero building={building} />
         <RowGroup>
           {building.units.map(({ id, name, residenceCount }) => (
             <ListRow

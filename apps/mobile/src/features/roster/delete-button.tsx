@@ -5,6 +5,7 @@ import type { Mutation } from '../../api/query-types';
 import { ConfirmedButton } from '../../ui/confirmation';
 
 interface DeleteButtonProps {
+  /** Names the kind of record for screen readers. */
   label: string;
   /** The name of the building, unit or residence. */
   name: string;
@@ -29,7 +30,8 @@ export function DeleteButton({
 
   return (
     <ConfirmedButton
-      label={label}
+      label={t('common.delete')}
+      accessibilityLabel={label}
       confirmation={{
         title: t('roster.deleteTitle', { name }),
         message,

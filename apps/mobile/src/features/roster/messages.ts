@@ -114,6 +114,11 @@ export const rosterMessages = {
   buildings: {
     title: { zh: '楼栋与单元', en: 'Buildings and units' },
     filter: { zh: '楼栋', en: 'Building' },
+    introTitle: { zh: '新的楼栋', en: 'A new building' },
+    introMessage: {
+      zh: '先建楼栋和单元，再添加房屋。',
+      en: 'Create it with its units, then add homes.',
+    },
     count_one: { zh: '{{count}} 栋', en: '{{count}} building' },
     count_other: { zh: '{{count}} 栋', en: '{{count}} buildings' },
     emptyTitle: { zh: '还没有楼栋', en: 'No buildings yet' },

@@ -1,15 +1,45 @@
 import { moveOutSchema, type ResidenceDetail } from '@homeward/contracts/roster';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
-import { MultipleChoiceField } from '../../ui/form/chip-fields';
+import { RowGroup } from '../../ui/card';
+import { FieldFrame } from '../../ui/form/field-frame';
 import { FormScreen } from '../../ui/form/form-screen';
-import { useForm } from '../../ui/form/use-form';
+import { SwitchRow } from '../../ui/form/toggle-fields';
+import { type Field, useForm } from '../../ui/form/use-form';
 import { QueryGate } from '../../ui/query-content';
 import { navigateBack } from '../../ui/screen-header';
 import { useToast } from '../../ui/toast';
+import { ROLE_TONES } from '../bindings/binding-labels';
+import { createMembershipField } from '../staff/membership-field';
+import { ResidenceHero } from './residence-hero';
 import { useRecordMoveOut, useRouteResidence } from './residence-queries';
+
+interface LeavingMembersFieldProps {
+  field: Field<string[]>;
+  members: ResidenceDetail['members'];
+}
+
+function LeavingMembersField({ field, members }: LeavingMembersFieldProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <FieldFrame label={t('roster.moveOut.members')} error={field.error}>
+      <RowGroup>
+        {members.map(({ id, role, displayName }) => (
+          <SwitchRow
+            key={id}
+            icon="account-outline"
+            tone={ROLE_TONES[role]}
+            title={displayName ?? t('accounts.unnamed')}
+            subtitle={t(`bindings.roles.${role}`)}
+            field={createMembershipField(field, id)}
+          />
+        ))}
+      </RowGroup>
+    </FieldFrame>
+  );
+}
 
 function MoveOutForm({
   residence: { id, address, members },
@@ -17,7 +47,6 @@ function MoveOutForm({
   residence: ResidenceDetail;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatAddress } = useFormat();
   const showToast = useToast();
   const recordMoveOut = useRecordMoveOut(id);
   const form = useForm({
@@ -44,20 +73,8 @@ function MoveOutForm({
       submitLabel={t('roster.moveOut.submit')}
       submitTone="solidError"
     >
-      <Banner
-        tone="info"
-        icon="home-outline"
-        title={formatAddress(address)}
-        message={t('roster.moveOut.intro')}
-      />
-      <MultipleChoiceField
-        field={form.fields.bindingIds}
-        label={t('roster.moveOut.members')}
-        options={members.map((member) => ({
-          value: member.id,
-          label: `${member.displayName ?? t('accounts.unnamed')} · ${t(`bindings.roles.${member.role}`)}`,
-        }))}
-      />
+      <ResidenceHero address={address} caption={t('roster.moveOut.intro')} />
+      <LeavingMembersField field={form.fields.bindingIds} members={members} />
       {isOwnerLeaving && isMemberStaying && (
         <Banner
           isAlert

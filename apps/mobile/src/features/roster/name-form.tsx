@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import type { Mutation } from '../../api/query-types';
@@ -14,11 +14,14 @@ interface NameFormProps {
   schema: z.ZodType<{ name: string }, { name: string }>;
   initialName: string;
   mutation: Mutation<{ name: string }>;
+  /** Shows which building or unit the form changes. */
+  hero: ReactNode;
+  deleteButton?: ReactNode;
 }
 
 /** Edits the name of a building or a unit. */
-export function NameForm(props: PropsWithChildren<NameFormProps>): ReactElement {
-  const { title, label, schema, initialName, mutation, children } = props;
+export function NameForm(props: NameFormProps): ReactElement {
+  const { title, label, schema, initialName, mutation, hero, deleteButton } = props;
   const { t } = useTranslation();
   const showToast = useToast();
   const form = useForm({
@@ -32,7 +35,13 @@ export function NameForm(props: PropsWithChildren<NameFormProps>): ReactElement 
   });
 
   return (
-    <FormScreen title={title} form={form} submitLabel={t('common.save')}>
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={t('common.save')}
+      secondaryAction={deleteButton}
+    >
+      {hero}
       <TextField
         field={form.fields.name}
         label={label}
@@ -40,7 +49,6 @@ export function NameForm(props: PropsWithChildren<NameFormProps>): ReactElement 
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-      {children}
     </FormScreen>
   );
 }

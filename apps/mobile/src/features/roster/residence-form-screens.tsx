@@ -9,7 +9,7 @@ import {
   residenceContentSchema,
 } from '@homeward/contracts/roster';
 import { router } from 'expo-router';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormat } from '../../i18n/use-format';
@@ -49,21 +49,27 @@ interface ResidenceFormProps {
   title: string;
   initialValues: z.input<typeof residenceFormSchema>;
   onSubmit: (content: ResidenceContent) => Promise<void>;
+  deleteButton?: ReactNode;
 }
 
 function ResidenceForm({
   title,
   initialValues,
   onSubmit,
-  children,
-}: PropsWithChildren<ResidenceFormProps>): ReactElement {
+  deleteButton,
+}: ResidenceFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ schema: residenceFormSchema, initialValues, onSubmit });
 
   return (
     <QueryGate title={title} query={useBuildings()}>
       {(buildings) => (
-        <FormScreen title={title} form={form} submitLabel={t('common.save')}>
+        <FormScreen
+          title={title}
+          form={form}
+          submitLabel={t('common.save')}
+          secondaryAction={deleteButton}
+        >
           <AddressFields form={form} buildings={buildings} />
           <TextField
             field={form.fields.floorArea}
@@ -72,7 +78,6 @@ function ResidenceForm({
             inputMode="decimal"
           />
           <OwnersField field={form.fields.owners} />
-          {children}
         </FormScreen>
       )}
     </QueryGate>
@@ -126,15 +131,16 @@ function ResidenceEditor({ residence }: { residence: Residence }): ReactElement 
         })),
       }}
       onSubmit={saveResidence}
-    >
-      <DeleteButton
-        label={t('roster.residence.delete')}
-        name={formatAddress(address)}
-        message={t('roster.residence.deleteMessage')}
-        deletion={useDeleteResidence(id)}
-        returnPath="/roster"
-      />
-    </ResidenceForm>
+      deleteButton={
+        <DeleteButton
+          label={t('roster.residence.delete')}
+          name={formatAddress(address)}
+          message={t('roster.residence.deleteMessage')}
+          deletion={useDeleteResidence(id)}
+          returnPath="/roster"
+        />
+      }
+    />
   );
 }
 

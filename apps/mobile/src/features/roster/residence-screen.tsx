@@ -1,5 +1,4 @@
 import { formatPhoneNumber } from '@homeward/contracts/accounts';
-import { formatUnitAddress } from '@homeward/contracts/compounds';
 import type { Resident } from '@homeward/contracts/residents';
 import {
   formatFloorArea,
@@ -9,17 +8,16 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { CallButton } from '../../ui/call-button';
 import { RowGroup, Section } from '../../ui/card';
-import { FigureCard } from '../../ui/figure-card';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
 import { useVisibleData } from '../../ui/query-states';
 import { Screen } from '../../ui/screen';
 import { BindingStatusBadge, ROLE_TONES } from '../bindings/binding-labels';
+import { ResidenceHero } from './residence-hero';
 import { useRouteResidence } from './residence-queries';
 
 function OwnerRow({ owner: { name, phoneNumber } }: { owner: RosterOwner }): ReactElement {
@@ -94,14 +92,12 @@ function ResidenceActions({
 
 function ResidenceDetails({ residence }: { residence: ResidenceDetail }): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormat();
   const { address, floorAreaHundredths, owners, members } = residence;
 
   return (
     <>
-      <FigureCard
-        label={formatUnitAddress(address, language)}
-        figure={address.roomNumber}
+      <ResidenceHero
+        address={address}
         caption={
           floorAreaHundredths
             ? t('roster.squareMeters', { area: formatFloorArea(floorAreaHundredths) })

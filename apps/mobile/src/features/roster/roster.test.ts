@@ -1,7 +1,7 @@
 import { ADDRESS, buildStaffBinding, generateId, TIMESTAMP } from '@homeward/test/app/builders';
 import { createPhone, fillField, tapControl } from '@homeward/test/app/phone';
 import { buildErrorResponse, buildPage } from '@homeward/test/app/stub-api';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const UNIT = { id: generateId(), name: '2', residenceCount: 1 };
 const BUILDING = { id: generateId(), name: '6', units: [UNIT] };
@@ -74,7 +74,7 @@ it('continues to fob enrollment after adding a resident', async () => {
 it('moves out only the selected members', async () => {
   const phone = await openResidence();
   await tapControl(/Move-out/);
-  await tapControl(/Zhou Hang/, 'checkbox');
+  await fireEvent(await screen.findByRole('switch', { name: /Zhou Hang/ }), 'valueChange', true);
 
   await tapControl('End their access');
   await screen.findByText('Move-out recorded');

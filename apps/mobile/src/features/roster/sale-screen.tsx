@@ -2,7 +2,6 @@ import type { ResidenceDetail } from '@homeward/contracts/roster';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { SectionTitle } from '../../ui/card';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -11,6 +10,7 @@ import { QueryGate } from '../../ui/query-content';
 import { navigateBack } from '../../ui/screen-header';
 import { useToast } from '../../ui/toast';
 import { EMPTY_OWNER, ownerFormSchema, OwnersField } from './owners-field';
+import { ResidenceHero } from './residence-hero';
 import { useRecordSale, useRouteResidence } from './residence-queries';
 
 const saleFormSchema = z.object({ newOwners: z.array(ownerFormSchema) });
@@ -21,7 +21,6 @@ function SaleForm({
   residence: ResidenceDetail;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatAddress } = useFormat();
   const showToast = useToast();
   const recordSale = useRecordSale(id);
   const form = useForm({
@@ -41,12 +40,7 @@ function SaleForm({
       submitLabel={t('roster.sale.submit')}
       submitTone="solidError"
     >
-      <Banner
-        tone="info"
-        icon="home-outline"
-        title={formatAddress(address)}
-        message={t('roster.sale.bills')}
-      />
+      <ResidenceHero address={address} caption={t('roster.sale.bills')} />
       {members.length > 0 && (
         <Banner
           tone="warning"

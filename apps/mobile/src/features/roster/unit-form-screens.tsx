@@ -1,27 +1,38 @@
-import { formatUnitAddress } from '@homeward/contracts/compounds';
+import {
+  formatBuildingName,
+  formatUnitAddress,
+  formatUnitName,
+} from '@homeward/contracts/compounds';
 import { type RosterBuilding, unitUpdateSchema } from '@homeward/contracts/roster';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
+import { FigureCard } from '../../ui/figure-card';
 import { RefusalScreen } from '../../ui/query-content';
 import { BuildingGate } from './building-gate';
+import { BuildingHero } from './building-hero';
 import { useAddUnit, useDeleteUnit, useRenameUnit } from './building-queries';
 import { DeleteButton } from './delete-button';
 import { NameForm } from './name-form';
 
-export function NewUnitScreen(): ReactElement {
+function NewUnitForm({ building }: { building: RosterBuilding }): ReactElement {
   const { t } = useTranslation();
-  const { buildingId } = useLocalSearchParams<{ buildingId: string }>();
+
   return (
     <NameForm
       title={t('roster.units.add')}
       label={t('roster.units.name')}
       schema={unitUpdateSchema}
       initialName=""
-      mutation={useAddUnit(buildingId)}
+      mutation={useAddUnit(building.id)}
+      hero={<BuildingHero building={building} />}
     />
   );
+}
+
+export function NewUnitScreen(): ReactElement {
+  return <BuildingGate>{(building) => <NewUnitForm building={building} />}</BuildingGate>;
 }
 
 function UnitEditor({ building }: { building: RosterBuilding }): ReactElement {
@@ -41,15 +52,23 @@ function UnitEditor({ building }: { building: RosterBuilding }): ReactElement {
       schema={unitUpdateSchema}
       initialName={unit.name}
       mutation={renameUnit}
-    >
-      <DeleteButton
-        label={t('roster.units.delete')}
-        name={formatUnitAddress({ buildingName: building.name, unitName: unit.name }, language)}
-        message={t('roster.units.deleteMessage', { homes })}
-        deletion={deleteUnit}
-        returnPath={`/buildings/${building.id}`}
-      />
-    </NameForm>
+      hero={
+        <FigureCard
+          label={formatBuildingName(building.name, language)}
+          figure={formatUnitName(unit.name, language)}
+          caption={homes}
+        />
+      }
+      deleteButton={
+        <DeleteButton
+          label={t('roster.units.delete')}
+          name={formatUnitAddress({ buildingName: building.name, unitName: unit.name }, language)}
+          message={t('roster.units.deleteMessage', { homes })}
+          deletion={deleteUnit}
+          returnPath={`/buildings/${building.id}`}
+        />
+      }
+    />
   );
 }
 

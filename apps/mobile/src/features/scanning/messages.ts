@@ -17,6 +17,7 @@ export const scanningMessages = {
     en: 'The camera isn’t working. Enter a password instead.',
   },
   usePassword: { zh: '输入密码', en: 'Enter a password' },
+  passwordHint: { zh: '请询问要去的房号和密码', en: 'Ask for the home and the password' },
   password: { zh: '6 位密码', en: '6-digit password' },
   submitPassword: { zh: '验证并打开{{doorName}}', en: 'Check and open {{doorName}}' },
   next: { zh: '下一位', en: 'Next person' },

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../ui/button';
+import { FigureCard } from '../../ui/figure-card';
 import { FormScreen } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
@@ -59,6 +60,11 @@ function PasswordCheck({ buildings, door }: { buildings: Building[]; door: Door 
       form={form}
       submitLabel={t('scanning.submitPassword', { doorName: door.name })}
     >
+      <FigureCard
+        label={t('scanning.door')}
+        figure={door.name}
+        caption={t('scanning.passwordHint')}
+      />
       <AddressFields form={form} buildings={buildings} />
       <TextField
         field={form.fields.password}

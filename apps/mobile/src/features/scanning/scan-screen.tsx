@@ -15,7 +15,6 @@ import { QueryContent } from '../../ui/query-content';
 import { RefusalState } from '../../ui/query-states';
 import { Screen } from '../../ui/screen';
 import { LargeHeader } from '../../ui/screen-header';
-import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { createStyles, RADII } from '../../ui/theme';
 import { useHasStaffRole } from '../bindings/binding-selection';
@@ -23,6 +22,7 @@ import { toDoorOptions } from '../doors/door-labels';
 import { NoDoorsState } from '../doors/no-doors-state';
 import { useCompoundDoors } from '../doors/queries';
 import { useScanDoor, useSubmitScan } from './queries';
+import { ScanTarget } from './scan-target';
 import { Verdict } from './verdict';
 
 /** A verdict that stayed could be mistaken for the next person's. */
@@ -62,7 +62,7 @@ function Scanner({ doorId }: { doorId: string }): ReactElement {
           onDecode={handleDecode}
           onError={() => setHasCameraFailed(true)}
         />
-        <View style={styles.target}>{isPending && <Spinner size="large" color="accent" />}</View>
+        <ScanTarget isBusy={isPending} />
       </View>
       <Text variant="caption" align="center">
         {isPending ? t('scanning.checking') : t('scanning.guidance')}
@@ -125,14 +125,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.onAccent,
     overflow: 'hidden',
     alignItems: 'center',
-    justifyContent: 'center',
-  },
-  target: {
-    height: '66%',
-    aspectRatio: 1,
-    borderWidth: 3,
-    borderColor: colors.accent,
-    borderRadius: RADII.card,
     justifyContent: 'center',
   },
 }));

@@ -6,18 +6,20 @@ import { RowGroup } from '../../ui/card';
 import { FieldFrame } from '../../ui/form/field-frame';
 import { SwitchRow } from '../../ui/form/toggle-fields';
 import type { Field } from '../../ui/form/use-form';
+import type { IconName } from '../../ui/icon';
+import type { Tone } from '../../ui/theme';
 import { DoorChoiceField } from '../doors/door-choice-field';
+import { createMembershipField } from './membership-field';
+
+const ROLE_APPEARANCES: Record<StaffRole, { icon: IconName; tone: Tone }> = {
+  guard: { icon: 'shield-account-outline', tone: 'info' },
+  customerService: { icon: 'face-agent', tone: 'primary' },
+  finance: { icon: 'currency-cny', tone: 'warning' },
+  admin: { icon: 'cog-outline', tone: 'neutral' },
+};
 
 export function RoleField({ field }: { field: Field<StaffRole[]> }): ReactElement {
   const { t } = useTranslation();
-
-  function createSwitchField(role: StaffRole): Field<boolean> {
-    const otherRoles = field.value.filter((selectedRole) => selectedRole !== role);
-    return {
-      value: field.value.includes(role),
-      onChange: (isSelected) => field.onChange(isSelected ? [...otherRoles, role] : otherRoles),
-    };
-  }
 
   return (
     <FieldFrame label={t('staff.roles')} error={field.error}>
@@ -25,7 +27,8 @@ export function RoleField({ field }: { field: Field<StaffRole[]> }): ReactElemen
         {staffRoleSchema.options.map((role) => (
           <SwitchRow
             key={role}
-            field={createSwitchField(role)}
+            {...ROLE_APPEARANCES[role]}
+            field={createMembershipField(field, role)}
             title={t(`bindings.staffRoles.${role}`)}
             subtitle={t(`staff.roleDescriptions.${role}`)}
           />
@@ -50,6 +53,7 @@ export function StaffDoorField({
     <>
       <RowGroup>
         <SwitchRow
+          icon="key-outline"
           title={t('staff.allDoors')}
           field={{
             value: hasAllDoors,

@@ -4,13 +4,12 @@ import { newStaffMemberSchema, type StaffMember } from '@homeward/contracts/staf
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../ui/card';
 import { ConfirmedButton } from '../../ui/confirmation';
 import { FormScreen } from '../../ui/form/form-screen';
 import { PhoneNumberField } from '../../ui/form/phone-number-box';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
-import { ListRow } from '../../ui/list-row';
+import { PersonCard } from '../../ui/person-card';
 import { QueryGate } from '../../ui/query-content';
 import { navigateBack } from '../../ui/screen-header';
 import { useToast } from '../../ui/toast';
@@ -63,9 +62,11 @@ function StaffForm({ member, doors }: { member?: StaffMember; doors: Door[] }): 
       secondaryAction={member && <RemoveStaffButton bindingId={member.id} />}
     >
       {member ? (
-        <RowGroup>
-          <ListRow title={t('common.phoneNumber')} value={formatPhoneNumber(member.phoneNumber)} />
-        </RowGroup>
+        <PersonCard
+          name={member.name ?? t('accounts.unnamed')}
+          description={formatPhoneNumber(member.phoneNumber)}
+          action={null}
+        />
       ) : (
         <PhoneNumberField field={form.fields.phoneNumber} hint={t('staff.phoneHint')} />
       )}

@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import { layOutCaptions } from './captions';
 import './styles.css';
 import { control, DomUtil, latLngBounds, type Layer, layerGroup, map as createMap } from 'leaflet';
 import type { MapScene, MapView } from '../src/features/maps/map-protocol';
@@ -75,6 +76,8 @@ function applyView(): void {
     maxZoom: view.center ? CENTERED_ZOOM : MAX_FITTED_ZOOM,
     animate: false,
   });
+  // The first view adds the markers after its `moveend` event.
+  layOutCaptions(map.getContainer());
 }
 
 function drawScene(newScene: MapScene): void {
@@ -89,6 +92,7 @@ function drawScene(newScene: MapScene): void {
   renderVertices(scene, [tiles, fence, fenceStyle]);
   renderMarkers(scene, [tiles, markers, buildings]);
   renderOwnPosition(scene, [tiles, ownPosition]);
+  layOutCaptions(map.getContainer());
 }
 
 map.on('zoom viewreset', () => {
@@ -98,6 +102,7 @@ map.on('zoom viewreset', () => {
   );
   setStyleVariable('meter', `${SCALE_SAMPLE_PIXELS / sampleMeters}px`);
 });
+map.on('moveend', () => layOutCaptions(map.getContainer()));
 map.on('click dragstart', () => {
   hasUserInteracted = true;
 });

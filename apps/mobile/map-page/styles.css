@@ -6,7 +6,7 @@ body,
 }
 
 #map {
-  background: var(--ground, transparent);
+  background: radial-gradient(var(--grid) 1px, transparent 1.5px) 0 0 / 18px 18px var(--ground);
   font:
     600 var(--fontSize) / 1.2 Inter,
     'Noto Sans CJK SC',
@@ -106,11 +106,31 @@ body,
 
 .pin span {
   position: absolute;
-  top: calc(100% + 4px);
   padding: 0 4px;
   border-radius: 5px;
   background: var(--ground);
   color: var(--text);
+}
+
+.pin .below {
+  top: calc(100% + 4px);
+}
+
+.pin .above {
+  bottom: calc(100% + 4px);
+}
+
+.pin .right {
+  left: calc(100% + 4px);
+}
+
+.pin .left {
+  right: calc(100% + 4px);
+}
+
+/* Screen readers still reach it. */
+.pin .hidden {
+  opacity: 0;
 }
 
 .own-position {

@@ -28,6 +28,7 @@ export function useMapScene(
     styleVariables: {
       fontSize: isLargeText ? '18px' : '12px',
       ground: colors.surfaceVariant,
+      grid: colors.outlineVariant,
       compound: colors.mapCompound,
       surface: colors.mapBuilding,
       text: colors.onSurface,

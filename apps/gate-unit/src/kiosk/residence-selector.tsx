@@ -3,6 +3,7 @@ import {
   type Building,
   formatAddress,
   formatBuildingName,
+  formatUnitAddress,
   formatUnitName,
 } from '@homeward/contracts/compounds';
 import type { GateSite } from '@homeward/contracts/gate-units';
@@ -86,8 +87,8 @@ export function ResidenceSelector({
     );
   }
 
-  const buildingLabel = localizeText((language) => formatBuildingName(building.name, language));
   if (!unit) {
+    const buildingLabel = localizeText((language) => formatBuildingName(building.name, language));
     return (
       <Step title={MESSAGES.chooseUnit} selection={buildingLabel} onBack={undoChoice}>
         <ChoiceGrid items={building.units} formatName={formatUnitName} onSelect={setChosenUnit} />
@@ -96,9 +97,7 @@ export function ResidenceSelector({
   }
 
   const names = { buildingName: building.name, unitName: unit.name };
-  const unitLabel = localizeText(
-    (language) => `${buildingLabel[language]} ${formatUnitName(unit.name, language)}`,
-  );
+  const unitLabel = localizeText((language) => formatUnitAddress(names, language));
   return (
     <Step title={MESSAGES.enterRoom} selection={unitLabel} onBack={undoChoice}>
       <Keypad

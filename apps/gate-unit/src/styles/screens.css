@@ -123,6 +123,9 @@
 
 .viewfinder h2 {
   position: relative;
+  padding: 0.5rem 1.4rem;
+  border-radius: 1.2rem;
+  background: rgb(6 20 16 / 62%);
   font-size: 1.5rem;
   text-align: center;
 }
@@ -268,5 +271,11 @@
   }
   to {
     box-shadow: 0 0 0 1.6rem transparent;
+  }
+}
+
+@media (prefers-reduced-motion: reduce) {
+  .call .ringing {
+    animation: none;
   }
 }

@@ -1,11 +1,9 @@
 import { mock } from 'jest-mock-extended';
 import { Fragment, useImperativeHandle } from 'react';
-import {
-  createFakeLocationProvider,
-  createFakeSoundPlayer,
-  FakeWebView,
-} from './fake-alarm-devices';
 import { createFakeCallMedia } from './fake-call-media';
+import { createFakeLocationProvider } from './fake-location-provider';
+import { createFakeSoundPlayer } from './fake-sound-player';
+import { FakeWebView } from './fake-web-view';
 
 function createMemoryStorage() {
   const values = new Map<string, string>();

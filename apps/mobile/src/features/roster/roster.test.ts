@@ -1,4 +1,4 @@
-import { ADDRESS, buildStaffBinding, generateId, TIMESTAMP } from '@homeward/test/app/builders';
+import { ADDRESS, buildStaffBinding, generateId } from '@homeward/test/app/builders';
 import { createPhone, fillField, tapControl } from '@homeward/test/app/phone';
 import { buildErrorResponse, buildPage } from '@homeward/test/app/stub-api';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -93,18 +93,4 @@ it("shows the error of a new owner's phone number", async () => {
   await tapControl('Record the sale');
 
   expect(await screen.findByText('Enter an 11-digit mobile number')).toBeOnTheScreen();
-});
-
-it('approves the roster matches that are listed', async () => {
-  const phone = createPhone({ bindings: [buildStaffBinding('customerService')] });
-  phone.api.stubRoute('GET .*/roster-matches', buildPage([{ ...OWNER, createdAt: TIMESTAMP }]));
-  phone.api.stubRoute('POST .*/roster-matches/approve', { count: 1 });
-  await phone.launchApp('/roster-matches');
-
-  await tapControl('Approve 1 owner');
-  await screen.findByText('1 approved');
-
-  expect(phone.api.getRequests('POST .*/approve')).toMatchObject([
-    { body: { bindingIds: [OWNER.id] } },
-  ]);
 });

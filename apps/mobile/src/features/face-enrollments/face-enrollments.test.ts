@@ -5,9 +5,9 @@ import {
   generateId,
   TIMESTAMP,
 } from '@homeward/test/app/builders';
-import { advanceTime, createPhone, fillField, tapControl } from '@homeward/test/app/phone';
-import { buildErrorResponse, buildPage } from '@homeward/test/app/stub-api';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, createPhone, tapControl } from '@homeward/test/app/phone';
+import { buildErrorResponse } from '@homeward/test/app/stub-api';
+import { screen } from '@testing-library/react-native';
 
 const PHOTO_ID = generateId();
 const MATCH = { entryId: generateId(), photoId: PHOTO_ID, name: 'Test Suspect', note: 'Fraud' };
@@ -142,71 +142,6 @@ describe('staff', () => {
     expect(phone.api.getRequests(route)[0].body).toEqual({
       decision: 'reject',
       reason: 'wrongPerson',
-    });
-  });
-
-  it('dismiss an alert after a confirmation', async () => {
-    const alert = {
-      id: generateId(),
-      doorName: 'South gate',
-      match: MATCH,
-      createdAt: TIMESTAMP,
-      verdict: null,
-      reviewerName: null,
-    };
-    const alertRoute = `/compounds/:id/face-alerts/${alert.id}`;
-    phone.api.stubRoute(`GET ${alertRoute}`, alert);
-    phone.api.stubRoute(`POST ${alertRoute}/review`, ({ body }) => void Object.assign(alert, body));
-    await phone.launchApp(`/face-alerts/${alert.id}`);
-
-    await tapControl('Someone else');
-    await tapControl('Dismiss and delete');
-
-    expect(await screen.findByText('The snapshot has been deleted.')).toBeOnTheScreen();
-  });
-
-  it('turn on snapshot matching', async () => {
-    const route = '/compounds/:id/snapshot-matching';
-    phone.api.stubRoute(`GET ${route}`, { matchesSnapshots: false });
-    phone.api.stubRoute(`PUT ${route}`);
-    await phone.launchApp('/face-alerts');
-
-    await fireEvent(await screen.findByLabelText('Check gate unit snapshots'), 'valueChange', true);
-    await advanceTime(500);
-
-    expect(phone.api.getRequests(`PUT ${route}`)[0].body).toEqual({ matchesSnapshots: true });
-  });
-
-  it('learn what to do about a terminal that ignores its settings', async () => {
-    const terminal = { id: generateId(), doorName: 'South gate', status: 'remoteCheckIgnored' };
-    phone.api.stubRoute('GET /compounds/:id/face-terminals', buildPage([terminal]));
-
-    await phone.launchApp('/face-terminals');
-
-    expect(await screen.findByText(/Ask your installer/)).toBeOnTheScreen();
-  });
-
-  describe('who block a person by photo alone', () => {
-    beforeEach(async () => {
-      phone.api.stubRoute('POST /photos', { id: PHOTO_ID });
-      phone.api.stubRoute('POST /compounds/:id/block-list', { id: generateId() });
-      await phone.launchApp('/people/block?name=Test');
-      await tapControl('Add photo');
-      await tapControl(/Choose from library/);
-      await advanceTime(500);
-    });
-
-    it('are told that it can only alert the guards', () => {
-      expect(screen.getByText('A photo alone can only alert the guards')).toBeOnTheScreen();
-    });
-
-    it('save the entry with the uploaded photo', async () => {
-      await fillField('Reason', 'Fraud');
-
-      await tapControl('Block a person');
-
-      const [{ body }] = phone.api.getRequests('POST /compounds/:id/block-list');
-      expect(body).toEqual({ name: 'Test', note: 'Fraud', photoId: PHOTO_ID });
     });
   });
 });

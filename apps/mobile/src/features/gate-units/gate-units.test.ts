@@ -21,7 +21,7 @@ async function openPairingForm(doors = [buildDoor()]) {
 
 it('replaces an expired pairing code', async () => {
   await openPairingForm();
-  await tapControl('South gate', 'radio');
+  await tapControl(/South gate/, 'radio');
   await tapControl('Get a pairing code');
   await advanceTime(2 * CODE_LIFETIME_MS);
 

@@ -1,6 +1,7 @@
 import { upsertUser } from '@homeward/server/features/accounts/repository';
 import { syncFaceTerminals } from '@homeward/server/features/face-terminals/sync-service';
 import { expect } from '@playwright/test';
+import { addHours } from 'date-fns';
 import { DEMO_ACCOUNTS } from '../../dev/seed/demo-accounts';
 import { insertCompound, insertStaff } from '../../dev/seed/records';
 import { getMapPage, locatePhone } from '../support/alarm-flows';
@@ -127,6 +128,31 @@ test('map editor', async ({ openPhone }) => {
   await phone.captureScreen('map-editor-gates', 'mapEditor.removeLandmark');
   await phone.page.setViewportSize(TABLET_VIEWPORT);
   await phone.captureScreen('map-editor-tablet');
+});
+
+test('loading, failed and offline administration screens', async ({ openPhone }) => {
+  const phone = await openPhone('admin', { path: '/overview' });
+  await phone.waitForText('overview.collections.title');
+  await phone.page.context().setOffline(true);
+  await phone.captureScreen('overview-offline', 'common.offline');
+  await phone.page.context().setOffline(false);
+
+  await phone.overrideApi('cameras', 'pending');
+  await phone.openPath('/console?section=cameras');
+  await phone.getControl('progressbar', 'common.loading').waitFor();
+  await phone.captureScreen('camera-wall-loading', 'console.title');
+  await phone.overrideApi('door-settings', 'failing');
+  await phone.openPath('/door-settings');
+  await phone.captureScreen('door-settings-failed', 'common.loadFailed');
+});
+
+test('an expired pairing code', async ({ openPhone }) => {
+  const phone = await openPhone('admin', { path: '/gate-units/new' });
+  await phone.getControl('radio', '东门').click();
+  await phone.tapButton('gateUnits.createCode');
+  await phone.waitForText('gateUnits.waiting');
+  await phone.page.clock.setFixedTime(addHours(Date.now(), 1));
+  await phone.captureScreen('gate-unit-code-expired', 'gateUnits.expired.title');
 });
 
 test('an empty compound', async ({ openPhone, backend }) => {

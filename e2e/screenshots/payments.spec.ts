@@ -44,6 +44,9 @@ test('finance', async ({ openPhone }) => {
   await phone.captureScreen('staff-bills', '储藏室租金');
   await phone.getText('储藏室租金').click();
   await phone.captureScreen('staff-bill', 'finance.owner');
+  await phone.tapButton('finance.reminders.action');
+  await phone.captureScreen('bill-reminder', 'finance.reminders.billMessage');
+  await phone.tapButton('common.cancel');
   await phone.tapButton('finance.voiding.action');
   await phone.captureScreen('bill-void', 'finance.voiding.hint');
   await phone.tapButton('common.back');
@@ -90,6 +93,9 @@ test('imports and review', async ({ openPhone }) => {
   await phone.captureScreen('import-done', 'imports.done');
   await phone.tapButton('reconciliation.title');
   await phone.captureScreen('review-queue', '先交一半');
+  await phone.getControl('tab', 'reconciliation.filters.archived').click();
+  await phone.captureScreen('review-queue-empty', 'reconciliation.empty.archived.title');
+  await phone.getControl('tab', 'reconciliation.filters.waiting').click();
   await phone.tapButton('刘洋');
   await phone.captureScreen('credit', 'reconciliation.suggestions');
   await phone.tapButton('reconciliation.refund.action');

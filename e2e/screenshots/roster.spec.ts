@@ -135,7 +135,7 @@ test('buildings and units', async ({ openPhone }) => {
   await phone.captureScreen('unit-new', 'roster.units.name');
   await phone.tapButton('common.back');
   await phone.page.getByRole('button', { name: /^(1单元|Unit 1)/ }).click();
-  await phone.captureScreen('unit-edit', 'roster.units.delete');
+  await phone.captureScreen('unit-edit', 'roster.units.edit');
   await phone.tapButton('common.back');
   await phone.tapButton('roster.buildings.edit');
   await phone.tapButton('roster.buildings.delete');

@@ -36,6 +36,13 @@ test('calls', async ({ openPhone, backend, page }) => {
   await guardPhone.captureScreen('call-unavailable');
 });
 
+test('no calls', async ({ openPhone }) => {
+  const phone = await openPhone('guard');
+  await phone.overrideApi('calls', EMPTY_PAGE);
+  await phone.openPath('/staff-calls');
+  await phone.captureScreen('call-history-empty', 'calls.history.emptyTitle');
+});
+
 test('cameras', async ({ openPhone }) => {
   const phone = await openPhone('admin', { path: '/console?section=cameras' });
   await phone.waitForText('cameras.live');
@@ -45,10 +52,12 @@ test('cameras', async ({ openPhone }) => {
   await phone.captureScreen('camera-wall-no-signal', 'cameras.noSignal');
   await phone.page.reload();
   await phone.tapButton('南门');
+  await phone.captureScreen('camera', 'cameras.live');
   await phone.tapButton('cameras.rotate');
   await phone.captureScreen('camera-full-screen', 'cameras.live');
   await phone.tapButton('cameras.edit');
-  await phone.captureScreen('camera-edit', 'cameras.streamUrl');
+  await phone.waitForText('cameras.streamUrl');
+  await phone.captureScreen('camera-edit', 'cameras.live');
   await phone.overrideApi('cameras', EMPTY_PAGE);
   await phone.openPath('/console?section=cameras');
   await phone.captureScreen('camera-wall-empty', 'cameras.empty.title');

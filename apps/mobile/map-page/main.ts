@@ -18,7 +18,7 @@ const CENTERED_ZOOM = 17.3;
 const MAX_FITTED_ZOOM = 18;
 const FIT_PADDING_PIXELS = 36;
 /** Keeps draggable vertices clear of the app's floating buttons. */
-const EDITOR_RIGHT_PADDING_PIXELS = 76;
+const EDITOR_RIGHT_PADDING_PIXELS = 92;
 const SCALE_SAMPLE_PIXELS = 100;
 
 const map = createMap('map', {

@@ -34,7 +34,7 @@ body,
 }
 
 .fence.invalid {
-  stroke: var(--alarm);
+  stroke: var(--error);
 }
 
 #map .leaflet-control-scale-line {

@@ -4,7 +4,7 @@ export const approvalMessages = {
   title: { zh: '住户申请', en: 'Application' },
   submittedAt: { zh: '{{time}} 提交', en: 'Submitted {{time}}' },
   empty: {
-    title: { zh: '申请都处理完了', en: 'All caught up' },
+    title: { zh: '申请都处理完了', en: 'No applications waiting' },
     message: {
       zh: '有新的住户申请时，会马上出现在这里。',
       en: 'New applications appear here as they arrive.',

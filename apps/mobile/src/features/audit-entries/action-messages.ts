@@ -3,7 +3,7 @@ import type { Localized } from '@homeward/contracts/common';
 
 export const auditActionMessages: Record<AuditAction, Localized> = {
   applicationApproved: { zh: '{{actor}}通过了入住申请', en: '{{actor}} approved an application' },
-  applicationRejected: { zh: '{{actor}}驳回了入住申请', en: '{{actor}} rejected an application' },
+  applicationRejected: { zh: '{{actor}}驳回了入住申请', en: '{{actor}} declined an application' },
   residentUpdated: { zh: '{{actor}}修改了住户的权限', en: '{{actor}} changed a resident’s access' },
   residentSuspended: { zh: '{{actor}}暂停了住户的门禁', en: '{{actor}} suspended a resident' },
   residentResumed: {
@@ -14,7 +14,7 @@ export const auditActionMessages: Record<AuditAction, Localized> = {
   careFlagSaved: { zh: '{{actor}}设置了特别关爱', en: '{{actor}} set up special care' },
   careFlagRemoved: { zh: '{{actor}}取消了特别关爱', en: '{{actor}} ended special care' },
   cardApproved: { zh: '{{actor}}核验通过了身份证', en: '{{actor}} verified an ID card' },
-  cardRejected: { zh: '{{actor}}驳回了身份证核验', en: '{{actor}} rejected an ID card' },
+  cardRejected: { zh: '{{actor}}驳回了身份证核验', en: '{{actor}} declined an ID card' },
   cardEnrolled: { zh: '{{actor}}登记了门禁卡', en: '{{actor}} enrolled a key fob' },
   cardRemoved: { zh: '{{actor}}注销了卡片', en: '{{actor}} removed a card' },
   healthCodeUpdated: { zh: '{{actor}}更新了健康码', en: '{{actor}} updated a health code' },
@@ -35,7 +35,7 @@ export const auditActionMessages: Record<AuditAction, Localized> = {
     en: '{{actor}} removed a block or allow list entry',
   },
   facePhotoApproved: { zh: '{{actor}}通过了人脸照片', en: '{{actor}} approved a face photo' },
-  facePhotoRejected: { zh: '{{actor}}驳回了人脸照片', en: '{{actor}} rejected a face photo' },
+  facePhotoRejected: { zh: '{{actor}}驳回了人脸照片', en: '{{actor}} declined a face photo' },
   facePhotoViewed: { zh: '{{actor}}查看了人脸照片', en: '{{actor}} viewed a face photo' },
   cameraViewed: { zh: '{{actor}}查看了监控画面', en: '{{actor}} viewed a camera' },
   faceAlertReviewed: { zh: '{{actor}}处理了人脸预警', en: '{{actor}} reviewed a face alert' },

@@ -17,7 +17,7 @@ const CATEGORY_STYLES: Record<AuditCategory, { icon: IconName; tone: Tone }> = {
   residents: { icon: 'home-account', tone: 'primary' },
   credentials: { icon: 'card-account-details-outline', tone: 'primary' },
   viewing: { icon: 'eye-outline', tone: 'neutral' },
-  devices: { icon: 'door-closed-lock', tone: 'info' },
+  devices: { icon: 'devices', tone: 'info' },
   money: { icon: 'currency-cny', tone: 'warning' },
   administration: { icon: 'cog-outline', tone: 'neutral' },
 };

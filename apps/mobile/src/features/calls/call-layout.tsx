@@ -44,6 +44,7 @@ export function CallLayout({
       </Column>
       <LinearGradient
         colors={[videoScrim, videoScrim, transparent]}
+        locations={[0, 0.7, 1]}
         style={[styles.heading, { paddingTop: insets.top + 24 }]}
       >
         <Text

@@ -5,9 +5,10 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getLoadedItems } from '../../api/query-types';
+import { getLoadedItems, type PagedQuery } from '../../api/query-types';
 import { useIsScreenVisible } from '../../services/use-is-screen-visible';
 import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
 import { QueryErrorState, StaleDataBanner, useRefreshControl } from '../../ui/query-states';
 import { ScrollContent, useContentPadding } from '../../ui/screen';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
@@ -63,7 +64,7 @@ function AddCameraButton(): ReactElement | null {
   );
 }
 
-function WallPlaceholder({ query }: { query: ReturnType<typeof useCameras> }): ReactElement {
+function WallPlaceholder({ query }: { query: PagedQuery<Camera> }): ReactElement {
   const { t } = useTranslation();
   if (query.data) {
     return (
@@ -76,7 +77,11 @@ function WallPlaceholder({ query }: { query: ReturnType<typeof useCameras> }): R
   return (
     <Skeleton>
       <SkeletonBlock height={224} />
-      <SkeletonBlock height={108} />
+      <Row wrap justify="space-between" style={{ rowGap: 2 * TILE_MARGIN }}>
+        {Array.from({ length: 2 * COLUMN_COUNT }, (_, index) => (
+          <SkeletonBlock key={index} height={108} width="48.5%" />
+        ))}
+      </Row>
     </Skeleton>
   );
 }

@@ -8,7 +8,7 @@ export const cameraMessages = {
   empty: {
     title: { zh: '还没有摄像头', en: 'No cameras yet' },
     message: {
-      zh: '管理员添加后，这里会显示实时画面。',
+      zh: '管理员添加后即可查看画面。',
       en: 'Live pictures appear here once an admin adds cameras.',
     },
   },
@@ -19,7 +19,7 @@ export const cameraMessages = {
   intro: {
     title: { zh: '接入现有的摄像头', en: 'Connect a camera' },
     message: {
-      zh: '支持 RTSP 的摄像头和录像机都可以。',
+      zh: '摄像头或录像机需支持 RTSP。',
       en: 'Any camera or recorder with RTSP works.',
     },
   },

@@ -103,7 +103,7 @@ export const faceEnrollmentMessages = {
     decline: { zh: '暂不开通', en: 'Not now' },
   },
   confirmation: {
-    zh: '五官清晰吗？确认后提交物业审核。',
+    zh: '五官清晰即可提交审核',
     en: 'Is your face clear? Then send it for approval.',
   },
   submit: { zh: '提交审核', en: 'Send for approval' },

@@ -9,9 +9,11 @@ import { Amount } from '../../ui/amount';
 import { Banner } from '../../ui/banner';
 import { Card, RowGroup, Section } from '../../ui/card';
 import { FigureCard } from '../../ui/figure-card';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ProgressMeter } from '../../ui/progress-meter';
 import { QueryContent } from '../../ui/query-content';
+import { Text } from '../../ui/text';
 import { type Tile, TileGrid } from '../../ui/tile-grid';
 import { useHasStaffRole } from '../bindings/binding-selection';
 import { MonthlyChart } from '../bills/monthly-chart';
@@ -83,18 +85,17 @@ function BuildingRow({
     <ListRow
       title={formatBuildingName(building.name, language)}
       trailing={
-        <Amount
-          amountMinor={building.overdueMinor}
-          color={building.overdueMinor > 0 ? 'warning' : 'onSurfaceVariant'}
-        />
+        <Column align="flex-end">
+          <Amount
+            amountMinor={building.overdueMinor}
+            color={building.overdueMinor > 0 ? 'warning' : 'onSurfaceVariant'}
+          />
+          <Text variant="caption">{homes}</Text>
+        </Column>
       }
       onPress={() => router.push(`/staff-bills?tab=overdue&buildingId=${building.id}`)}
     >
-      <ProgressMeter
-        label={`${rate} · ${homes}`}
-        value={building.paidMinor}
-        max={building.billedMinor}
-      />
+      <ProgressMeter label={rate} value={building.paidMinor} max={building.billedMinor} />
     </ListRow>
   );
 }

@@ -54,7 +54,7 @@ export const mapEditorMessages = {
     title: { zh: '底图', en: 'Base map' },
     introTitle: { zh: '显示周边道路', en: 'Show the streets around' },
     message: {
-      zh: '可选。请使用已获授权的瓦片服务。',
+      zh: '可选，需有瓦片服务的授权。',
       en: 'Optional. Use a tile service that you are licensed for.',
     },
     urlTemplate: { zh: '瓦片地址', en: 'Tile address' },

@@ -35,6 +35,7 @@ export function useMapScene(
       secondaryText: colors.onSurfaceVariant,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
+      error: colors.error,
       alarm: colors.alarm,
       onAlarm: colors.onAlarm,
       ownPosition: colors.ownPosition,

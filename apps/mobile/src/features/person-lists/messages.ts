@@ -13,7 +13,7 @@ export const personListMessages = {
   },
   purposes: {
     allow: {
-      zh: '为保洁、护工等常来的人开通门禁。',
+      zh: '为常来的保洁、护工开通门禁。',
       en: 'Give regular cleaners and carers certain doors for certain dates.',
     },
     block: {

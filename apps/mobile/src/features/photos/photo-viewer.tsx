@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, useAppTheme } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { FullScreenModal } from './full-screen-modal';
 import { ServerPhoto } from './server-photo';
 
@@ -28,6 +29,8 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const backgroundColor = useAppTheme().colors.scrim;
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
+  const counterText = `${index + 1} / ${photos.length}`;
+  useAnnouncement(photos.length > 1 ? counterText : undefined);
 
   function moveIndexBy(offset: number): void {
     galleryRef.current?.setIndex((index + offset + photos.length) % photos.length);
@@ -69,12 +72,9 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
               label={t('photos.previous')}
               onPress={() => moveIndexBy(-1)}
             />
-            <Text
-              aria-live="polite"
-              variant="bodyStrong"
-              color="onHero"
-              isTabular
-            >{`${index + 1} / ${photos.length}`}</Text>
+            <Text variant="bodyStrong" color="onHero" isTabular>
+              {counterText}
+            </Text>
             <IconButton
               {...BUTTON_COLORS}
               icon="chevron-right"

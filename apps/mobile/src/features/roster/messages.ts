@@ -131,7 +131,7 @@ export const rosterMessages = {
     delete: { zh: '删除楼栋', en: 'Delete building' },
     deleteMessage: {
       zh: '楼内的单元和房屋（{{homes}}）会一并删除。',
-      en: 'Its units and {{homes}} are deleted too.',
+      en: 'Everything in it ({{homes}}) is deleted too.',
     },
   },
   units: {
@@ -143,7 +143,7 @@ export const rosterMessages = {
     delete: { zh: '删除单元', en: 'Delete unit' },
     deleteMessage: {
       zh: '单元内的房屋（{{homes}}）会一并删除。',
-      en: 'This also deletes its {{homes}}.',
+      en: 'Everything in it ({{homes}}) is deleted too.',
     },
   },
 } satisfies Messages;

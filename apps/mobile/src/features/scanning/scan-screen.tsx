@@ -3,7 +3,7 @@ import { createScanFilter } from '@homeward/contracts/qr-codes';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePreference, useServices } from '../../services/services';
 import { useIsScreenVisible } from '../../services/use-is-screen-visible';
 import { useTimeout } from '../../services/use-timeout';
@@ -27,11 +27,14 @@ import { Verdict } from './verdict';
 
 /** A verdict that stayed could be mistaken for the next person's. */
 const VERDICT_DISPLAY_MS = 20_000;
+/** Leaves a small phone room for the password button. */
+const VIEWFINDER_HEIGHT_FRACTION = 0.42;
 
 function Scanner({ doorId }: { doorId: string }): ReactElement {
   const { t } = useTranslation();
   const { QrScanner } = useServices();
   const styles = useStyles();
+  const viewfinderHeight = useWindowDimensions().height * VIEWFINDER_HEIGHT_FRACTION;
   const { data: event, error, isPending, mutate, reset } = useSubmitScan(doorId);
   const [shouldSubmit] = useState(createScanFilter);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
@@ -56,7 +59,9 @@ function Scanner({ doorId }: { doorId: string }): ReactElement {
       )}
       <ErrorBanner error={error} />
       {event && <Verdict event={event} />}
-      <View style={[styles.viewfinder, { aspectRatio: event ? 1.7 : 1 }]}>
+      <View
+        style={[styles.viewfinder, { height: event ? 0.6 * viewfinderHeight : viewfinderHeight }]}
+      >
         <QrScanner
           isActive={useIsScreenVisible()}
           onDecode={handleDecode}

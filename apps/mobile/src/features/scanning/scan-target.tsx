@@ -27,7 +27,7 @@ export function ScanTarget({ isBusy }: { isBusy: boolean }): ReactElement {
       {isBusy ? (
         <Spinner size="large" color="accent" />
       ) : (
-        <Icon name="qrcode" color="heroContainer" size={96} />
+        <Icon name="qrcode" color="heroContainer" size={72} />
       )}
     </Column>
   );

@@ -1,7 +1,7 @@
 import type { BillBatchPreview } from '@homeward/contracts/bills';
 import type { Building } from '@homeward/contracts/compounds';
 import { formatMoney } from '@homeward/contracts/money';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, BadgeRow } from '../../ui/badge';
@@ -17,7 +17,7 @@ import { useCompoundPath } from '../bindings/binding-selection';
 import { useCompound } from '../compounds/queries';
 import { ImportScreen } from '../imports/import-screen';
 import { ChargeFields, PricingFields, TargetFields } from './issue-fields';
-import { INITIAL_VALUES, issueFormSchema } from './issue-form-values';
+import { INITIAL_VALUES, issueFormSchema, type IssueFormValues } from './issue-form-values';
 import { useBatchPreview, useIssueBatch } from './queries';
 
 function BatchPreview({ preview }: { preview: BillBatchPreview }): ReactElement {
@@ -53,9 +53,16 @@ function IssueForm({ buildings }: { buildings: Building[] }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const issueBatch = useIssueBatch();
+  const {
+    buildingId = '',
+    unitId = '',
+    roomNumber = '',
+  } = useLocalSearchParams<
+    Partial<Pick<IssueFormValues, 'buildingId' | 'unitId' | 'roomNumber'>>
+  >();
   const form = useForm({
     schema: issueFormSchema,
-    initialValues: INITIAL_VALUES,
+    initialValues: { ...INITIAL_VALUES, buildingId, unitId, roomNumber },
     async onSubmit(batch) {
       await issueBatch.mutateAsync(batch);
       showToast({ title: t('finance.issue.done') });

@@ -94,3 +94,13 @@ it("shows the error of a new owner's phone number", async () => {
 
   expect(await screen.findByText('Enter an 11-digit mobile number')).toBeOnTheScreen();
 });
+
+it("starts a new bill with the residence's address", async () => {
+  const phone = await openResidence();
+  phone.api.stubRoute('GET /compounds/:id', { buildings: [BUILDING] });
+  await tapControl(/Every bill of this home/);
+
+  await tapControl('Issue bills');
+
+  expect(await screen.findByLabelText('Room number')).toHaveDisplayValue('1203');
+});

@@ -1,10 +1,8 @@
 import type { IncomingCall } from '@homeward/contracts/calls';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTimer, useFormat } from '../../i18n/use-format';
 import type { TrackKind } from '../../ports/call-media';
 import { useServices } from '../../services/services';
-import type { BadgeProps } from '../../ui/badge';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Row } from '../../ui/layout';
 import { OpenFailureArea } from '../access/open-failure-area';
@@ -12,10 +10,9 @@ import { OPEN_STATE_ICONS, useDoorOpener } from '../access/use-door-opener';
 import { CallControl } from './call-control';
 import { CallLayout } from './call-layout';
 import { useAnswerCall } from './queries';
+import { useCallHeading } from './use-call-heading';
 import { useLocalTrack } from './use-local-track';
-import { type PeerState, usePeerConnection } from './use-peer-connection';
-
-const TIMER_INTERVAL_MS = 1_000;
+import { usePeerConnection } from './use-peer-connection';
 
 function OpenButton({ call }: { call: IncomingCall }): ReactElement {
   const { state, openDoor, ...labels } = useDoorOpener(
@@ -48,43 +45,6 @@ function PermissionBanner({ kind }: { kind: TrackKind }): ReactElement {
       }}
     />
   );
-}
-
-function useCallHeading(
-  call: IncomingCall,
-  peerStatus: PeerState['status'],
-): { statusText: string; badge?: BadgeProps } {
-  const { t } = useTranslation();
-  const { formatAddress } = useFormat();
-  const [durationMs, setDurationMs] = useState(0);
-  const isAnswered = call.status === 'connected';
-
-  useEffect(() => {
-    if (!isAnswered) return undefined;
-    const startTime = Date.now();
-    const timer = setInterval(() => setDurationMs(Date.now() - startTime), TIMER_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isAnswered]);
-
-  function getStatusText(): string {
-    if (isAnswered)
-      return peerStatus === 'connecting' ? t('calls.connecting') : formatTimer(durationMs);
-    return call.address
-      ? t('calls.callingRoom', { address: formatAddress(call.address) })
-      : t('calls.callingGuards');
-  }
-
-  function getBadge(): BadgeProps | undefined {
-    if (call.isDoorOpened)
-      return { tone: 'accent', icon: 'check-circle', label: t('calls.doorOpened') };
-    if (peerStatus === 'failed')
-      return { tone: 'warning', icon: 'video-off', label: t('calls.unavailable') };
-    return isAnswered
-      ? undefined
-      : { tone: 'hero', icon: 'eye-off-outline', label: t('calls.privacyHint') };
-  }
-
-  return { statusText: getStatusText(), badge: getBadge() };
 }
 
 interface ActiveCallProps {

@@ -31,12 +31,12 @@ function CameraPreview({ cameraId }: { cameraId: string }): ReactElement {
 
 function RemoveCameraButton({ cameraId }: { cameraId: string }): ReactElement {
   const { t } = useTranslation();
-  const removeCamera = useRemoveCamera();
+  const removeCamera = useRemoveCamera(cameraId);
   return (
     <ConfirmedButton
       label={t('common.delete')}
       onConfirm={() =>
-        removeCamera.mutateAsync(cameraId).then(() => router.dismissTo('/console?section=cameras'))
+        removeCamera.mutateAsync().then(() => router.dismissTo('/console?section=cameras'))
       }
       successMessage={t('common.deleted')}
       confirmation={{

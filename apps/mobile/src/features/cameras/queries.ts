@@ -63,11 +63,11 @@ export function useSaveCamera(cameraId: string | undefined): Mutation<CameraUpda
   });
 }
 
-export function useRemoveCamera(): Mutation<string> {
+export function useRemoveCamera(cameraId: string): Mutation {
   const { api } = useServices();
-  const path = useCompoundPath();
+  const params = { path: { ...useCompoundPath(), cameraId } };
   return useMutation({
-    mutationFn: (cameraId) => api.DELETE(CAMERA_PATH, { params: { path: { ...path, cameraId } } }),
+    mutationFn: () => api.DELETE(CAMERA_PATH, { params }),
     meta,
   });
 }

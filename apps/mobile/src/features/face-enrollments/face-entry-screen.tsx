@@ -10,7 +10,7 @@ import { Screen } from '../../ui/screen';
 import { StateView } from '../../ui/state-view';
 import { useRouteBinding } from '../bindings/use-route-binding';
 import { canUseFaceEntry } from '../faces/face-entry-link';
-import { WithdrawalButton } from '../faces/own-face-photo-card';
+import { WithdrawalButton } from '../faces/withdrawal-button';
 import { EnrollmentStatus, FaceDoorList, findPhoto } from './enrollment-status';
 import { useFaceEnrollment } from './resident-queries';
 

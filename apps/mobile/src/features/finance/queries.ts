@@ -11,7 +11,7 @@ import {
   type ExportSelection,
 } from '@homeward/contracts/finance';
 import type { CounterPayment, ReceiptRefund, VoidRequest } from '@homeward/contracts/ledger';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { type MutationMeta, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { getData } from '../../api/api-client';
 import type { Mutation, Query } from '../../api/query-types';
@@ -23,6 +23,7 @@ import { useShareWorkbook } from '../imports/queries';
 
 const BILL_PATH = '/api/v1/compounds/{compoundId}/bills/{billId}';
 const PREVIEW_DELAY_MS = 300;
+const meta: MutationMeta = { topics: ['bills'] };
 
 export function useCollectionReport(): Query<CollectionReport> {
   const { apiQueries } = useServices();
@@ -31,7 +32,7 @@ export function useCollectionReport(): Query<CollectionReport> {
       'get',
       '/api/v1/compounds/{compoundId}/collection-report',
       { params: { path: useCompoundPath() } },
-      { meta: { topics: ['bills'], isPersisted: true } },
+      { meta: { ...meta, isPersisted: true } },
     ),
   );
 }
@@ -39,9 +40,7 @@ export function useCollectionReport(): Query<CollectionReport> {
 export function useStaffBill(billId: string): Query<StaffBillDetail> {
   const { apiQueries } = useServices();
   const params = { path: { ...useCompoundPath(), billId } };
-  return useQuery(
-    apiQueries.queryOptions('get', BILL_PATH, { params }, { meta: { topics: ['bills'] } }),
-  );
+  return useQuery(apiQueries.queryOptions('get', BILL_PATH, { params }, { meta }));
 }
 
 /** It has no data while `batch` is undefined, or until typing has paused. */
@@ -71,7 +70,7 @@ export function useIssueBatch(): Mutation<BillBatch> {
         params,
         body: { ...batch, requestId },
       }),
-    meta: { topics: ['bills'] },
+    meta,
   });
 }
 
@@ -93,7 +92,7 @@ export function useRecordCounterPayment(
   return useMutation({
     mutationFn: (payment) =>
       api.POST(`${BILL_PATH}/counter-payments`, { params, body: { ...payment, requestId } }),
-    meta: { topics: ['bills'] },
+    meta,
   });
 }
 
@@ -102,7 +101,7 @@ export function useVoidBill(billId: string): Mutation<VoidRequest> {
   const params = { path: { ...useCompoundPath(), billId } };
   return useMutation({
     mutationFn: (body) => api.POST(`${BILL_PATH}/void`, { params, body }),
-    meta: { topics: ['bills'] },
+    meta,
   });
 }
 
@@ -112,7 +111,7 @@ export function useRefundReceipt(receiptId: string): Mutation<ReceiptRefund> {
   return useMutation({
     mutationFn: (body) =>
       api.POST('/api/v1/compounds/{compoundId}/receipts/{receiptId}/refund', { params, body }),
-    meta: { topics: ['bills'] },
+    meta,
   });
 }
 

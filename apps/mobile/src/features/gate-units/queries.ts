@@ -1,11 +1,12 @@
 import type { GateUnit, PairingCode } from '@homeward/contracts/gate-units';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type MutationMeta, useMutation, useQuery } from '@tanstack/react-query';
 import { getData } from '../../api/api-client';
 import { type Mutation, type Query, selectItems } from '../../api/query-types';
 import { useServices } from '../../services/services';
 import { useCompoundPath } from '../bindings/binding-selection';
 
 const GATE_UNITS_PATH = '/api/v1/compounds/{compoundId}/gate-units';
+const meta: MutationMeta = { topics: ['gateUnits'] };
 
 export function useGateUnits(): Query<GateUnit[]> {
   const { apiQueries } = useServices();
@@ -14,7 +15,7 @@ export function useGateUnits(): Query<GateUnit[]> {
       'get',
       GATE_UNITS_PATH,
       { params: { path: useCompoundPath() } },
-      { select: selectItems<GateUnit>, meta: { topics: ['gateUnits'], isPersisted: true } },
+      { select: selectItems<GateUnit>, meta: { ...meta, isPersisted: true } },
     ),
   );
 }
@@ -32,6 +33,6 @@ export function useRevokeGateUnit(gateUnitId: string): Mutation {
   const params = { path: { ...useCompoundPath(), gateUnitId } };
   return useMutation({
     mutationFn: () => api.DELETE(`${GATE_UNITS_PATH}/{gateUnitId}`, { params }),
-    meta: { topics: ['gateUnits'] },
+    meta,
   });
 }

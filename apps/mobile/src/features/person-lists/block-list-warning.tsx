@@ -24,15 +24,3 @@ export function BlockListWarning({
     />
   );
 }
-
-export function PhotoOnlyBanner(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Banner
-      tone="info"
-      icon="bell-outline"
-      title={t('personLists.photoOnly.title')}
-      message={t('personLists.photoOnly.message')}
-    />
-  );
-}

@@ -21,8 +21,8 @@ import { CardNumberField } from '../cards/card-number-field';
 import { PhotoField } from '../photos/photo-field';
 import { usePhotoUploads } from '../photos/use-photo-uploads';
 import { ResidentSearch } from '../residents/resident-list';
-import { PhotoOnlyBanner } from './block-list-warning';
 import { personFormSchema } from './person-form-schema';
+import { PhotoOnlyBanner } from './photo-only-banner';
 import { useBlockPerson } from './queries';
 
 const blockFormSchema = personFormSchema

@@ -17,7 +17,7 @@ import { navigateBack } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { FaceGallery } from '../faces/face-gallery';
 import { SharePassButton } from '../visitor-passes/share-pass-button';
-import { PhotoOnlyBanner } from './block-list-warning';
+import { PhotoOnlyBanner } from './photo-only-banner';
 import { usePersonEntry, useRemovePersonEntry } from './queries';
 import { useEntryPhotos } from './use-entry-photos';
 

@@ -4,12 +4,13 @@ import type {
   CreditQuery,
   CreditRefund,
 } from '@homeward/contracts/reconciliation';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type MutationMeta, useMutation, useQuery } from '@tanstack/react-query';
 import { type Mutation, type PagedQuery, PAGINATION, type Query } from '../../api/query-types';
 import { useServices } from '../../services/services';
 import { useCompoundPath, useHasStaffRole } from '../bindings/binding-selection';
 
 const CREDIT_PATH = '/api/v1/compounds/{compoundId}/credits/{creditId}';
+const meta: MutationMeta = { topics: ['bills'] };
 
 function useCreditParams(creditId: string): { path: { compoundId: string; creditId: string } } {
   return { path: { ...useCompoundPath(), creditId } };
@@ -21,7 +22,7 @@ export function useReviewQueue(filter: CreditQuery['filter']): PagedQuery<Credit
     'get',
     '/api/v1/compounds/{compoundId}/credits',
     { params: { path: useCompoundPath(), query: { filter } } },
-    { ...PAGINATION, meta: { topics: ['bills'] } },
+    { ...PAGINATION, meta },
   );
 }
 
@@ -32,7 +33,7 @@ export function useWaitingCreditCount(): number {
       'get',
       '/api/v1/compounds/{compoundId}/credits/count',
       { params: { path: useCompoundPath() } },
-      { enabled: useHasStaffRole('finance'), meta: { topics: ['bills'], isPersisted: true } },
+      { enabled: useHasStaffRole('finance'), meta: { ...meta, isPersisted: true } },
     ),
   );
   return data?.count ?? 0;
@@ -41,9 +42,7 @@ export function useWaitingCreditCount(): number {
 export function useCredit(creditId: string): Query<CreditDetail> {
   const { apiQueries } = useServices();
   const params = useCreditParams(creditId);
-  return useQuery(
-    apiQueries.queryOptions('get', CREDIT_PATH, { params }, { meta: { topics: ['bills'] } }),
-  );
+  return useQuery(apiQueries.queryOptions('get', CREDIT_PATH, { params }, { meta }));
 }
 
 export function useApplyCredit(creditId: string): Mutation<{ billId: string }> {
@@ -51,7 +50,7 @@ export function useApplyCredit(creditId: string): Mutation<{ billId: string }> {
   const params = useCreditParams(creditId);
   return useMutation({
     mutationFn: (body) => api.POST(`${CREDIT_PATH}/apply`, { params, body }),
-    meta: { topics: ['bills'] },
+    meta,
   });
 }
 
@@ -60,7 +59,7 @@ export function useRefundCredit(creditId: string): Mutation<CreditRefund> {
   const params = useCreditParams(creditId);
   return useMutation({
     mutationFn: (body) => api.POST(`${CREDIT_PATH}/refund`, { params, body }),
-    meta: { topics: ['bills'] },
+    meta,
   });
 }
 
@@ -69,6 +68,6 @@ export function useArchiveCredit(creditId: string): Mutation<{ isArchived: boole
   const params = useCreditParams(creditId);
   return useMutation({
     mutationFn: (body) => api.PATCH(CREDIT_PATH, { params, body }),
-    meta: { topics: ['bills'] },
+    meta,
   });
 }

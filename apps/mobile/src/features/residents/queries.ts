@@ -1,10 +1,12 @@
 import type { StatusChangeAction } from '@homeward/contracts/bindings';
 import type { Resident, ResidentDetail, residentUpdateSchema } from '@homeward/contracts/residents';
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, type MutationMeta, useMutation, useQuery } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { type Mutation, type PagedQuery, PAGINATION, type Query } from '../../api/query-types';
 import { useServices } from '../../services/services';
 import { useCompoundPath } from '../bindings/binding-selection';
+
+const meta: MutationMeta = { topics: ['residents'] };
 
 export function useResidents(search: string): PagedQuery<Resident> {
   const { useInfiniteQuery } = useServices().apiQueries;
@@ -15,7 +17,7 @@ export function useResidents(search: string): PagedQuery<Resident> {
     {
       ...PAGINATION,
       placeholderData: keepPreviousData,
-      meta: { topics: ['residents'], isPersisted: search === '' },
+      meta: { ...meta, isPersisted: search === '' },
     },
   );
 }
@@ -27,7 +29,7 @@ export function useResident(bindingId: string): Query<ResidentDetail> {
       'get',
       '/api/v1/compounds/{compoundId}/residents/{bindingId}',
       { params: { path: { ...useCompoundPath(), bindingId } } },
-      { meta: { topics: ['residents'] } },
+      { meta },
     ),
   );
 }
@@ -40,7 +42,7 @@ export function useUpdateResident(
   return useMutation({
     mutationFn: (body) =>
       api.PUT('/api/v1/compounds/{compoundId}/residents/{bindingId}', { params, body }),
-    meta: { topics: ['residents'] },
+    meta,
   });
 }
 
@@ -53,6 +55,6 @@ export function useChangeResidentStatus(bindingId: string): Mutation<StatusChang
         params,
         body: { action },
       }),
-    meta: { topics: ['residents'] },
+    meta,
   });
 }

@@ -1,5 +1,5 @@
 import type { NewBuilding, RosterBuilding } from '@homeward/contracts/roster';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type MutationMeta, useMutation, useQuery } from '@tanstack/react-query';
 import { type Mutation, type Query, selectItems } from '../../api/query-types';
 import { useServices } from '../../services/services';
 import { useCompoundPath } from '../bindings/binding-selection';
@@ -7,15 +7,19 @@ import { useCompoundPath } from '../bindings/binding-selection';
 const BUILDINGS_PATH = '/api/v1/compounds/{compoundId}/roster/buildings';
 const BUILDING_PATH = `${BUILDINGS_PATH}/{buildingId}`;
 const UNIT_PATH = '/api/v1/compounds/{compoundId}/roster/units/{unitId}';
+const meta: MutationMeta = { topics: ['roster'] };
 
 export function useBuildings(): Query<RosterBuilding[]> {
   const { apiQueries } = useServices();
   const params = { path: useCompoundPath() };
-  return useQuery({
-    ...apiQueries.queryOptions('get', BUILDINGS_PATH, { params }),
-    select: selectItems,
-    meta: { topics: ['roster'] },
-  });
+  return useQuery(
+    apiQueries.queryOptions(
+      'get',
+      BUILDINGS_PATH,
+      { params },
+      { select: selectItems<RosterBuilding>, meta },
+    ),
+  );
 }
 
 export function useAddBuilding(): Mutation<NewBuilding> {
@@ -23,7 +27,7 @@ export function useAddBuilding(): Mutation<NewBuilding> {
   const params = { path: useCompoundPath() };
   return useMutation({
     mutationFn: (body) => api.POST(BUILDINGS_PATH, { params, body }),
-    meta: { topics: ['roster'] },
+    meta,
   });
 }
 
@@ -32,7 +36,7 @@ export function useRenameBuilding(buildingId: string): Mutation<{ name: string }
   const params = { path: { ...useCompoundPath(), buildingId } };
   return useMutation({
     mutationFn: (body) => api.PUT(BUILDING_PATH, { params, body }),
-    meta: { topics: ['roster'] },
+    meta,
   });
 }
 
@@ -41,7 +45,7 @@ export function useDeleteBuilding(buildingId: string): Mutation {
   const params = { path: { ...useCompoundPath(), buildingId } };
   return useMutation({
     mutationFn: () => api.DELETE(BUILDING_PATH, { params }),
-    meta: { topics: ['roster'] },
+    meta,
   });
 }
 
@@ -50,7 +54,7 @@ export function useAddUnit(buildingId: string): Mutation<{ name: string }> {
   const params = { path: { ...useCompoundPath(), buildingId } };
   return useMutation({
     mutationFn: (body) => api.POST(`${BUILDING_PATH}/units`, { params, body }),
-    meta: { topics: ['roster'] },
+    meta,
   });
 }
 
@@ -59,7 +63,7 @@ export function useRenameUnit(unitId: string): Mutation<{ name: string }> {
   const params = { path: { ...useCompoundPath(), unitId } };
   return useMutation({
     mutationFn: (body) => api.PUT(UNIT_PATH, { params, body }),
-    meta: { topics: ['roster'] },
+    meta,
   });
 }
 
@@ -68,6 +72,6 @@ export function useDeleteUnit(unitId: string): Mutation {
   const params = { path: { ...useCompoundPath(), unitId } };
   return useMutation({
     mutationFn: () => api.DELETE(UNIT_PATH, { params }),
-    meta: { topics: ['roster'] },
+    meta,
   });
 }

@@ -38,12 +38,11 @@ export function useSaveStaffMember(bindingId: string | undefined): Mutation<NewS
   });
 }
 
-export function useRemoveStaffMember(): Mutation<string> {
+export function useRemoveStaffMember(bindingId: string): Mutation {
   const { api } = useServices();
-  const path = useCompoundPath();
+  const params = { path: { ...useCompoundPath(), bindingId } };
   return useMutation({
-    mutationFn: (bindingId) =>
-      api.DELETE(MEMBER_PATH, { params: { path: { ...path, bindingId } } }),
+    mutationFn: () => api.DELETE(MEMBER_PATH, { params }),
     meta,
   });
 }

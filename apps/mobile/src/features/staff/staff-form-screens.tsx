@@ -19,11 +19,11 @@ import { RoleField, StaffDoorField } from './staff-fields';
 
 function RemoveStaffButton({ bindingId }: { bindingId: string }): ReactElement {
   const { t } = useTranslation();
-  const removeStaffMember = useRemoveStaffMember();
+  const removeStaffMember = useRemoveStaffMember(bindingId);
   return (
     <ConfirmedButton
       label={t('staff.remove.action')}
-      onConfirm={() => removeStaffMember.mutateAsync(bindingId).then(navigateBack)}
+      onConfirm={() => removeStaffMember.mutateAsync().then(navigateBack)}
       successMessage={t('staff.remove.done')}
       confirmation={{
         icon: 'account-remove-outline',

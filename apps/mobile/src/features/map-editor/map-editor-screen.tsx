@@ -76,7 +76,6 @@ function DraftScreen({ draft, children }: PropsWithChildren<{ draft: MapDraft }>
 }
 
 function MapEditor({ savedMap }: { savedMap: CompoundMap }): ReactElement {
-  const { t } = useTranslation();
   const draft = useMapDraft(savedMap);
   const [initialCenter, setInitialCenter] = useState<Coordinates | null>(null);
   const [isEditingTiles, setIsEditingTiles] = useState(false);

@@ -62,7 +62,6 @@ export function CallLayout({
         {badge && <Badge {...badge} />}
       </LinearGradient>
       <Column fill align="flex-end">
-        {' '}
         {selfTrack && (
           <View style={styles.selfView}>
             <CallVideo isSelfView track={selfTrack} />

@@ -70,7 +70,6 @@ function FullScreenView({ camera }: { camera: Camera }): ReactElement {
         justify="center"
         onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
       >
-        {' '}
         <View style={[{ aspectRatio: VIDEO_ASPECT_RATIO }, pictureStyle]}>
           {isVisible && <StatusBar style="light" />}
           {isVisible && <LiveStream cameraId={camera.id} contentFit="contain" />}

@@ -21,7 +21,7 @@ function DoorSettingsRow({ door }: { door: DoorSettings }): ReactElement {
       subtitle={[t(`doorSettings.drivers.${connection.driver}`), connection.host].join(' · ')}
       onPress={() => router.push(`/door-settings/${door.id}`)}
     >
-      <DoorBadges door={door} />{' '}
+      <DoorBadges door={door} />
     </ListRow>
   );
 }

@@ -35,3 +35,16 @@ it('plays a new URL on Retry', async () => {
 
   expect(getPlayerProps().url).not.toBe(url);
 });
+
+it("stops a camera's full-screen stream in the background", async () => {
+  const camera = { id: generateId(), name: 'Garden', host: '10.0.0.21' };
+  const phone = createPhone({ bindings: [buildStaffBinding('guard')] });
+  phone.api.stubRoute('GET /compounds/:id/cameras/:id', camera);
+  phone.api.stubRoute('POST /compounds/:id/cameras/:id/views', { playlistUrl: 'playlist' });
+  await phone.launchApp(`/cameras/${camera.id}`);
+  await screen.findByText('Connecting');
+
+  await phone.setAppState('background');
+
+  expect(screen.queryByText('Connecting')).toBeNull();
+});

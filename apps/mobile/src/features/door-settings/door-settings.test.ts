@@ -37,6 +37,18 @@ async function openAsAdmin(path: string) {
   return phone;
 }
 
+it('marks a door whose device refuses its password', async () => {
+  const phone = createPhone({ bindings: [buildStaffBinding('admin')] });
+  phone.api.stubRoute(
+    'GET /compounds/:id/door-settings',
+    buildPage([{ ...DOOR, hasRejectedCredentials: true }]),
+  );
+
+  await phone.launchApp('/door-settings');
+
+  expect(await screen.findByText('Wrong password')).toBeOnTheScreen();
+});
+
 it("adds a Weigeng door for a building's units, on the driver's port", async () => {
   const phone = await openAsAdmin('/door-settings/new');
   await fillField('Name', 'North gate');

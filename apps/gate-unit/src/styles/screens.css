@@ -12,8 +12,9 @@
 }
 
 .viewfinder > .notice {
-  position: absolute;
-  inset: auto 0 0;
+  position: relative;
+  align-self: stretch;
+  margin-bottom: -1rem;
   padding: 0.4rem 1rem;
   background: rgb(6 20 16 / 78%);
   display: flex;
@@ -91,11 +92,12 @@
 
 .viewfinder {
   position: relative;
-  display: grid;
+  display: flex;
   flex: 1;
-  place-content: center;
-  justify-items: center;
-  gap: 1.2rem;
+  flex-direction: column;
+  align-items: center;
+  gap: 1rem;
+  padding-block: 1rem;
   overflow: hidden;
   border-radius: 1.6rem;
   background: #06281f;
@@ -103,6 +105,7 @@
 
 .viewfinder video {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
   object-fit: cover;
@@ -113,8 +116,10 @@
   position: relative;
   display: grid;
   place-content: center;
-  width: 14rem;
   height: 14rem;
+  min-height: 0;
+  aspect-ratio: 1;
+  margin-top: auto;
   border: 0.22rem solid var(--accent);
   border-radius: 1.6rem;
   box-shadow: 0 0 0 100vmax rgb(6 40 31 / 65%);
@@ -123,6 +128,7 @@
 
 .viewfinder h2 {
   position: relative;
+  margin-bottom: auto;
   padding: 0.5rem 1.4rem;
   border-radius: 1.2rem;
   background: rgb(6 20 16 / 62%);
@@ -194,11 +200,15 @@
 .keys {
   display: grid;
   flex: 1;
-  grid-auto-rows: 1fr;
+  grid-auto-rows: minmax(0, 1fr);
   grid-template-columns: repeat(3, 1fr);
   gap: 0.6rem;
   min-height: 0;
   font-size: 1.9rem;
+}
+
+.keys button {
+  padding: 0;
 }
 
 .keys .label {

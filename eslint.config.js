@@ -58,4 +58,17 @@ export default defineConfig(
     rules: { 'jest/no-conditional-in-test': 'error' },
   },
   IMPORT_RULES,
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=type(string)]',
+          message: 'A phone renders a string only inside Text, although the preview accepts it.',
+        },
+      ],
+    },
+  },
 );

@@ -48,6 +48,15 @@ it('rings without using the microphone or the camera', async () => {
   expect(phone.callMedia.captureTrack).not.toHaveBeenCalled();
 });
 
+it('hides the screen below it from screen readers', async () => {
+  await ringPhone();
+
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  expect(
+    screen.getByRole('button', { name: 'Save', includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
 it('negotiates no audio while it rings', async () => {
   const phone = await ringPhone();
 

@@ -1,10 +1,11 @@
 import { nanoid } from 'nanoid';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Keyboard } from 'react-native';
 import { useTimeout } from '../../services/use-timeout';
+import { Overlay } from '../../ui/overlay';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { useBackButton } from '../../ui/use-back-button';
 import { BindingProvider } from '../bindings/binding-selection';
 import { useBindings } from '../bindings/queries';
 import { ActiveCall } from './active-call';
@@ -36,6 +37,8 @@ function CallScreen({ call, onClose }: { call: LiveCall; onClose: () => void }):
   // Ends the call on a phone that has lost its connection.
   useTimeout(call.remainingMs, () => setHasTimedOut(true));
   useEffect(() => Keyboard.dismiss(), []);
+  // Otherwise Android's back button would navigate the screens below the call.
+  useBackButton(true, () => undefined);
 
   function handleLeave(): void {
     leaveCall.mutate();
@@ -88,20 +91,8 @@ export function IncomingCallOverlay(): ReactElement | null {
   }
 
   return (
-    <Portal>
-      <Modal
-        visible
-        dismissable={false}
-        style={styles.frame}
-        contentContainerStyle={styles.content}
-      >
-        <CallScreen key={call.id} call={call} onClose={closeCall} />
-      </Modal>
-    </Portal>
+    <Overlay>
+      <CallScreen key={call.id} call={call} onClose={closeCall} />
+    </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { marginTop: 0, marginBottom: 0 },
-  content: { flex: 1 },
-});

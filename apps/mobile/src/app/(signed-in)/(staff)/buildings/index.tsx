@@ -1,1 +1,1 @@
-export { BuildingListScreen as default } from '../../../../features/roster/building-screens';
+export { BuildingListScreen as default } from '../../../../features/roster/building-list-screen';

@@ -1,1 +1,1 @@
-export { BlockFormScreen as default } from '../../../../features/person-lists/block-screens';
+export { BlockFormScreen as default } from '../../../../features/person-lists/block-form-screen';

@@ -1,1 +1,1 @@
-export { BlockedResidentPickerScreen as default } from '../../../../features/person-lists/block-screens';
+export { BlockedResidentPickerScreen as default } from '../../../../features/person-lists/resident-picker-screen';

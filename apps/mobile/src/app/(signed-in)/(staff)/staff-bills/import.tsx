@@ -1,1 +1,1 @@
-export { BillImportScreen as default } from '../../../../features/finance/issue-screens';
+export { BillImportScreen as default } from '../../../../features/finance/bill-import-screen';

@@ -1,1 +1,1 @@
-export { IssueBillsScreen as default } from '../../../../features/finance/issue-screens';
+export { IssueBillsScreen as default } from '../../../../features/finance/issue-bills-screen';

@@ -1,1 +1,1 @@
-export { BuildingScreen as default } from '../../../../../features/roster/building-screens';
+export { BuildingScreen as default } from '../../../../../features/roster/building-screen';

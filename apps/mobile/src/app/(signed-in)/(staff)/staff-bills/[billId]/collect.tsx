@@ -1,1 +1,1 @@
-export { CounterPaymentScreen as default } from '../../../../../features/finance/bill-action-screens';
+export { CounterPaymentScreen as default } from '../../../../../features/finance/counter-payment-screen';

@@ -1,1 +1,1 @@
-export { ReceiptRefundScreen as default } from '../../../../../features/finance/bill-action-screens';
+export { ReceiptRefundScreen as default } from '../../../../../features/finance/receipt-refund-screen';

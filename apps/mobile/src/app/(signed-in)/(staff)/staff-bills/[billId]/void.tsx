@@ -1,1 +1,1 @@
-export { VoidBillScreen as default } from '../../../../../features/finance/bill-action-screens';
+export { VoidBillScreen as default } from '../../../../../features/finance/void-bill-screen';

@@ -1,4 +1,4 @@
-import { formatBuildingName, formatUnitName } from '@homeward/contracts/compounds';
+import { formatBuildingName } from '@homeward/contracts/compounds';
 import type { RosterBuilding } from '@homeward/contracts/roster';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -9,11 +9,9 @@ import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
 import { useVisibleData } from '../../ui/query-states';
-import { ButtonRow, Screen, ScrollContent } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { SkeletonRows } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
-import { BuildingGate } from './building-gate';
-import { BuildingHero } from './building-hero';
 import { useBuildings } from './building-queries';
 import { countResidences } from './residence-counts';
 
@@ -66,44 +64,4 @@ export function BuildingListScreen(): ReactElement {
       </QueryContent>
     </Screen>
   );
-}
-
-function BuildingDetails({ building }: { building: RosterBuilding }): ReactElement {
-  const { t } = useTranslation();
-  const { language } = useFormat();
-  const path = `/buildings/${building.id}`;
-  const footer = (
-    <ButtonRow>
-      <Button
-        fill
-        tone="neutral"
-        label={t('roster.buildings.edit')}
-        onPress={() => router.push(`${path}/edit`)}
-      />
-      <Button fill label={t('roster.units.add')} onPress={() => router.push(`${path}/units/new`)} />
-    </ButtonRow>
-  );
-
-  return (
-    <Screen title={t('roster.buildings.title')} footer={footer}>
-      <ScrollContent>
-        <BuildingHero building={building} />
-        <RowGroup>
-          {building.units.map(({ id, name, residenceCount }) => (
-            <ListRow
-              key={id}
-              icon="door"
-              title={formatUnitName(name, language)}
-              value={t('roster.homeCount', { count: residenceCount })}
-              onPress={() => router.push(`${path}/units/${id}`)}
-            />
-          ))}
-        </RowGroup>
-      </ScrollContent>
-    </Screen>
-  );
-}
-
-export function BuildingScreen(): ReactElement {
-  return <BuildingGate>{(building) => <BuildingDetails building={building} />}</BuildingGate>;
 }

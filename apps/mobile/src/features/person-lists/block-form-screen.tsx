@@ -1,12 +1,9 @@
-import { formatPhoneNumber } from '@homeward/contracts/accounts';
 import { calendarDateSchema } from '@homeward/contracts/common';
 import { createIdentifierCheck, MAX_PERSON_NOTE_LENGTH } from '@homeward/contracts/person-lists';
-import type { Resident } from '@homeward/contracts/residents';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { DateField } from '../../ui/form/date-field';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -15,12 +12,10 @@ import { PhoneNumberField } from '../../ui/form/phone-number-box';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
 import { Row } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { CardNumberField } from '../cards/card-number-field';
 import { PhotoField } from '../photos/photo-field';
 import { usePhotoUploads } from '../photos/use-photo-uploads';
-import { ResidentSearch } from '../residents/resident-list';
 import { personFormSchema } from './person-form-schema';
 import { PhotoOnlyBanner } from './photo-only-banner';
 import { useBlockPerson } from './queries';
@@ -28,31 +23,6 @@ import { useBlockPerson } from './queries';
 const blockFormSchema = personFormSchema
   .extend({ endDate: allowEmpty(calendarDateSchema) })
   .check(createIdentifierCheck(({ photos }) => photos.length > 0));
-
-function openBlockForm({ displayName, phoneNumber }: Resident): void {
-  router.replace({
-    pathname: '/people/block',
-    params: { name: displayName ?? '', phoneNumber: formatPhoneNumber(phoneNumber) },
-  });
-}
-
-export function BlockedResidentPickerScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen
-      title={t('personLists.pickResident')}
-      footer={
-        <Button
-          tone="primary"
-          label={t('personLists.notResident')}
-          onPress={() => router.replace('/people/block')}
-        />
-      }
-    >
-      <ResidentSearch onSelect={openBlockForm} />
-    </Screen>
-  );
-}
 
 export function BlockFormScreen(): ReactElement {
   const { t } = useTranslation();

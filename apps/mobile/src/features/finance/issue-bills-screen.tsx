@@ -15,7 +15,6 @@ import { QueryGate } from '../../ui/query-content';
 import { useToast } from '../../ui/toast';
 import { useCompoundPath } from '../bindings/binding-selection';
 import { useCompound } from '../compounds/queries';
-import { ImportScreen } from '../imports/import-screen';
 import { ChargeFields, PricingFields, TargetFields } from './issue-fields';
 import { INITIAL_VALUES, issueFormSchema, type IssueFormValues } from './issue-form-values';
 import { useBatchPreview, useIssueBatch } from './queries';
@@ -102,22 +101,5 @@ export function IssueBillsScreen(): ReactElement {
     <QueryGate title={t('finance.issue.title')} query={useCompound(useCompoundPath().compoundId)}>
       {({ buildings }) => <IssueForm buildings={buildings} />}
     </QueryGate>
-  );
-}
-
-export function BillImportScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ImportScreen
-      kind="bills"
-      title={t('finance.import.title')}
-      intro={{
-        icon: 'file-table-outline',
-        title: t('finance.import.introTitle'),
-        message: t('finance.import.introMessage'),
-      }}
-      topics={['bills']}
-      nextStep={{ label: t('finance.import.next'), path: '/staff-bills' }}
-    />
   );
 }

@@ -14,15 +14,23 @@ export interface Bar {
   valueLabel: string;
 }
 
-/** Highlights the last bar. Large text turns the columns into rows, whose labels have room. */
-export function BarChart({ bars }: { bars: Bar[] }): ReactElement {
+export interface BarChartProps {
+  bars: Bar[];
+  /** `last` suits a time series, and `largest` a distribution. */
+  highlightedBar?: 'last' | 'largest';
+}
+
+/** Large text turns the columns into rows, whose labels have room. */
+export function BarChart({ bars, highlightedBar = 'last' }: BarChartProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isHorizontal = useAppTheme().isLargeText || fontScale > 1.15;
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
 
   function renderBar({ label, value, valueLabel }: Bar, index: number): ReactElement {
-    const barStyle = [styles.bar, index === bars.length - 1 && styles.highlighted];
+    const isHighlighted =
+      highlightedBar === 'last' ? index === bars.length - 1 : value === maxValue;
+    const barStyle = [styles.bar, isHighlighted && styles.highlighted];
     const accessibilityProps = {
       accessible: true,
       role: 'img',

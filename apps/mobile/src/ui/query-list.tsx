@@ -32,6 +32,11 @@ interface QueryListProps<Item> {
   skeleton?: ReactNode;
 }
 
+/** FlashList reports its end again after each render, which would retry a failed page without end. */
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
+}
+
 /** The button covers a failed page, and an `onEndReached` that a running refetch ignored. */
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
   const { t } = useTranslation();
@@ -86,11 +91,6 @@ export function QueryList<Item extends { id: string }>(props: QueryListProps<Ite
     return query.error ? <QueryErrorState query={query} /> : <Skeleton>{skeleton}</Skeleton>;
   }
 
-  /** FlashList reports its end again after each render, which would retry a failed page without end. */
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FlashList
       data={items}
@@ -109,7 +109,7 @@ export function QueryList<Item extends { id: string }>(props: QueryListProps<Ite
       }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       refreshControl={useRefreshControl()}
       contentContainerStyle={useContentPadding()}
       tabIndex={0}

@@ -11,6 +11,11 @@ export const calendarDateSchema = z.iso
   .date(reportAs('dateRequired'))
   .refine((date) => date.startsWith('20'), reportAs('dateRequired'));
 
+export const dateOrderCheck = z.refine<{ startDate: string; endDate: string }>(
+  ({ startDate, endDate }) => startDate <= endDate,
+  { ...reportAs('endBeforeStart'), path: ['endDate'] },
+);
+
 export function formatCalendarDate(calendarDate: string, language: Language): string {
   return format(parseISO(calendarDate), DATE_PATTERNS[language]);
 }

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { calendarDateSchema, idSchema, languageSchema, type Localized, reportAs } from '../common';
+import {
+  calendarDateSchema,
+  dateOrderCheck,
+  idSchema,
+  languageSchema,
+  type Localized,
+} from '../common';
 import { monthlyTotalSchema } from '../money';
 
 const collectionTotalsSchema = z.object({
@@ -35,10 +41,7 @@ export const EXPORT_NAMES: Record<ExportKind, Localized> = {
 
 export const exportSelectionSchema = z
   .object({ kind: exportKindSchema, startDate: calendarDateSchema, endDate: calendarDateSchema })
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
-    ...reportAs('endBeforeStart'),
-    path: ['endDate'],
-  });
+  .check(dateOrderCheck);
 export type ExportSelection = z.output<typeof exportSelectionSchema>;
 
 export const exportQuerySchema = exportSelectionSchema.safeExtend({

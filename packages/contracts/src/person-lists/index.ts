@@ -4,6 +4,7 @@ import { cardNumberSchema } from '../cards';
 import {
   calendarDateSchema,
   createParagraphSchema,
+  dateOrderCheck,
   idSchema,
   pageQuerySchema,
   reportAs,
@@ -71,14 +72,6 @@ export function createIdentifierCheck<Entry extends { phoneNumber?: string; card
     { ...reportAs('identifierRequired'), path: ['phoneNumber'] },
   );
 }
-
-export const dateOrderCheck = z.refine<{ startDate: string; endDate: string }>(
-  ({ startDate, endDate }) => startDate <= endDate,
-  {
-    ...reportAs('endBeforeStart'),
-    path: ['endDate'],
-  },
-);
 
 export const blockEntrySchema = personFieldsSchema
   .extend({ endDate: calendarDateSchema.optional() })

@@ -8,7 +8,7 @@ import { formatBuildingName, formatUnitName } from '@homeward/contracts/compound
 import { formatMoney } from '@homeward/contracts/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatClockTime, useFormat } from '../../i18n/use-format';
+import { formatClockTime, joinDetails, useFormat } from '../../i18n/use-format';
 import type { IconName } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import type { Tone } from '../../ui/theme';
@@ -27,17 +27,15 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { language, formatAddress, formatList } = useFormat();
   const { action, subjectAddress, amountMinor, staffRoles } = entry;
   const actor = entry.actorName ?? t('auditLog.deletedActor');
-  const subtitle = [
+  const subtitle = joinDetails([
     formatClockTime(entry.occurredAt),
     entry.subjectName,
     subjectAddress && formatAddress(subjectAddress),
     entry.subjectBuildingName && formatBuildingName(entry.subjectBuildingName, language),
     entry.subjectUnitName && formatUnitName(entry.subjectUnitName, language),
-    amountMinor && formatMoney(amountMinor),
+    amountMinor !== null && formatMoney(amountMinor),
     staffRoles && formatList(staffRoles.map((role) => t(`bindings.staffRoles.${role}`))),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return isAuditAction(action) ? (
     <ListRow

@@ -19,13 +19,8 @@ interface AuditFiltersProps {
 function DateFilter({ filter, onChange }: AuditFiltersProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const day = filter.date ? parseISO(filter.date) : undefined;
-
-  function selectDay(newDay: Date): void {
-    setIsPicking(false);
-    onChange({ ...filter, date: toCalendarDate(newDay) });
-  }
 
   return (
     <>
@@ -34,11 +29,15 @@ function DateFilter({ filter, onChange }: AuditFiltersProps): ReactElement {
         tone={day ? 'primary' : 'surface'}
         icon="chevron-down"
         label={day ? formatDay(day) : t('auditLog.date')}
-        onPress={() => setIsPicking(true)}
+        onPress={() => setIsPickerVisible(true)}
       />
-      {isPicking && (
-        <DayPicker day={day} onSelect={selectDay} onClose={() => setIsPicking(false)} />
-      )}
+      <DayPicker
+        isVisible={isPickerVisible}
+        title={t('auditLog.date')}
+        day={day}
+        onSelect={(newDay) => onChange({ ...filter, date: toCalendarDate(newDay) })}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </>
   );
 }

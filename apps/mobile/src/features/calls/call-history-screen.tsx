@@ -2,7 +2,7 @@ import type { CallRecord } from '@homeward/contracts/calls';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatClockTime, useFormat } from '../../i18n/use-format';
+import { formatClockTime, joinDetails, useFormat } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
@@ -40,9 +40,10 @@ function CallCard({ call }: { call: CallRecord }): ReactElement {
       <ListRow
         {...appearance}
         title={call.doorName}
-        subtitle={[formatClockTime(call.startedAt), call.address && formatAddress(call.address)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails([
+          formatClockTime(call.startedAt),
+          call.address && formatAddress(call.address),
+        ])}
         trailing={<Badge tone={appearance.tone} label={t(`calls.outcomes.${call.outcome}`)} />}
       />
     </RowGroup>

@@ -9,6 +9,7 @@ import { getLoadedItems, type PagedQuery } from '../../api/query-types';
 import { useIsScreenVisible } from '../../services/use-is-screen-visible';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
+import { loadNextPage } from '../../ui/query-list';
 import { QueryErrorState, StaleDataBanner, useRefreshControl } from '../../ui/query-states';
 import { ScrollContent, useContentPadding } from '../../ui/screen';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
@@ -116,7 +117,7 @@ export function CameraWall(): ReactElement {
       onViewableItemsChanged={({ viewableItems }) =>
         setVisibleIds(viewableItems.map(({ key }) => key))
       }
-      onEndReached={() => void (camerasQuery.hasNextPage && camerasQuery.fetchNextPage())}
+      onEndReached={() => loadNextPage(camerasQuery)}
       ListHeaderComponent={<StaleDataBanner query={camerasQuery} />}
       ListFooterComponent={
         <View style={styles.footer}>

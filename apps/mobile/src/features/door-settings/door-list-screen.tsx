@@ -2,6 +2,7 @@ import type { DoorSettings } from '@homeward/contracts/door-settings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';
@@ -18,7 +19,7 @@ function DoorSettingsRow({ door }: { door: DoorSettings }): ReactElement {
     <ListRow
       icon={DOOR_ICONS[door.kind]}
       title={door.name}
-      subtitle={[t(`doorSettings.drivers.${connection.driver}`), connection.host].join(' · ')}
+      subtitle={joinDetails([t(`doorSettings.drivers.${connection.driver}`), connection.host])}
       onPress={() => router.push(`/door-settings/${door.id}`)}
     >
       <DoorBadges door={door} />

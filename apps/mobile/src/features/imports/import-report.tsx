@@ -1,6 +1,7 @@
 import type { ImportProblem, ImportReport, RowOutcome } from '@homeward/contracts/imports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/use-format';
 import { Amount } from '../../ui/amount';
 import { Badge, BadgeRow } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
@@ -28,9 +29,10 @@ export function hasChanges({ outcomes }: ImportReport): boolean {
 function ProblemRow({ problem }: { problem: ImportProblem }): ReactElement {
   const { t } = useTranslation();
   const { cause, rowNumber, columnName, value } = problem;
-  const location = [rowNumber && t('imports.row', { rowNumber }), columnName]
-    .filter(Boolean)
-    .join(' · ');
+  const location = joinDetails([
+    rowNumber !== undefined && t('imports.row', { rowNumber }),
+    columnName,
+  ]);
   return (
     <ListRow title={location || t('imports.wholeFile')} subtitle={t(`imports.causes.${cause}`)}>
       {value ? (

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Bar, BarChart } from '../../ui/bar-chart';
+import { BarChart, type BarChartProps } from '../../ui/bar-chart';
 import { Card } from '../../ui/card';
 import { IconBox, type IconName } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -8,13 +8,12 @@ import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { useIsTablet } from '../../ui/use-is-tablet';
 
-interface ChartCardProps {
+interface ChartCardProps extends BarChartProps {
   icon: IconName;
   tone: Tone;
   title: string;
   figure: string;
   caption: string;
-  bars: Bar[];
   isEmpty: boolean;
   emptyMessage: string;
 }
@@ -40,7 +39,7 @@ export function ChartCard(props: PropsWithChildren<ChartCardProps>): ReactElemen
           <Text variant="caption">{isEmpty ? emptyMessage : caption}</Text>
         </Column>
       </Row>
-      {!isEmpty && <BarChart bars={bars} />}
+      {!isEmpty && <BarChart bars={bars} highlightedBar={props.highlightedBar} />}
       {children}
     </Card>
   );

@@ -27,6 +27,7 @@ export function AlarmResponseChart({ alarms }: Pick<Overview, 'alarms'>): ReactE
       isEmpty={bars.every((bar) => bar.value === 0)}
       emptyMessage={t('overview.alarms.empty')}
       bars={bars}
+      highlightedBar="largest"
     />
   );
 }
@@ -47,6 +48,7 @@ export function TicketAgeChart({ ticketCounts }: Pick<Overview, 'ticketCounts'>)
       isEmpty={totalCount === 0}
       emptyMessage={t('overview.tickets.empty')}
       bars={bars}
+      highlightedBar="largest"
     />
   );
 }

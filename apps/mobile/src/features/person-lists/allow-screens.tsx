@@ -1,10 +1,7 @@
 import { formatPhoneNumber } from '@homeward/contracts/accounts';
+import { dateOrderCheck } from '@homeward/contracts/common';
 import type { Door } from '@homeward/contracts/doors';
-import {
-  allowanceSchema,
-  dateOrderCheck,
-  type PersonEntryDetail,
-} from '@homeward/contracts/person-lists';
+import { allowanceSchema, type PersonEntryDetail } from '@homeward/contracts/person-lists';
 import { addMonths } from 'date-fns/addMonths';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';

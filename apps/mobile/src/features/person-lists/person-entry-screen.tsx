@@ -3,7 +3,7 @@ import type { PersonEntryDetail } from '@homeward/contracts/person-lists';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { joinDetails, useFormat } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
 import { Card, RowGroup, Section } from '../../ui/card';
@@ -63,7 +63,7 @@ function EntryDetails({ entry }: { entry: PersonEntryDetail }): ReactElement {
         />
         <DetailRow
           label={t('personLists.author')}
-          value={[entry.authorName, formatDay(entry.createdAt)].filter(Boolean).join(' · ')}
+          value={joinDetails([entry.authorName, formatDay(entry.createdAt)])}
         />
       </RowGroup>
     </>

@@ -3,7 +3,7 @@ import { formatFloorArea, type Residence, type RosterBuilding } from '@homeward/
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { joinDetails, useFormat } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
@@ -23,14 +23,15 @@ function ResidenceRow({ residence }: { residence: Residence }): ReactElement {
   const { id, address, owners, floorAreaHundredths, memberCount } = residence;
   const ownerNames = [...new Set(owners.map(({ name }) => name))].join(' / ');
   const floorArea =
-    floorAreaHundredths && t('roster.squareMeters', { area: formatFloorArea(floorAreaHundredths) });
+    floorAreaHundredths !== null &&
+    t('roster.squareMeters', { area: formatFloorArea(floorAreaHundredths) });
 
   return (
     <ListRow
       icon={memberCount > 0 ? 'home-account' : 'home-outline'}
       tone={memberCount > 0 ? 'primary' : 'neutral'}
       title={address.roomNumber}
-      subtitle={[ownerNames || t('roster.owners.none'), floorArea].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([ownerNames || t('roster.owners.none'), floorArea])}
       trailing={
         memberCount > 0 && (
           <Badge tone="primary" label={t('roster.memberCount', { count: memberCount })} />
@@ -53,7 +54,7 @@ function BuildingsLink({ buildings }: { buildings: RosterBuilding[] }): ReactEle
         icon="office-building-outline"
         tone="info"
         title={t('roster.buildings.title')}
-        subtitle={totals.join(' · ')}
+        subtitle={joinDetails(totals)}
         onPress={() => router.push('/buildings')}
       />
     </RowGroup>

@@ -2,6 +2,7 @@ import type { ResidenceDetail } from '@homeward/contracts/roster';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { joinDetails } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { SectionTitle } from '../../ui/card';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -46,9 +47,9 @@ function SaleForm({
           tone="warning"
           icon="account-alert-outline"
           title={t('roster.sale.leavingMembers')}
-          message={members
-            .map(({ displayName }) => displayName ?? t('accounts.unnamed'))
-            .join(' · ')}
+          message={joinDetails(
+            members.map(({ displayName }) => displayName ?? t('accounts.unnamed')),
+          )}
         />
       )}
       <SectionTitle title={t('roster.sale.newOwners')} />

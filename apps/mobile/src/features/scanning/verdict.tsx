@@ -1,7 +1,7 @@
 import type { OpenResult, StaffOpenEvent } from '@homeward/contracts/access';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { joinDetails, useFormat } from '../../i18n/use-format';
 import { CallButton } from '../../ui/call-button';
 import { Card, RowGroup } from '../../ui/card';
 import { Icon, type IconName } from '../../ui/icon';
@@ -50,7 +50,7 @@ function Holder({
       <ListRow
         icon="home-account"
         title={personName}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         trailing={callButton}
       />
     </RowGroup>

@@ -124,28 +124,26 @@ function Calendar({ day, onSelect }: CalendarProps): ReactElement {
 }
 
 interface DayPickerProps extends CalendarProps {
-  isVisible?: boolean;
-  title?: string;
+  isVisible: boolean;
+  title: string;
   onClose: () => void;
 }
 
 /** A sheet with a month calendar. Selecting a day closes it. */
 export function DayPicker({
-  isVisible = true,
+  isVisible,
   title,
   day,
   onSelect,
   onClose,
 }: DayPickerProps): ReactElement {
-  const { t } = useTranslation();
-
   function selectDay(newDay: Date): void {
     onClose();
     onSelect(newDay);
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title ?? t('common.chooseDate')} onClose={onClose}>
+    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <Calendar day={day} onSelect={selectDay} />
     </Sheet>
   );

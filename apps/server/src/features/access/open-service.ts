@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DenialReason, OpenMethod } from '@homeward/contracts/access';
-import { insertPastOpenEvent } from '@homeward/server/features/access/open-event-repository';
 import { subSeconds } from 'date-fns';
 import type { Context } from '../../context';
 import { ApiError } from '../../http/api-error';
@@ -11,6 +10,7 @@ import type { OpenDeadline } from './deadline';
 import {
   getEventOfRequest,
   insertOpenEvent,
+  insertPastOpenEvent,
   type RequestKey,
   timeOutPendingEvents,
   updateOpenResult,

@@ -41,7 +41,7 @@ export function createDatabase(
       keepAlive: true,
       statement_timeout: STATEMENT_TIMEOUT_MS,
       // Without these, PostgreSQL scans a small table once per row of a list, and compiles short queries.
-      options: '-c random_page_cost=1.1 -c jit=off',
+      options: '-c random_page_cost=1.1 -c cpu_tuple_cost=0.03 -c jit=off',
       types,
     },
     logger,

@@ -13,8 +13,8 @@ type PrecompiledQuery<Values, Row> = (
 ) => Promise<Row | undefined>;
 
 /**
- * Calls `buildQuery` once, on first use. It is for the statements of a door open, where building
- * and compiling would take a sixth of each request's CPU time.
+ * Calls `buildQuery` once, on first use. It is for the statements of authentication and of a door
+ * open, where building and compiling would take a sixth of each request's CPU time.
  */
 export function precompileQuery<Values, Row>(
   buildQuery: (database: Database, getParameter: GetParameter<Values>) => Compilable<Row>,

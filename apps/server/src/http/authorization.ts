@@ -49,7 +49,7 @@ export interface Actor {
 export type Resident = Actor & { residenceId: string };
 
 /** Names a binding directly, or as the user's staff binding in a compound. */
-export type ActorScope = { bindingId: string } | { compoundId: string };
+export type ActorScope<Id = string> = { bindingId: Id } | { compoundId: Id };
 
 export interface Authorizer {
   /** Returns those of `userIds` who have an active binding in the compound. */

@@ -1,7 +1,10 @@
+import { timestampSchema } from '@homeward/contracts/common';
 import { createUser } from '@homeward/test/server/factories';
 import { startTestServer } from '@homeward/test/server/test-server';
+import { z } from 'zod';
 import { createAuthorizer } from '../features';
 import { createHttpServer } from './http-server';
+import { createSerializer } from './responses';
 
 const server = await startTestServer({}, { REQUESTS_PER_MINUTE: '3' });
 
@@ -63,4 +66,12 @@ it('limits requests per user', async () => {
   const statuses = [(await user.get('/account')).status, (await neighbor.get('/account')).status];
 
   expect(statuses).toEqual([429, 200]);
+});
+
+it('omits the fields that a response schema lacks', () => {
+  const serializeResponse = createSerializer({ schema: z.object({ createdAt: timestampSchema }) });
+
+  const body = serializeResponse({ createdAt: new Date(0), tokenHash: 'secret' });
+
+  expect(body).toBe('{"createdAt":"1970-01-01T00:00:00.000Z"}');
 });

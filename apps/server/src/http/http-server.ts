@@ -8,7 +8,6 @@ import { errorResponseSchema } from '@homeward/contracts/common';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, type FastifySchema } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
@@ -16,6 +15,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { type Authorizer, getCallerId, registerAuthorization } from './authorization';
 import { handleError } from './error-handler';
+import { createSerializer } from './responses';
 
 const MAX_JSON_BODY_BYTES = 128 * 1024;
 const MAX_WEBSOCKET_MESSAGE_BYTES = 32 * 1024;
@@ -49,7 +49,7 @@ export async function createHttpServer(
   }).withTypeProvider<ZodTypeProvider>();
 
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler(createSerializer);
   http.setErrorHandler(handleError);
   http.addHook('onRequest', (_request, reply, done) => {
     void reply.header('cache-control', 'no-store');

@@ -1,5 +1,5 @@
 import { getSufficientRoles, type StaffRole } from '@homeward/contracts/bindings';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/schema.generated';
 import type { Actor, ActorScope } from '../../http/authorization';
@@ -22,7 +22,7 @@ const ACTOR_COLUMNS = [
 
 export function selectActors(
   database: Database,
-  scope: ActorScope,
+  scope: ActorScope<string | Expression<string>>,
 ): SelectQueryBuilder<DB, 'bindings', ActorRow> {
   const actors = database
     .selectFrom('bindings')

@@ -1,12 +1,14 @@
 import type { Page, PageQuery } from '@homeward/contracts/common';
-import type { Insertable, Selectable } from 'kysely';
+import type { Compilable, Expression, Insertable, Selectable } from 'kysely';
 import type { Database } from '../../database/database';
 import { fetchPage } from '../../database/pagination';
+import { type GetParameter, precompileQuery } from '../../database/precompiled-query';
 import type { Sessions } from '../../database/schema.generated';
 import type { ActorScope } from '../../http/authorization';
 import { type ActorRow, selectActors } from '../bindings/actor-repository';
 
 type SessionRow = Selectable<Sessions>;
+type SessionBindingRow = ActorRow & { sessionId: string; lastUsedAt: Date };
 
 export async function insertSession(
   database: Database,
@@ -15,27 +17,47 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
-export function findSessionByTokenHash(
+export const findSessionRow = precompileQuery(
+  (database, getParameter: GetParameter<{ tokenHash: Buffer }>) =>
+    database
+      .selectFrom('sessions')
+      .select(['id', 'userId', 'lastUsedAt'])
+      .where('tokenHash', '=', getParameter('tokenHash')),
+);
+
+function selectSessionBinding(
   database: Database,
-  tokenHash: Buffer,
-): Promise<Pick<SessionRow, 'id' | 'userId' | 'lastUsedAt'> | undefined> {
-  return database
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  tokenHash: Expression<Buffer>,
+  scope: ActorScope<Expression<string>>,
+): Compilable<SessionBindingRow> {
+  return selectActors(database, scope)
+    .innerJoin('sessions', 'sessions.userId', 'bindings.userId')
+    .select(['sessions.id as sessionId', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash);
 }
+
+const findNamedBinding = precompileQuery(
+  (database, getParameter: GetParameter<{ tokenHash: Buffer; bindingId: string }>) =>
+    selectSessionBinding(database, getParameter('tokenHash'), {
+      bindingId: getParameter('bindingId'),
+    }),
+);
+
+const findStaffBinding = precompileQuery(
+  (database, getParameter: GetParameter<{ tokenHash: Buffer; compoundId: string }>) =>
+    selectSessionBinding(database, getParameter('tokenHash'), {
+      compoundId: getParameter('compoundId'),
+    }),
+);
 
 export function findSessionBinding(
   database: Database,
   tokenHash: Buffer,
   scope: ActorScope,
-): Promise<(ActorRow & { sessionId: string; lastUsedAt: Date }) | undefined> {
-  return selectActors(database, scope)
-    .innerJoin('sessions', 'sessions.userId', 'bindings.userId')
-    .select(['sessions.id as sessionId', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+): Promise<SessionBindingRow | undefined> {
+  return 'bindingId' in scope
+    ? findNamedBinding(database, { tokenHash, ...scope })
+    : findStaffBinding(database, { tokenHash, ...scope });
 }
 
 export function listUserSessions(

@@ -11,7 +11,7 @@ import {
   deleteSessionsUnusedSince,
   deleteUserSession,
   findSessionBinding,
-  findSessionByTokenHash,
+  findSessionRow,
   insertSession,
   updateLastUsedAt,
 } from './repository';
@@ -56,7 +56,7 @@ export async function findSession(
   context: Context<'database' | 'clock'>,
   sessionToken: string,
 ): Promise<AuthenticatedSession | undefined> {
-  const session = await findSessionByTokenHash(context.database, hashToken(sessionToken));
+  const session = await findSessionRow(context.database, { tokenHash: hashToken(sessionToken) });
   return session && resumeSession(context, session);
 }
 

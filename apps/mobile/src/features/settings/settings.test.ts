@@ -1,7 +1,7 @@
 import { buildBinding } from '@homeward/test/app/builders';
 import { advanceTime, createPhone, tapControl } from '@homeward/test/app/phone';
 import { buildErrorResponse } from '@homeward/test/app/stub-api';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { privacyMessages } from '../privacy/messages';
 
 it('withdraws a face photo', async () => {
@@ -17,6 +17,15 @@ it('withdraws a face photo', async () => {
   await tapControl('Withdraw and delete');
 
   expect(await screen.findByText('No face photo stored')).toBeOnTheScreen();
+});
+
+it('toggles a switch when its row is tapped', async () => {
+  const phone = createPhone();
+  await phone.launchApp('/settings');
+
+  await userEvent.press(await screen.findByText('Bigger words and buttons'));
+
+  expect(JSON.parse(phone.storage.values.get('preferences')).isLargeText).toBe(true);
 });
 
 it.each(Object.values(privacyMessages.sections))(

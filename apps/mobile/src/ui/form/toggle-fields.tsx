@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Icon } from '../icon';
 import { Column, Row } from '../layout';
@@ -59,7 +60,16 @@ export function SwitchRow({ field, isDisabled, ...rowProps }: SwitchRowProps): R
       color={colors.primary}
     />
   );
-  return <ListRow {...rowProps} trailing={control} />;
+  // The whole row is the touch target, because a switch is smaller than the minimum size.
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={isDisabled ? undefined : () => field.onChange(!field.value)}
+    >
+      <ListRow {...rowProps} trailing={control} />
+    </Pressable>
+  );
 }
 
 const useStyles = createStyles(({ sizes }) => ({

@@ -32,6 +32,10 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
     },
   });
 
+  // A client that resets its connection during a transaction emits an error event.
+  smtpServer.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ECONNRESET' && error.code !== 'EPIPE') throw error;
+  });
   const port = await listenOnLoopback(smtpServer.server);
   return {
     url: `smtp://${LOOPBACK_HOST}:${port}`,

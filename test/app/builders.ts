@@ -68,3 +68,15 @@ export function buildDoor(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildNotification(text: { title: string; body: string }, overrides = {}) {
+  return {
+    id: generateId(),
+    type: 'example',
+    text: { zh: text, en: text },
+    audience: 'resident',
+    compoundId: COMPOUND.id,
+    path: '/',
+    ...overrides,
+  };
+}

@@ -1,18 +1,11 @@
-import { buildDoor, COMPOUND, generateId } from '@homeward/test/app/builders';
+import { buildDoor, buildNotification } from '@homeward/test/app/builders';
 import { advanceTime, createPhone } from '@homeward/test/app/phone';
 import { buildPage } from '@homeward/test/app/stub-api';
 import { screen } from '@testing-library/react-native';
 import { HEARTBEAT_INTERVAL_MS } from '@homeward/contracts/realtime-client';
 
 const TEXT = { title: 'You’re approved', body: 'Welcome.' };
-const NOTIFICATION = {
-  id: generateId(),
-  type: 'bindingApproved',
-  text: { zh: TEXT, en: TEXT },
-  audience: 'resident',
-  compoundId: COMPOUND.id,
-  path: '/',
-};
+const NOTIFICATION = buildNotification(TEXT, { type: 'bindingApproved' });
 
 async function launchPhone() {
   const phone = createPhone();

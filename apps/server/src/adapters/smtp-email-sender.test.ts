@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { startSmtpInbox } from '@homeward/test/server/simulators';
 import { createSmtpEmailSender } from './smtp-email-sender';
 
@@ -35,4 +37,17 @@ it('rejects when the relay is down', async () => {
   await inbox.stop();
 
   await expect(emailSender.sendEmail(email)).rejects.toThrow('ECONNREFUSED');
+});
+
+it('delivers after another client has reset its connection during a transaction', async () => {
+  const { hostname, port } = new URL(inbox.url);
+  const socket = connect(Number(port), hostname);
+  await once(socket, 'data');
+  socket.write('HELO client.example\r\n');
+  await once(socket, 'data');
+  socket.write('MAIL FROM:<app@homeward.example>\r\n');
+  await once(socket, 'data');
+  socket.resetAndDestroy();
+
+  expect(await emailSender.sendEmail(email)).toBe('accepted');
 });

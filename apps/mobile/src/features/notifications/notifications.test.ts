@@ -1,4 +1,10 @@
-import { buildBinding, COMPOUND, generateId, TIMESTAMP } from '@homeward/test/app/builders';
+import {
+  buildBinding,
+  buildNotification,
+  COMPOUND,
+  generateId,
+  TIMESTAMP,
+} from '@homeward/test/app/builders';
 import { advanceTime, createPhone, tapControl } from '@homeward/test/app/phone';
 import { buildErrorResponse, buildPage } from '@homeward/test/app/stub-api';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -12,16 +18,12 @@ function getSwitchValue(label: string) {
 describe('a notification from another compound', () => {
   const compound = { ...COMPOUND, id: generateId(), propertyPhoneNumber: '0571-00006600' };
   const text = { title: 'New numbers', body: 'See the directory.' };
-  const notification = {
-    id: generateId(),
-    type: 'example',
-    text: { zh: text, en: text },
-    audience: 'resident',
+  const notification = buildNotification(text, {
     compoundId: compound.id,
     path: '/phones',
     isUnread: true,
     createdAt: TIMESTAMP,
-  };
+  });
 
   async function launchAt(path: string) {
     const phone = createPhone({ bindings: [buildBinding(), buildBinding({ compound })] });
